@@ -1,0 +1,10 @@
+/**
+ * A long computation that pauses often, yielding how far it has come (0 to 1). The store runs it
+ * in slices so that the screen keeps answering.
+ */
+export type Work<Result> = Generator<number, Result, void>;
+
+/** A file or value that the app will not take. The message is for the shopper. */
+export class Refusal extends Error {
+  override name = "Refusal";
+}
