@@ -24,7 +24,7 @@ const zones = [
   ...domains.map((domain) => ({
     target: `./src/domains/${domain}`,
     from: "./src/domains",
-    except: [`./${domain}`, "./shared"],
+    except: [...new Set([`./${domain}`, "./shared"])],
   })),
 ];
 

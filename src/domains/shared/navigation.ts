@@ -1,0 +1,21 @@
+import { router } from "expo-router";
+
+const open = (pathname: string, params: Record<string, string | undefined> = {}) =>
+  router.navigate({ pathname, params });
+
+/** Domains reach each other's screens only through these routes. */
+export const goTo = {
+  actionMenu: () => open("/action-menu"),
+  addToCheck: () => open("/add-to-check"),
+  checkEditor: (itemId: string) => open("/check-editor", { itemId }),
+  checkOptions: () => open("/check-options"),
+  receiptReview: () => open("/receipt-review"),
+  stockSheet: (itemId: string) => open("/stock-sheet", { itemId }),
+  countAll: () => open("/count-all"),
+  away: () => open("/away"),
+  itemForm: (itemId?: string) => open("/item-form", { itemId }),
+  shopForm: (shopId?: string) => open("/shop-form", { shopId }),
+  settingForm: (name: string) => open("/setting-form", { name }),
+  historyOf: (itemId: string) => router.dismissTo({ pathname: "/history", params: { itemId } }),
+  home: () => router.dismissTo("/"),
+};
