@@ -59,7 +59,7 @@ module.exports = defineConfig([
   expo,
   {
     settings: { "import/resolver": { typescript: true } },
-    rules: { eqeqeq: "error" },
+    rules: { eqeqeq: "error", "import/no-named-as-default-member": "off" },
   },
   { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
   { files: ["*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
