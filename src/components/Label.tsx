@@ -1,0 +1,40 @@
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { type ColorName, type TypeName, typeStyle, useColors } from "@/theme";
+
+interface Props extends TextProps {
+  type?: TypeName;
+  color?: ColorName;
+  center?: boolean;
+  /** For bars of fixed width, where text cannot grow without limit. */
+  maxScale?: number;
+}
+
+export function Label({ type = "body", color = "text", center, maxScale, style, ...rest }: Props) {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={maxScale}
+      style={[
+        styles.base,
+        typeStyle(type, maxScale),
+        { color: colors[color] },
+        type === "label" && styles.capitals,
+        center && styles.center,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // A right-to-left name must not flip the line that it sits in.
+  base: {
+    fontVariant: ["tabular-nums"],
+    flexShrink: 1,
+    textAlign: "left",
+    writingDirection: "ltr",
+  },
+  capitals: { textTransform: "uppercase", letterSpacing: 0.6 },
+  center: { textAlign: "center" },
+});

@@ -1,0 +1,60 @@
+import Fuse from "fuse.js";
+import { searchKey } from "./names";
+
+// Fuzzy matching is slow and loose, so it only runs when plain matching finds little.
+const ENOUGH_PLAIN_MATCHES = 3;
+const SHORTEST_TYPO = 4;
+
+interface Searchable {
+  name: string;
+  category?: string;
+}
+
+interface Entry<T> {
+  record: T;
+  name: string;
+  all: string;
+}
+
+const entryCache = new WeakMap<object, Entry<unknown>>();
+
+function entryFor<T extends Searchable>(record: T): Entry<T> {
+  let entry = entryCache.get(record);
+  if (!entry) {
+    const name = searchKey(record.name);
+    entry = { record, name, all: `${name} ${searchKey(record.category ?? "")}` };
+    entryCache.set(record, entry);
+  }
+  return entry as Entry<T>;
+}
+
+export const searchWords = (query: string): string[] =>
+  searchKey(query).split(/\s+/).filter(Boolean);
+
+function typoMatches<T>(entries: readonly Entry<T>[], key: string): Entry<T>[] {
+  // A name within a typo or two has nearly all of the query's letters. Most names fail here.
+  const letters = [...new Set(key)];
+  const needed = letters.length - Math.ceil(key.length / 6);
+  const near = entries.filter(({ name }) => {
+    let found = 0;
+    for (const letter of letters) if (name.includes(letter)) found += 1;
+    return found >= needed;
+  });
+  const fuse = new Fuse(near, { keys: ["name"], threshold: 0.34, ignoreLocation: true });
+  return fuse.search(key, { limit: 20 }).map((result) => result.item);
+}
+
+/** Names that start with the query, then other plain matches, then likely typos. */
+export function searchByName<T extends Searchable>(records: readonly T[], query: string) {
+  const words = searchWords(query);
+  if (words.length === 0) return records;
+  const key = words.join(" ");
+  const entries = records.map(entryFor);
+  const plain = entries.filter(({ all }) => words.every((word) => all.includes(word)));
+  const typos =
+    plain.length < ENOUGH_PLAIN_MATCHES && key.length >= SHORTEST_TYPO
+      ? typoMatches(entries, key)
+      : [];
+  const ranked = new Set([...plain.filter(({ name }) => name.startsWith(key)), ...plain, ...typos]);
+  return [...ranked].map((entry) => entry.record);
+}

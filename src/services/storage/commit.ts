@@ -1,0 +1,116 @@
+import type { EditOf } from "@/rules/draft";
+import type { Collection, Preamble } from "@/rules/model";
+import { decodePage, encodeIndex, encodeRoot, keyOf, type Root, ROOT_KEY } from "./format";
+import type { KeyValueStore } from "./keyValue";
+import { COLLECTIONS, editPages, noPages, type Page, type Pages, type PageShelf } from "./pages";
+
+/** What is on the device, as this copy of the app last saw it. */
+export interface Stored {
+  rootText: string | null;
+  revision: number;
+  index?: string;
+  /** With the open checks as pages even when the root holds them. */
+  pages: Pages;
+}
+
+export const NOTHING_STORED: Stored = { rootText: null, revision: 0, pages: noPages() };
+
+export type EditsBy = <C extends Collection>(collection: C) => readonly EditOf<C>[];
+
+const NO_CHECK_PAGES: Pages["checks"] = [];
+
+/** The pages that have keys of their own. */
+const indexed = (pages: Pages): Pages =>
+  pages.checks.length > 1 ? pages : { ...pages, checks: NO_CHECK_PAGES };
+
+export function liveKeys({ index, pages }: Stored): Set<string> {
+  const own = indexed(pages);
+  const ids = COLLECTIONS.flatMap((name): readonly Page[] => own[name]).map((page) => page.id);
+  return new Set([...ids, ...(index === undefined ? [] : [index])].map(keyOf));
+}
+
+export const readPage = async <C extends Collection>(store: KeyValueStore, page: Page<C>) =>
+  page.records ?? decodePage(page, await store.getItem(keyOf(page.id)));
+
+/**
+ * Writes new pages and their index under fresh keys, then switches the root. Until the switch
+ * nothing that the old root refers to has changed; after it, `replaced` keys are free to delete.
+ */
+export async function commit(
+  store: KeyValueStore,
+  base: Stored,
+  preamble: Preamble,
+  editsBy: EditsBy,
+  onWritten?: (records: number) => Promise<void>
+): Promise<{ stored: Stored; replaced: string[] }> {
+  const revision = base.revision + 1;
+  const written: string[] = [];
+  let made = 0;
+  const freshId = () => `${revision}-${made++}`;
+  const write = (id: string, text: string) => {
+    written.push(keyOf(id));
+    return store.setItem(keyOf(id), text);
+  };
+  const shelf: PageShelf = {
+    read: (page) => readPage(store, page),
+    async add(text, count) {
+      const id = freshId();
+      await write(id, text);
+      await onWritten?.(count);
+      return id;
+    },
+  };
+
+  // Check pages are held back, because a lone one goes in the root.
+  const checkTexts = new Map<string, string>();
+  const checkShelf: PageShelf = {
+    ...shelf,
+    async add(text) {
+      const id = freshId();
+      checkTexts.set(id, text);
+      return id;
+    },
+  };
+
+  let rootText: string | undefined;
+  const pages = { ...base.pages };
+  const rewrite = async <C extends Collection>(name: C) => {
+    const target = name === "checks" ? checkShelf : shelf;
+    pages[name] = (await editPages(name, base.pages[name], editsBy(name), target)) as Pages[C];
+  };
+  let index = base.index;
+
+  try {
+    for (const name of COLLECTIONS) await rewrite(name);
+    const paged = pages.checks.length > 1;
+    if (paged) for (const [id, text] of checkTexts) await write(id, text);
+
+    const [before, after] = [indexed(base.pages), indexed(pages)];
+    if (COLLECTIONS.some((name) => before[name] !== after[name])) {
+      index = freshId();
+      await write(index, encodeIndex(after));
+    }
+    const checks = paged ? [] : (pages.checks[0]?.records ?? []);
+    const { settings, lastSequence } = preamble;
+    const root: Root = { revision, settings, lastSequence, index, checks };
+    rootText = encodeRoot(root);
+    await store.setItem(ROOT_KEY, rootText);
+  } catch (error) {
+    // A write can report failure after taking effect, so the root itself decides.
+    const switched = rootText !== undefined && (await store.getItem(ROOT_KEY)) === rootText;
+    if (!switched) {
+      await discard(store, written);
+      throw error;
+    }
+  }
+
+  const stored: Stored = { rootText: rootText ?? null, revision, index, pages };
+  if (index === base.index) return { stored, replaced: [] };
+  const live = liveKeys(stored);
+  return { stored, replaced: [...liveKeys(base)].filter((key) => !live.has(key)) };
+}
+
+/** Unused keys harm nothing, and the next sweep tries again, so failure here is not an error. */
+export async function discard(store: KeyValueStore, keys: readonly string[]): Promise<void> {
+  if (keys.length > 0) await store.multiRemove(keys).catch(() => undefined);
+}

@@ -1,0 +1,33 @@
+import { ROOT_KEY } from "./format";
+import type { WriteLock } from "./keyValue";
+
+// Tabs see each other's localStorage writes a moment late. The lock is held this long after the
+// last write, so that the next tab to take it reads the true root.
+const LINGER_MS = 250;
+
+let lease: Promise<() => void> | undefined;
+let linger: ReturnType<typeof setTimeout> | undefined;
+
+const acquire = () =>
+  new Promise<() => void>((granted, refused) => {
+    navigator.locks.request(ROOT_KEY, () => new Promise<void>(granted)).catch(refused);
+  });
+
+export const writeLock: WriteLock = async (work) => {
+  clearTimeout(linger);
+  const release = await (lease ??= acquire());
+  try {
+    return await work();
+  } finally {
+    linger = setTimeout(() => {
+      lease = undefined;
+      release();
+    }, LINGER_MS);
+  }
+};
+
+export function watchOtherWriters(onWrite: () => void): void {
+  window.addEventListener("storage", ({ key }) => {
+    if (key === ROOT_KEY) onWrite();
+  });
+}

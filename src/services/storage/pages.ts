@@ -1,0 +1,105 @@
+import type { EditOf } from "@/rules/draft";
+import { RESIDENT_KEY } from "@/rules/household";
+import type { Collection, Records } from "@/rules/model";
+
+const MAX_PAGE_RECORDS = 500;
+const MAX_PAGE_CHARACTERS = 300_000;
+
+/** A run of one collection's records, in sort order. A stored page is never changed. */
+export interface Page<C extends Collection = Collection> {
+  id: string;
+  /** The sort key of the first record, by which edits find their page. */
+  first: string;
+  count: number;
+  /** Present when the page is held in memory. */
+  records?: readonly Records[C][];
+}
+
+export type Pages = { [C in Collection]: readonly Page<C>[] };
+
+const inDateOrder = (day: string, sequence: number) =>
+  `${day}/${String(sequence).padStart(9, "0")}`;
+
+const SORT_KEY: { [C in Collection]: (record: Records[C]) => string } = {
+  ...RESIDENT_KEY,
+  purchases: (purchase) => inDateOrder(purchase.date, purchase.sequence),
+  confirmedChecks: (check) => inDateOrder(check.createdDate, check.sequence),
+};
+
+export const COLLECTIONS = Object.keys(SORT_KEY) as Collection[];
+
+export const noPages = (): Pages =>
+  Object.fromEntries(COLLECTIONS.map((name) => [name, []])) as unknown as Pages;
+
+export interface PageShelf {
+  read<C extends Collection>(page: Page<C>): Promise<readonly Records[C][]>;
+  /** Takes the JSON of a new page, and gives it an id. */
+  add(text: string, count: number): Promise<string>;
+}
+
+function pageFor(pages: readonly Page[], key: string): number {
+  let low = 0;
+  let high = pages.length - 1;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if ((pages[middle]?.first ?? "") <= key) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+async function cut<C extends Collection>(
+  collection: C,
+  records: readonly Records[C][],
+  size: number,
+  shelf: PageShelf
+): Promise<Page<C>[]> {
+  const pages: Page<C>[] = [];
+  for (let start = 0; start < records.length; start += size) {
+    const run = records.slice(start, start + size);
+    const text = JSON.stringify(run);
+    if (text.length > MAX_PAGE_CHARACTERS && run.length > 1) {
+      pages.push(...(await cut(collection, run, Math.ceil(run.length / 2), shelf)));
+    } else if (run[0]) {
+      const id = await shelf.add(text, run.length);
+      pages.push({ id, first: SORT_KEY[collection](run[0]), count: run.length, records: run });
+    }
+  }
+  return pages;
+}
+
+/** The pages after these edits. Only the pages that an edit touches are read or made anew. */
+export async function editPages<C extends Collection>(
+  collection: C,
+  pages: readonly Page<C>[],
+  edits: readonly EditOf<C>[],
+  shelf: PageShelf
+): Promise<readonly Page<C>[]> {
+  const keyOf = SORT_KEY[collection];
+  const touched = new Map<number, Map<string, Records[C] | undefined>>();
+  const note = (key: string, record?: Records[C]) => {
+    const at = pageFor(pages, key);
+    touched.set(at, (touched.get(at) ?? new Map()).set(key, record));
+  };
+  for (const { before, after } of edits) {
+    if (before) note(keyOf(before));
+    if (after) note(keyOf(after), after);
+  }
+
+  let result = pages;
+  // From the last page back, so that earlier positions stay true.
+  for (const [at, changes] of [...touched].sort((a, b) => b[0] - a[0])) {
+    const page = pages[at];
+    for (const record of page ? await shelf.read(page) : []) {
+      const key = keyOf(record);
+      if (!changes.has(key)) changes.set(key, record);
+    }
+    const records = [...changes.keys()].sort().flatMap((key) => changes.get(key) ?? []);
+    // The last page fills up, as ledgers grow at the end. Others split evenly, leaving room.
+    const evenSize = Math.ceil(records.length / Math.ceil(records.length / MAX_PAGE_RECORDS));
+    const size = at >= pages.length - 1 ? MAX_PAGE_RECORDS : evenSize;
+    const made = await cut(collection, records, size, shelf);
+    result = result.slice(0, at).concat(made, result.slice(at + 1));
+  }
+  return result;
+}

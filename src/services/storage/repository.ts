@@ -1,0 +1,198 @@
+import type { Edit, EditOf } from "@/rules/draft";
+import { toHousehold } from "@/rules/household";
+import type {
+  Collection,
+  Household,
+  Ledger,
+  Preamble,
+  Records,
+  Resident,
+  Snapshot,
+} from "@/rules/model";
+import {
+  commit,
+  discard,
+  type EditsBy,
+  liveKeys,
+  NOTHING_STORED,
+  readPage,
+  type Stored,
+} from "./commit";
+import { OutdatedError, UnreadableError } from "./errors";
+import { decodeIndex, decodeRoot, KEY_PREFIX, keyOf, ROOT_KEY } from "./format";
+import type { KeyValueStore, WriteLock } from "./keyValue";
+import { COLLECTIONS, noPages, type Page, type Pages } from "./pages";
+
+type PageReader<L extends Ledger> = (records: readonly Records[L][]) => Promise<void> | void;
+
+/** Calls take effect in the order in which they were made. */
+export interface Repository {
+  /** Everything but the ledgers. */
+  load(): Promise<Household>;
+  /** A ledger as it stands at this call, newest page first. Writes go on meanwhile. */
+  loadLedger<L extends Ledger>(ledger: L, onPage: PageReader<L>): Promise<void>;
+  /** Replaces all data, readable or not, wholly or not at all. */
+  save(snapshot: Snapshot, onProgress?: (fraction: number) => Promise<void>): Promise<void>;
+  /** Applies the edits wholly or not at all. */
+  transaction(preamble: Preamble, edits: readonly Edit[]): Promise<void>;
+  /** Every stored value as it is, for rescue by hand. */
+  dump(): Promise<Record<string, string | null>>;
+}
+
+/** `blank` gives the data of a new install. */
+export function createRepository(
+  store: KeyValueStore,
+  lock: WriteLock,
+  blank: () => Snapshot
+): Repository {
+  /** Nothing until a load succeeds, which keeps transactions away from unreadable data. */
+  let stored: Stored | undefined;
+  let swept = false;
+  let ledgerReaders = 0;
+  let keptForReaders: string[] = [];
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function inTurn<T>(work: () => Promise<T>): Promise<T> {
+    const turn = queue.then(work);
+    queue = turn.catch(() => undefined);
+    return turn;
+  }
+
+  const ownKeys = async () =>
+    (await store.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+
+  async function release(keys: readonly string[]) {
+    keptForReaders = keptForReaders.concat(keys);
+    if (ledgerReaders === 0) await discard(store, keptForReaders.splice(0));
+  }
+
+  async function current(): Promise<Stored> {
+    if (!stored) throw new UnreadableError("It has not been read.");
+    if ((await store.getItem(ROOT_KEY)) !== stored.rootText) throw new OutdatedError();
+    return stored;
+  }
+
+  /** A page can vanish because another copy of the app replaced it, which is not damage. */
+  async function explain(error: unknown, rootText: string | null | undefined): Promise<never> {
+    if ((await store.getItem(ROOT_KEY)) !== rootText) throw new OutdatedError();
+    throw error;
+  }
+
+  async function readHousehold(rootText: string | null): Promise<Household> {
+    const root = decodeRoot(rootText);
+    const pages: Pages =
+      root.index === undefined ? noPages() : decodeIndex(await store.getItem(keyOf(root.index)));
+    if (root.checks.length > 0) {
+      pages.checks = [{ id: "root", first: "", count: root.checks.length, records: root.checks }];
+    }
+    const hold = async <C extends Resident>(name: C) => {
+      const list: readonly Page<C>[] = pages[name];
+      const runs = list.map(async (page) => (page.records = await readPage(store, page)));
+      return (await Promise.all(runs)).flat() as Records[C][];
+    };
+    const [items, stocks, shops, checks, receipt] = await Promise.all([
+      hold("items"),
+      hold("stocks"),
+      hold("shops"),
+      hold("checks"),
+      hold("receipt"),
+    ]);
+    stored = { rootText, revision: root.revision, index: root.index, pages };
+    return toHousehold({ ...root, items, stocks, shops, checks, receipt });
+  }
+
+  /** A root comes before any page, so pages with no root always mean that it was lost. */
+  async function rooted(base: Stored): Promise<Stored> {
+    if (base.rootText !== null) return base;
+    stored = (await commit(store, base, blank(), () => [])).stored;
+    return stored;
+  }
+
+  async function sweep(base: Stored) {
+    const live = liveKeys(base).add(ROOT_KEY);
+    await release((await ownKeys()).filter((key) => !live.has(key)));
+  }
+
+  return {
+    load: () =>
+      inTurn(async () => {
+        stored = undefined;
+        const rootText = await store.getItem(ROOT_KEY);
+        if (rootText === null && (await ownKeys()).length === 0) {
+          stored = NOTHING_STORED;
+          return toHousehold(blank());
+        }
+        return readHousehold(rootText).catch((error: unknown) => explain(error, rootText));
+      }),
+
+    async loadLedger<L extends Ledger>(ledger: L, onPage: PageReader<L>) {
+      const { pages } = await inTurn(async () => {
+        const base = await current();
+        ledgerReaders += 1;
+        return base;
+      });
+      try {
+        const list: readonly Page<L>[] = pages[ledger];
+        for (const page of [...list].reverse()) {
+          const records = await readPage(store, page).catch((error: unknown) =>
+            inTurn(() => explain(error, stored?.rootText))
+          );
+          await onPage(records);
+        }
+      } finally {
+        ledgerReaders -= 1;
+        await release([]);
+      }
+    },
+
+    transaction: (preamble, edits) =>
+      inTurn(() =>
+        lock(async () => {
+          const base = await rooted(await current());
+          // Pages left by a save that was cut short go before more room is needed.
+          if (!swept) await sweep(base);
+          swept = true;
+          const editsBy = ((name) => edits.filter((edit) => edit.collection === name)) as EditsBy;
+          const done = await commit(store, base, preamble, editsBy);
+          stored = done.stored;
+          await release(done.replaced);
+        })
+      ),
+
+    save: (snapshot, onProgress) =>
+      inTurn(() =>
+        lock(async () => {
+          const keys = await ownKeys();
+          if (keys.length === 0) await rooted(NOTHING_STORED);
+          // The old root may be unreadable, so the keys themselves say which ids are taken.
+          const revision = keys.reduce(
+            (highest, key) => Math.max(highest, parseInt(key.slice(KEY_PREFIX.length), 10) || 0),
+            stored?.revision ?? 0
+          );
+          const total = COLLECTIONS.reduce((sum, name) => sum + snapshot[name].length, 0);
+          let written = 0;
+          const editsBy = <C extends Collection>(collection: C) =>
+            (snapshot[collection] as readonly Records[C][]).map((after): EditOf<C> => ({
+              collection,
+              after,
+            }));
+          const done = await commit(
+            store,
+            { ...NOTHING_STORED, revision },
+            snapshot,
+            editsBy,
+            async (count) => onProgress?.((written += count) / total)
+          );
+          stored = done.stored;
+          await sweep(stored).catch(() => undefined);
+        })
+      ),
+
+    dump: () =>
+      inTurn(async () => {
+        const values: Record<string, string | null> = {};
+        for (const key of await ownKeys()) values[key] = await store.getItem(key).catch(() => null);
+        return values;
+      }),
+  };
+}

@@ -1,0 +1,220 @@
+import { createStore } from "zustand/vanilla";
+import { rollOver } from "@/rules/confirm";
+import { dayOf } from "@/rules/days";
+import { Draft, type Rule } from "@/rules/draft";
+import { toHousehold } from "@/rules/household";
+import type { Household, Snapshot } from "@/rules/model";
+import { reversed, stepOf, takeBack } from "@/rules/undo";
+import { OutdatedError, UnreadableError } from "@/services/storage/errors";
+import type { Repository } from "@/services/storage/repository";
+import { HistoryIndex } from "./historyIndex";
+import { nextTask, pacer } from "./slices";
+import type { Notice, ShopperState } from "./state";
+
+export interface EngineServices {
+  repository: Repository;
+  /** The data of a new install. */
+  blank: () => Snapshot;
+  now: () => Date;
+  newId: () => string;
+  reportFault: (error: unknown) => void;
+}
+
+const NOT_SAVED =
+  "That could not be saved, so it was taken back. Storage may be full: free some space, or back up and delete old history.";
+const CHANGED_ELSEWHERE = "This data changed in another tab, so that was not saved. Try it again.";
+
+interface Unsaved {
+  draft: Draft;
+  settle: (saved: boolean) => void;
+}
+
+/** Runs rules, shows their result at once, and saves it behind the screen. */
+export function createEngine({ repository, blank, now, newId, reportFault }: EngineServices) {
+  const store = createStore<ShopperState>(() => ({
+    status: "opening",
+    household: toHousehold(blank()),
+    today: dayOf(now()),
+    history: { index: new HistoryIndex() },
+  }));
+  const { getState, setState } = store;
+
+  let unsaved: Unsaved[] = [];
+  /** Saving, loading and replacing take turns. */
+  let turn: Promise<unknown> = Promise.resolve();
+  let indexing: Promise<void> = Promise.resolve();
+  let reopening: Promise<void> | undefined;
+
+  function inTurn<T>(work: () => Promise<T>): Promise<T> {
+    const mine = turn.then(work);
+    turn = mine.catch(() => undefined);
+    return mine;
+  }
+
+  const notify = (notice: Notice | undefined) => setState({ notice });
+
+  /** Goes back to the last saved state, dropping every change made since. */
+  function dropUnsaved(message: string): void {
+    const [oldest] = unsaved;
+    if (!oldest) return;
+    const { index } = getState().history;
+    index.apply(reversed(unsaved.flatMap(({ draft }) => draft.edits)));
+    const notice = { message, isError: true };
+    setState({ household: oldest.draft.original, history: { index }, undo: undefined, notice });
+    for (const { settle } of unsaved.splice(0)) settle(false);
+  }
+
+  function onReadFault(error: unknown): void {
+    if (error instanceof OutdatedError) return void open();
+    reportFault(error);
+    const fault = error instanceof UnreadableError ? error.message : "Storage did not answer.";
+    setState({ status: "unreadable", fault, undo: undefined, notice: undefined });
+  }
+
+  async function buildIndex(index: HistoryIndex): Promise<void> {
+    const pause = pacer();
+    const isCurrent = () => getState().history.index === index;
+    const publish = () => isCurrent() && setState({ history: { index } });
+    let firstPage = true;
+    try {
+      await repository.loadLedger("purchases", async (page) => {
+        if (!isCurrent()) return;
+        // The first page waits for Home to paint, and is all that History needs to open.
+        if (firstPage) await nextTask();
+        index.addStoredPage(page);
+        if (firstPage) publish();
+        firstPage = false;
+        await pause();
+      });
+      index.finishLoading();
+      publish();
+    } catch (error) {
+      if (isCurrent()) onReadFault(error);
+    }
+  }
+
+  function adopt(household: Household): void {
+    dropUnsaved(CHANGED_ELSEWHERE);
+    const index = new HistoryIndex();
+    const notice = getState().notice?.isError ? getState().notice : undefined;
+    setState({ status: "ready", household, history: { index }, undo: undefined, notice });
+    indexing = buildIndex(index);
+    keepUp();
+  }
+
+  /** Loads the stored data, at start and whenever another tab has changed it. */
+  function open(): Promise<void> {
+    return (reopening ??= inTurn(async () => {
+      reopening = undefined;
+      await repository.load().then(adopt, onReadFault);
+    }));
+  }
+
+  async function flush(): Promise<void> {
+    const batch = [...unsaved];
+    const latest = batch.at(-1);
+    if (!latest) return;
+    try {
+      const edits = batch.flatMap(({ draft }) => draft.edits);
+      await repository.transaction(latest.draft.household, edits);
+      unsaved = unsaved.slice(batch.length);
+      for (const { settle } of batch) settle(true);
+    } catch (error) {
+      dropUnsaved(error instanceof OutdatedError ? CHANGED_ELSEWHERE : NOT_SAVED);
+      if (error instanceof OutdatedError || error instanceof UnreadableError) onReadFault(error);
+      else reportFault(error);
+    }
+  }
+
+  /** Resolves to whether the change was saved. `extras` is published along with it. */
+  function run<T>(rule: Rule<T>, extras: (draft: Draft, result: T) => Partial<ShopperState>) {
+    const { status, household, today, history } = getState();
+    if (status !== "ready") return Promise.resolve(false);
+    const draft = new Draft(household, { today, now: now().toISOString(), newId });
+    const result = rule(draft);
+    if (!draft.changed) return Promise.resolve(true);
+
+    const saved = new Promise<boolean>((settle) => unsaved.push({ draft, settle }));
+    setState({
+      household: draft.household,
+      history: history.index.apply(draft.edits) ? { index: history.index } : history,
+      ...extras(draft, result),
+    });
+    // The wait lets the screen paint first.
+    if (unsaved.length === 1) void inTurn(nextTask);
+    void inTurn(flush);
+    return saved;
+  }
+
+  /** Reads the clock, and rolls over if the date has moved on. */
+  function keepUp(): void {
+    setState({ today: dayOf(now()) });
+    void run(rollOver, () => ({ undo: undefined, notice: undefined }));
+  }
+
+  function keepUpIfNewDay(): void {
+    if (dayOf(now()) !== getState().today) keepUp();
+  }
+
+  return {
+    store,
+    repository,
+    open,
+    keepUp,
+    keepUpIfNewDay,
+    notify,
+
+    /** A change that the shopper can undo. The rule says what it did. */
+    act(rule: Rule<string | Notice>, { extendUndo = false } = {}): Promise<boolean> {
+      keepUpIfNewDay();
+      return run(rule, (draft, said) => {
+        const notice = typeof said === "string" ? { message: said } : said;
+        const earlier = extendUndo ? (getState().undo?.steps ?? []) : [];
+        return {
+          undo: { message: notice.message, steps: [...earlier, stepOf(draft)] },
+          notice: { ...notice, undoable: true },
+        };
+      });
+    },
+
+    /** A change with no undo, which the shopper has confirmed or can simply edit again. */
+    settle(rule: Rule<string>): Promise<boolean> {
+      keepUpIfNewDay();
+      return run(rule, (_, message) => ({ undo: undefined, notice: { message } }));
+    },
+
+    /** A change that the shopper did not ask for. It leaves the toast and the undo alone. */
+    quietly: (rule: Rule): Promise<boolean> => run(rule, () => ({})),
+
+    undo(): Promise<boolean> {
+      keepUpIfNewDay();
+      const { steps = [], message } = getState().undo ?? {};
+      return run(
+        (draft) => [...steps].reverse().forEach((step) => takeBack(draft, step)),
+        () => ({ undo: undefined, notice: { message: `Undone: ${message}` } })
+      );
+    },
+
+    /** Replaces all data. Rejects, with nothing changed, when it cannot be saved. */
+    replaceAll: (snapshot: Snapshot, onProgress?: (fraction: number) => void): Promise<void> =>
+      inTurn(async () => {
+        const pause = pacer();
+        await repository.save(snapshot, (fraction) => {
+          onProgress?.(fraction);
+          return pause();
+        });
+        adopt(toHousehold(snapshot));
+      }),
+
+    /** Runs `read` at a moment when the screen's state and the stored one are the same. */
+    async whenSaved<T>(read: () => T): Promise<T> {
+      let awaited;
+      while (awaited !== turn) await (awaited = turn);
+      return read();
+    },
+
+    whenIndexed: (): Promise<void> => indexing,
+  };
+}
+
+export type Engine = ReturnType<typeof createEngine>;

@@ -1,0 +1,32 @@
+import type { Day, Household } from "@/rules/model";
+import type { Step } from "@/rules/undo";
+import type { HistoryIndex } from "./historyIndex";
+
+export interface Notice {
+  message: string;
+  /** An error stays until it is dismissed. */
+  isError?: boolean;
+  /** Whether the toast offers the current undo. */
+  undoable?: boolean;
+  /** Offers to correct this item's stock, or with an empty id to open the Stock tab. */
+  correctItemId?: string;
+}
+
+export interface Undo {
+  message: string;
+  /** Oldest first. */
+  steps: readonly Step[];
+}
+
+export interface ShopperState {
+  status: "opening" | "ready" | "unreadable";
+  /** Why the data cannot be read. */
+  fault?: string;
+  household: Household;
+  today: Day;
+  /** A new object whenever the index has changed. */
+  history: { index: HistoryIndex };
+  /** The last change, for as long as nothing has come after it. */
+  undo?: Undo;
+  notice?: Notice;
+}
