@@ -16,19 +16,28 @@ export interface SuggestionBasis {
   size: number;
 }
 
+/** How finely use was measured. */
+export type Grain = "fractions" | "wholeUnits" | "purchases";
+
 export interface UseEvidence {
   spans: Span[];
   basis: SuggestionBasis;
+  grain: Grain;
 }
 
 const PURCHASES_READ = 120;
 const PURCHASE_GAPS = 8;
-/** Closer counts are joined, so that a rough count or a "That's right" cancels out. */
-const SPAN_DAYS = { preferred: 28, shortest: 14 };
+/**
+ * Close counts are joined, so that a rough count or a "That's right" cancels out. The first of
+ * these lengths that gives two spans is used.
+ */
+const SPAN_DAYS = [28, 14, 7];
 /** Reading stops once both are reached, so that old habits fade. */
 const ENOUGH = { days: 140, spans: 4 };
 /** Counts that cover less than this say less than purchases do. */
 const FEWEST_COUNTED_DAYS = 21;
+/** After this long with no count, a full set of newer purchases takes over. */
+const COUNTS_LAPSE_DAYS = 90;
 
 export function totalOf(spans: readonly Span[]): Span {
   const total = { units: 0, days: 0, ranOut: true };
@@ -53,44 +62,51 @@ function daysAtHome(from: Day, to: Day, absences: readonly DayRange[]): number {
   return days;
 }
 
-function spanBetween(
-  start: Count,
-  end: Count,
-  purchases: readonly Purchase[],
-  absences: readonly DayRange[]
-): Span {
-  let units = start.quantity - end.quantity;
-  let firstBought = end.date;
-  for (const { sequence, quantity, date } of purchases) {
-    if (sequence <= start.sequence || sequence >= end.sequence) continue;
-    units += quantity;
-    if (date < firstBought) firstBought = date;
-  }
-  // Nothing is used while the cupboard is empty.
-  const from = start.quantity === 0 ? laterDay(start.date, firstBought) : start.date;
-  const days = daysAtHome(from, end.date, absences);
-  return { units: withoutFloatError(units), days, ranOut: end.quantity === 0 };
-}
-
-function fromCounts(
+/** One span for each pair of neighbouring counts, newest first. A miscount can make one negative. */
+function betweenCounts(
   counts: readonly Count[],
   purchases: readonly Purchase[],
-  absences: readonly DayRange[],
-  spanDays: number
-): UseEvidence {
-  const [latest, ...earlier] = [...counts].reverse();
+  absences: readonly DayRange[]
+): Span[] {
+  const oldest = counts[0]?.sequence ?? Infinity;
+  const unplaced = purchases
+    .filter((purchase) => purchase.sequence > oldest)
+    .sort((a, b) => b.sequence - a.sequence);
+  const spans: Span[] = [];
+  let placed = 0;
+  let end: Count | undefined;
+  for (const start of [...counts].reverse()) {
+    let bought = 0;
+    let firstBought = end?.date ?? start.date;
+    let purchase = unplaced[placed];
+    while (purchase && purchase.sequence > start.sequence) {
+      bought += purchase.quantity;
+      firstBought = earlierDay(firstBought, purchase.date);
+      purchase = unplaced[++placed];
+    }
+    if (end) {
+      // Nothing is used while the cupboard is empty.
+      const from = start.quantity === 0 ? laterDay(start.date, firstBought) : start.date;
+      const units = start.quantity + bought - end.quantity;
+      spans.push({ units, days: daysAtHome(from, end.date, absences), ranOut: end.quantity === 0 });
+    }
+    end = start;
+  }
+  return spans;
+}
+
+function joinSteps(steps: readonly Span[], spanDays: number): Omit<UseEvidence, "grain"> {
   const spans: Span[] = [];
   const basis: SuggestionBasis = { kind: "counts", size: 0 };
-  if (!latest) return { spans, basis };
-
-  let end = latest;
-  for (const [index, start] of earlier.entries()) {
-    const span = spanBetween(start, end, purchases, absences);
-    const complete = span.days >= spanDays && span.units > 0;
-    if (!complete && start.quantity > 0 && index < earlier.length - 1) continue;
-    end = start;
-    if (span.days <= 0 || span.units <= 0) continue;
-    spans.push(span);
+  let open: Span = { units: 0, days: 0, ranOut: false };
+  for (const [index, step] of steps.entries()) {
+    open.units += step.units;
+    open.days += step.days;
+    open.ranOut ||= step.ranOut && step.days > 0;
+    const needed = index === steps.length - 1 ? spanDays / 2 : spanDays;
+    if (open.days < needed || withoutFloatError(open.units) <= 0) continue;
+    spans.push(open);
+    open = { units: 0, days: 0, ranOut: false };
     basis.size = index + 2;
     if (spans.length >= ENOUGH.spans && totalOf(spans).days >= ENOUGH.days) break;
   }
@@ -123,7 +139,14 @@ function fromPurchases(
     next = purchase;
     units = 0;
   }
-  return { spans, basis };
+  return { spans, basis, grain: "purchases" };
+}
+
+function stillCounted(counts: readonly Count[], purchases: readonly Purchase[]): boolean {
+  const last = counts.at(-1);
+  if (!last || counts.length < 2) return false;
+  const since = (purchase?: Purchase) => (purchase ? daysBetween(last.date, purchase.date) : 0);
+  return since(purchases[PURCHASE_GAPS]) <= 0 || since(purchases[0]) <= COUNTS_LAPSE_DAYS;
 }
 
 /** Spans of use, newest first: from counts while they are enough and current, else purchases. */
@@ -134,14 +157,14 @@ export function gatherEvidence(stock: Stock, history: readonly Purchase[]): UseE
   const firstUnread = history[PURCHASES_READ]?.sequence ?? -Infinity;
   const counts = (stock.counts ?? []).filter((count) => count.sequence > firstUnread);
 
-  const lastCounted = counts.at(-1)?.date ?? "";
-  const bought = fromPurchases(counts, purchases, absences);
-  const oldestBought = purchases[bought.basis.size - 1]?.date ?? "";
-  if (bought.spans.length === PURCHASE_GAPS && lastCounted < oldestBought) return bought;
+  const steps = stillCounted(counts, purchases) ? betweenCounts(counts, purchases, absences) : [];
+  if (totalOf(steps).days < FEWEST_COUNTED_DAYS) return fromPurchases(counts, purchases, absences);
 
-  let counted = fromCounts(counts, purchases, absences, SPAN_DAYS.preferred);
-  if (counted.spans.length === 1) {
-    counted = fromCounts(counts, purchases, absences, SPAN_DAYS.shortest);
+  const whole = counts.every((count) => Number.isInteger(count.quantity));
+  const grain = whole ? "wholeUnits" : "fractions";
+  for (const spanDays of SPAN_DAYS) {
+    const counted = joinSteps(steps, spanDays);
+    if (counted.spans.length >= 2) return { ...counted, grain };
   }
-  return totalOf(counted.spans).days >= FEWEST_COUNTED_DAYS ? counted : bought;
+  return { spans: [], basis: { kind: "counts", size: 0 }, grain };
 }

@@ -3,7 +3,7 @@ import { dailyRate } from "./estimate";
 import { updateItem } from "./items";
 import { RATE_RANGE } from "./limits";
 import type { Item, Purchase, Stock } from "./model";
-import { gatherEvidence, type Span, type SuggestionBasis, totalOf } from "./spans";
+import { gatherEvidence, type Grain, type Span, type SuggestionBasis, totalOf } from "./spans";
 import { describeRate } from "./wording";
 
 export interface RateSuggestion {
@@ -17,8 +17,10 @@ const ODD = { fromNeighbour: 1.5, fromMedian: 3 };
 /** Differences are logs of ratios, so that twice and half as fast are equally far. */
 const SMALLEST_DIFFERENCE = 0.15;
 const SMALLEST_CHANGE_OF_MIND = 0.25;
-/** How far chance alone can move one week of counted use, and one gap between purchases. */
-const CHANCE = { week: 0.7, gap: 0.5 };
+/** How far chance can move one counted week, one unit counted whole, and one purchase gap. */
+const CHANCE = { week: 0.7, wholeUnit: 1.5, gap: 0.5 };
+/** How many standard errors a difference must be, when the spans are scattered. */
+const STANDARD_ERRORS = 2;
 /** The share of the margin that must remain when any one span is left out. */
 const SHARE_WITHOUT_ONE = 0.5;
 
@@ -40,21 +42,36 @@ function withoutOddSpans(spans: Span[]): Span[] {
   return spans.filter((span) => rateOver(span) >= slowest && rateOver(span) <= fastest);
 }
 
-/** The difference that counts as clear. It narrows as evidence gathers. */
-function marginFor(spans: readonly Span[], kind: SuggestionBasis["kind"]): number {
-  const chance =
-    kind === "counts"
-      ? CHANCE.week / Math.sqrt(totalOf(spans).days / 7)
-      : CHANCE.gap / Math.sqrt(spans.length);
-  return Math.max(SMALLEST_DIFFERENCE, chance);
+/** The standard error of the pooled rate, as a share of it. */
+function scatterOf(spans: readonly Span[], total: Span): number {
+  if (spans.length < 2) return 0;
+  const rate = rateOver(total);
+  let squares = 0;
+  for (const { units, days } of spans) squares += (units - rate * days) ** 2;
+  return Math.sqrt((squares * spans.length) / (spans.length - 1)) / total.units;
 }
 
-function differsClearly(spans: readonly Span[], kind: SuggestionBasis["kind"], rate: number) {
+/** The difference that counts as clear. It narrows as evidence gathers. */
+function marginFor(spans: readonly Span[], grain: Grain): number {
+  const total = totalOf(spans);
+  const chance =
+    grain === "purchases"
+      ? CHANCE.gap / Math.sqrt(spans.length)
+      : CHANCE.week / Math.sqrt(total.days / 7);
+  return Math.max(
+    SMALLEST_DIFFERENCE,
+    chance,
+    grain === "wholeUnits" ? CHANCE.wholeUnit / Math.sqrt(total.units) : 0,
+    STANDARD_ERRORS * scatterOf(spans, total)
+  );
+}
+
+function differsClearly(spans: readonly Span[], grain: Grain, rate: number) {
   const faster = rateOver(totalOf(spans)) > rate;
   const clears = (some: readonly Span[], share: number) => {
     const total = totalOf(some);
     const difference = Math.log(rateOver(total) / rate);
-    const margin = marginFor(some, kind) * share;
+    const margin = marginFor(some, grain) * share;
     return faster ? difference > margin : !total.ranOut && -difference > margin;
   };
   const without = (left: Span) => spans.filter((span) => span !== left);
@@ -72,14 +89,14 @@ export function suggestRate(
   purchases: readonly Purchase[]
 ): RateSuggestion | undefined {
   if (!item.active) return undefined;
-  const { spans: gathered, basis } = gatherEvidence(stock, purchases);
+  const { spans: gathered, basis, grain } = gatherEvidence(stock, purchases);
   const spans = withoutOddSpans(withoutSlowRunOuts(gathered));
-  if (spans.length < 2 || !differsClearly(spans, basis.kind, dailyRate(item))) return undefined;
+  if (spans.length < 2 || !differsClearly(spans, grain, dailyRate(item))) return undefined;
 
   const rate = rateOver(totalOf(spans));
   if (stock.dismissedRate !== undefined) {
     const moved = Math.abs(Math.log(rate / stock.dismissedRate));
-    if (moved <= Math.max(SMALLEST_CHANGE_OF_MIND, marginFor(spans, basis.kind))) return undefined;
+    if (moved <= Math.max(SMALLEST_CHANGE_OF_MIND, marginFor(spans, grain))) return undefined;
   }
 
   const exact = item.consumptionMode === "daysPerUnit" ? 1 / rate : rate * item.usesPerUnit;

@@ -132,6 +132,11 @@ describe("from counts", () => {
     expect(daysFor(monthly(9, 7.5, 60, 4.5, 3, 1.5))).toBe(20);
   });
 
+  test("a few units counted whole could be chance, but fractions could not", () => {
+    expect(suggest([count(0, 3), count(20, 2), count(40, 1)])).toBeUndefined();
+    expect(daysFor([count(0, 3.5), count(20, 2.5), count(40, 1.5)])).toBe(20);
+  });
+
   test("days away are left out", () => {
     const events = [count(0, 9), count(60, 6), count(120, 3)];
     expect(daysFor(events)).toBe(20);
