@@ -1,0 +1,26 @@
+import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
+import { Refusal } from "@/rules/work";
+import { discardTempFile } from "./tempFiles";
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+type Contents = Pick<Blob, "size" | "arrayBuffer">;
+
+/** Makes `pickFile` from a platform's way to open what the picker hands back. */
+export const filePicker = (open: (asset: DocumentPickerAsset) => Contents | undefined) =>
+  async function pickFile(
+    maxBytes: number
+  ): Promise<{ name: string; bytes: Uint8Array } | undefined> {
+    // Any type, because Android's file providers disagree on what a CSV file is.
+    const asset = (await getDocumentAsync({ type: "*/*", base64: false })).assets?.[0];
+    const contents = asset && open(asset);
+    if (!asset || !contents) return undefined;
+    try {
+      if (contents.size > maxBytes) {
+        throw new Refusal(`This file is over the limit of ${maxBytes / BYTES_PER_MEGABYTE} MB.`);
+      }
+      return { name: asset.name, bytes: new Uint8Array(await contents.arrayBuffer()) };
+    } finally {
+      discardTempFile(asset.uri);
+    }
+  };

@@ -1,0 +1,3 @@
+export function discardTempFile(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
