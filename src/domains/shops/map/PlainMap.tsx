@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { offsetOf, placeAt, placesInView } from "@/rules/mercator";
+import { SIZE } from "@/theme";
+import { DraggablePin } from "./DraggablePin";
+import { GroundGrid } from "./GroundGrid";
+import type { GroundProps } from "./mapProps";
+import { PlainPin } from "./PlainPin";
+import { ScaleBar } from "./ScaleBar";
+
+const MAX_PINS = 100;
+/** With more pins than this in view, their names would cover each other. */
+const MAX_NAMED_PINS = 8;
+const PAN_SLOP = 8;
+
+/** Pins drawn to scale on a bare ground, for where there is no street map. */
+export function PlainMap({ pins, zoom, focus, extent, onPressPin, onMovePin }: GroundProps) {
+  const [panned, setPanned] = useState({ from: focus, centre: focus });
+  const [panning, setPanning] = useState(false);
+  const centreOf = ({ from, centre }: typeof panned) => (from === focus ? centre : focus);
+  const view = { centre: centreOf(panned), zoom };
+
+  const pan = Gesture.Pan()
+    .withTestId("map-pan")
+    .runOnJS(true)
+    .onStart(() => setPanning(true))
+    .onChange(({ changeX, changeY }) =>
+      setPanned((last) => ({
+        from: focus,
+        centre: placeAt({ centre: centreOf(last), zoom }, { x: -changeX, y: -changeY }),
+      }))
+    )
+    .onFinalize(() => setPanning(false));
+  // In a form, a drag that starts upright scrolls the form, which the map would otherwise trap.
+  if (onMovePin) pan.activeOffsetX([-PAN_SLOP, PAN_SLOP]).failOffsetY([-PAN_SLOP, PAN_SLOP]);
+  else pan.minDistance(PAN_SLOP);
+
+  const withMargin = { width: extent.width + SIZE.touch, height: extent.height + 2 * SIZE.touch };
+  const visible = placesInView(view, withMargin, pins, MAX_PINS);
+
+  return (
+    <GestureDetector gesture={pan} touchAction={onMovePin ? "pan-y" : "none"}>
+      <View style={StyleSheet.absoluteFill} collapsable={false}>
+        <GroundGrid extent={extent} shift={offsetOf(view, focus)} />
+        <ScaleBar view={view} />
+        {/* A pin moves with the ground, so a pan that began on one would end as a click on it. */}
+        <View style={[StyleSheet.absoluteFill, panning && styles.untouchable]}>
+          {visible.map(({ place: { id, name }, offset }) =>
+            onMovePin ? (
+              <DraggablePin
+                key={id}
+                name={name}
+                offset={offset}
+                extent={extent}
+                onDrop={(dropped) => onMovePin(placeAt(view, dropped))}
+              />
+            ) : (
+              <PlainPin
+                key={id}
+                name={name}
+                offset={offset}
+                extent={extent}
+                named={visible.length <= MAX_NAMED_PINS}
+                onPress={() => onPressPin?.(id)}
+              />
+            )
+          )}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: "none" } });

@@ -1,0 +1,104 @@
+import { useEffect, useMemo, useState } from "react";
+import { Pressable, View } from "react-native";
+import { Icon } from "@/components/Icon";
+import { Label } from "@/components/Label";
+import type { Position } from "@/rules/model";
+import { watchOnline } from "@/services/connectivity";
+import { RADIUS, SIZE, SPACE, themed } from "@/theme";
+import type { ShopMapProps } from "./mapProps";
+import { PlainMap } from "./PlainMap";
+import { type Streets, streets } from "./streets";
+import { useMapFocus } from "./useMapFocus";
+
+const GROUND_HEIGHT = 184;
+const OFFLINE: Streets = { missing: "Map unavailable offline" };
+
+export function ShopMap({ pins, zoom, onPressPin, onMovePin }: ShopMapProps) {
+  const styles = useStyles();
+  const [online, setOnline] = useState(true);
+  useEffect(() => watchOnline(setOnline), []);
+  const [width, setWidth] = useState(0);
+  const extent = useMemo(() => ({ width, height: GROUND_HEIGHT }), [width]);
+  const { focus, focusNext, noteDrop } = useMapFocus(pins);
+
+  const available = online ? streets : OFFLINE;
+  const Ground = "Map" in available ? available.Map : PlainMap;
+  const dropPin = (position: Position) => {
+    noteDrop(position);
+    onMovePin?.(position);
+  };
+
+  return (
+    <View style={styles.card} testID="shop-map">
+      <View
+        testID="map-ground"
+        style={styles.ground}
+        // A hidden tab measures 0, which must not unmount the map and lose its place.
+        onLayout={({ nativeEvent: { layout } }) => setWidth((last) => layout.width || last)}
+      >
+        {!focus && (
+          <Label color="secondary" center>
+            No location to show yet
+          </Label>
+        )}
+        {focus && width > 0 && (
+          <>
+            <Ground
+              pins={pins}
+              zoom={zoom}
+              focus={focus}
+              extent={extent}
+              onPressPin={onPressPin}
+              onMovePin={onMovePin && dropPin}
+            />
+            <Pressable
+              role="button"
+              aria-label={pins.length > 1 ? "Show the next shop" : "Centre on the pin"}
+              onPress={focusNext}
+              style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+            >
+              <Icon name={pins.length > 1 ? "play-skip-forward-outline" : "locate-outline"} />
+            </Pressable>
+          </>
+        )}
+      </View>
+      {"missing" in available && (
+        <Label type="meta" color="secondary" style={styles.caption} aria-live="polite">
+          {available.missing}
+        </Label>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  card: {
+    alignSelf: "stretch",
+    overflow: "hidden",
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  ground: {
+    height: GROUND_HEIGHT,
+    overflow: "hidden",
+    justifyContent: "center",
+    backgroundColor: colors.fill,
+  },
+  button: {
+    position: "absolute",
+    top: SPACE.sm,
+    right: SPACE.sm,
+    width: SIZE.touch,
+    height: SIZE.touch,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  pressed: { backgroundColor: colors.line },
+  caption: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+}));
