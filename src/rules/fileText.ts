@@ -1,0 +1,15 @@
+import { Refusal } from "./work";
+
+export const inMegabytes = (bytes: number): string => `${bytes / (1024 * 1024)} MB`;
+
+/** `advice` is what the shopper is told when the bytes are not UTF-8. */
+export function fileText(bytes: Uint8Array, maxBytes: number, advice: string): string {
+  if (bytes.length > maxBytes) {
+    throw new Refusal(`This file is larger than the limit of ${inMegabytes(maxBytes)}.`);
+  }
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    throw new Refusal(advice);
+  }
+}
