@@ -48,6 +48,8 @@ const rate = z
 
 const price = decimal({ min: 0, max: MAX_PRICE });
 
+export const CONSUMPTION_MODES = ["daysPerUnit", "usesPerDay"] as const;
+
 export const FIELD = {
   name: text({ min: 1, max: MAX_NAME_LENGTH }),
   category: text({ min: 0, max: MAX_NAME_LENGTH }),

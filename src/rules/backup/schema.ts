@@ -2,7 +2,7 @@ import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import * as z from "zod/mini";
 import { isDay } from "../days";
-import { FIELD, whole } from "../fields";
+import { CONSUMPTION_MODES, FIELD, whole } from "../fields";
 import { KEPT_ABSENCES, KEPT_COUNTS, MAX_BOUGHT } from "../limits";
 
 export const BACKUP_VERSION = 1;
@@ -89,7 +89,7 @@ export const RECORD_SCHEMA = {
     name: FIELD.name,
     category: z.optional(FIELD.category),
     imageUri,
-    consumptionMode: oneOf("daysPerUnit", "usesPerDay"),
+    consumptionMode: oneOf(...CONSUMPTION_MODES),
     consumptionValue: FIELD.consumptionValue,
     usesPerUnit: z._default(FIELD.usesPerUnit, 1),
     unitLabel: FIELD.unitLabel,
