@@ -38,7 +38,7 @@ export class Draft {
   }
 
   get changed(): boolean {
-    return this.edits.length > 0 || this.household.settings !== this.original.settings;
+    return this.household !== this.original;
   }
 
   nextSequence(): number {
@@ -67,6 +67,8 @@ export class Draft {
   /** Ledgers are not in the household, so rules log their edits directly. */
   log<C extends Collection>(edit: EditOf<C>): void {
     this.edits.push(edit as Edit);
+    // Any edit makes a new household, so that identity tells whether anything has changed.
+    if (this.household === this.original) this.household = { ...this.original };
   }
 
   private writable<C extends Resident>(collection: C): Map<string, Records[C]> {

@@ -46,3 +46,10 @@ export function describeTally({ count, cents, unpriced }: Tally, currency: strin
     ? `${unpriced} unpriced`
     : `${formatCents(cents, currency)} + ${unpriced} unpriced`;
 }
+
+/** "2 × $6.40", "2 × no price" */
+export const describeQuantityAndPrice = (
+  { quantity, unitPrice }: Terms,
+  currency: string
+): string =>
+  `${quantity} × ${unitPrice === undefined ? "no price" : formatPrice(unitPrice, currency)}`;

@@ -2,6 +2,7 @@ import { shiftDay } from "./days";
 import { HORIZON_DAYS, isLow, type Outlook, outlookOn } from "./estimate";
 import type { Day, Household, Item, Stock } from "./model";
 import { compareNames, nameKey } from "./names";
+import { searchByName } from "./search";
 import { lastCountDay } from "./stock";
 
 export interface StockLine extends Outlook {
@@ -54,4 +55,10 @@ export function categoriesOf(items: Iterable<Item>): string[] {
   for (const { category } of items) if (category) spellings.add(category);
   const distinct = new Map([...spellings].reverse().map((name) => [nameKey(name), name]));
   return [...distinct.values()].sort(compareNames);
+}
+
+export function searchLines(lines: readonly StockLine[], query: string): readonly StockLine[] {
+  if (query === "") return lines;
+  const lineOf = new Map(lines.map((line) => [line.item, line]));
+  return searchByName([...lineOf.keys()], query).flatMap((item) => lineOf.get(item) ?? []);
 }

@@ -43,18 +43,20 @@ export function absenceEffect(item: Consumption, stock: Stock, away: DayRange, t
   return { days, before: outlookOn(item, stock, today).estimate, after } satisfies AbsenceEffect;
 }
 
-export function giveBackAbsence(draft: Draft, itemIds: readonly string[], away: DayRange): void {
+/** Says how many items got days back. All keep the absence, so that it never reads as slower use. */
+export function giveBackAbsence(draft: Draft, itemIds: readonly string[], away: DayRange): number {
+  let corrected = 0;
   for (const itemId of itemIds) {
     const item = draft.household.items.get(itemId);
     const stock = draft.household.stocks.get(itemId);
     if (!item || !stock) continue;
     const { days, after } = absenceEffect(item, stock, away, draft.today);
-    if (days === 0) continue;
+    if (days > 0) corrected += 1;
     draft.put("stocks", {
       ...stock,
-      baseQuantity: after,
-      baseDate: draft.today,
+      ...(days > 0 && { baseQuantity: after, baseDate: draft.today }),
       absences: [...(stock.absences ?? []), away].slice(-KEPT_ABSENCES),
     });
   }
+  return corrected;
 }

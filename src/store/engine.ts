@@ -26,6 +26,8 @@ const CHANGED_ELSEWHERE = "This data changed in another tab, so that was not sav
 
 interface Unsaved {
   draft: Draft;
+  /** False for a change that the app made by itself, and will make again. */
+  asked: boolean;
   settle: (saved: boolean) => void;
 }
 
@@ -59,7 +61,8 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     if (!oldest) return;
     const { index } = getState().history;
     index.apply(reversed(unsaved.flatMap(({ draft }) => draft.edits)));
-    const notice = { message, isError: true };
+    const worthSaying = message === NOT_SAVED || unsaved.some(({ asked }) => asked);
+    const notice = worthSaying ? { message, isError: true } : undefined;
     setState({ household: oldest.draft.original, history: { index }, undo: undefined, notice });
     for (const { settle } of unsaved.splice(0)) settle(false);
   }
@@ -134,11 +137,13 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     const result = rule(draft);
     if (!draft.changed) return Promise.resolve(true);
 
-    const saved = new Promise<boolean>((settle) => unsaved.push({ draft, settle }));
+    const published = extras(draft, result);
+    const asked = published.notice !== undefined;
+    const saved = new Promise<boolean>((settle) => unsaved.push({ draft, asked, settle }));
     setState({
       household: draft.household,
       history: history.index.apply(draft.edits) ? { index: history.index } : history,
-      ...extras(draft, result),
+      ...published,
     });
     // The wait lets the screen paint first.
     if (unsaved.length === 1) void inTurn(nextTask);
@@ -206,11 +211,10 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
         adopt(toHousehold(snapshot));
       }),
 
-    /** Runs `read` at a moment when the screen's state and the stored one are the same. */
-    async whenSaved<T>(read: () => T): Promise<T> {
+    /** Resolves when the screen's state and the stored one are the same. */
+    async whenSaved(): Promise<void> {
       let awaited;
       while (awaited !== turn) await (awaited = turn);
-      return read();
     },
 
     whenIndexed: (): Promise<void> => indexing,

@@ -6,6 +6,8 @@ export interface Notice {
   message: string;
   /** An error stays until it is dismissed. */
   isError?: boolean;
+  /** Kept on screen for someone using a screen reader or a keyboard. */
+  held?: boolean;
   /** Whether the toast offers the current undo. */
   undoable?: boolean;
   /** Offers to correct this item's stock, or with an empty id to open the Stock tab. */

@@ -17,5 +17,6 @@ export const goTo = {
   shopForm: (shopId?: string) => open("/shop-form", { shopId }),
   settingForm: (name: string) => open("/setting-form", { name }),
   historyOf: (itemId: string) => router.dismissTo({ pathname: "/history", params: { itemId } }),
-  home: () => router.dismissTo("/"),
+  stock: () => open("/stock"),
+  home: () => open("/"),
 };

@@ -4,4 +4,5 @@ import type { WriteLock } from "./keyValue";
 
 export const writeLock: WriteLock = (work) => work();
 
-export function watchOtherWriters(_onWrite: () => void): void {}
+/** Returns a function that stops watching. */
+export const watchOtherWriters = (_onWrite: () => void) => (): void => undefined;

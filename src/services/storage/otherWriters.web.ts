@@ -26,8 +26,8 @@ export const writeLock: WriteLock = async (work) => {
   }
 };
 
-export function watchOtherWriters(onWrite: () => void): void {
-  window.addEventListener("storage", ({ key }) => {
-    if (key === ROOT_KEY) onWrite();
-  });
+export function watchOtherWriters(onWrite: () => void): () => void {
+  const listener = ({ key }: StorageEvent) => key === ROOT_KEY && onWrite();
+  addEventListener("storage", listener);
+  return () => removeEventListener("storage", listener);
 }

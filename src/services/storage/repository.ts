@@ -108,9 +108,9 @@ export function createRepository(
     return stored;
   }
 
-  async function sweep(base: Stored) {
-    const live = liveKeys(base).add(ROOT_KEY);
-    await release((await ownKeys()).filter((key) => !live.has(key)));
+  async function unusedKeys(base: Stored): Promise<string[]> {
+    const used = new Set([ROOT_KEY, ...liveKeys(base), ...keptForReaders]);
+    return (await ownKeys()).filter((key) => !used.has(key));
   }
 
   return {
@@ -150,7 +150,7 @@ export function createRepository(
         lock(async () => {
           const base = await rooted(await current());
           // Pages left by a save that was cut short go before more room is needed.
-          if (!swept) await sweep(base);
+          if (!swept) await discard(store, await unusedKeys(base));
           swept = true;
           const editsBy = ((name) => edits.filter((edit) => edit.collection === name)) as EditsBy;
           const done = await commit(store, base, preamble, editsBy);
@@ -184,7 +184,7 @@ export function createRepository(
             async (count) => onProgress?.((written += count) / total)
           );
           stored = done.stored;
-          await sweep(stored).catch(() => undefined);
+          await release(await unusedKeys(stored).catch(() => []));
         })
       ),
 

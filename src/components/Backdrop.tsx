@@ -1,0 +1,48 @@
+import { type ReactNode, useEffect, useRef } from "react";
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SPACE, themed } from "@/theme";
+
+/** The second half of the double tap that opened a layer must not close it. */
+const OPENING_MS = 350;
+
+interface Props {
+  place: "flex-end" | "center";
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** Dims the screen, and keeps its child above the keyboard and below the status bar. */
+export function Backdrop({ place, onPress, children }: Props) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const opened = useRef(false);
+  useEffect(() => {
+    const timer = setTimeout(() => (opened.current = true), OPENING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  function press() {
+    // A number pad has no key to close it, so people tap outside. That must not lose their typing.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else if (opened.current) onPress();
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={press}
+      />
+      <View style={[styles.stage, { justifyContent: place, marginTop: top + SPACE.md }]}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, minHeight: 0, alignItems: "center", pointerEvents: "box-none" },
+}));

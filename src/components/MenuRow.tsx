@@ -1,0 +1,62 @@
+import { StyleSheet, View } from "react-native";
+import { RADIUS, SPACE, tintOf, useColors } from "@/theme";
+import { Icon, type IconName } from "./Icon";
+import { Label } from "./Label";
+import { Row } from "./Row";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+interface Props extends Omit<TouchableProps, "children"> {
+  icon: IconName;
+  label: string;
+  hint?: string;
+  value?: string;
+  danger?: boolean;
+}
+
+export function MenuRow({ icon, label, hint, value, danger, ...rest }: Props) {
+  const tone = danger ? "danger" : "accent";
+  const backgroundColor = useColors()[tintOf(tone)];
+  return (
+    <Touchable style={styles.row} {...rest}>
+      <View style={[styles.tile, { backgroundColor }]}>
+        <Icon name={icon} color={tone} size={20} />
+      </View>
+      <View style={styles.text}>
+        <Row wrap justify="space-between" style={styles.line}>
+          <Label type="title" color={danger ? "danger" : "text"}>
+            {label}
+          </Label>
+          {value !== undefined && (
+            <Label type="title" color="accent">
+              {value}
+            </Label>
+          )}
+        </Row>
+        {hint !== undefined && (
+          <Label type="meta" color="secondary">
+            {hint}
+          </Label>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingVertical: SPACE.xs,
+  },
+  tile: {
+    width: 36,
+    height: 36,
+    borderRadius: RADIUS.control,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  text: { flex: 1 },
+  line: { rowGap: 0 },
+});

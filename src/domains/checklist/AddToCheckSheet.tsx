@@ -1,0 +1,98 @@
+import { useMemo, useState } from "react";
+import { EmptyState } from "@/components/EmptyState";
+import { SearchField } from "@/components/SearchField";
+import { FIELD, problemWith } from "@/rules/fields";
+import { STARTER_DETAILS } from "@/rules/items";
+import { findByName } from "@/rules/names";
+import { searchLines } from "@/rules/overview";
+import { describeDaysLeft, describeLifetime, dotted } from "@/rules/wording";
+import { actions, useShopper } from "@/store";
+import { linesByName } from "@/store/selectors";
+import { goTo } from "../shared/navigation";
+import { OptionRow } from "../shared/OptionRow";
+import { PageList } from "../shared/PageList";
+import { SheetScreen } from "../shared/SheetScreen";
+import { Toolbar } from "../shared/Toolbar";
+
+/** Stays open, so that several items can be added in a row. */
+export function AddToCheckSheet() {
+  const [query, setQuery] = useState("");
+  const lines = useShopper(linesByName);
+  const checks = useShopper((state) => state.household.checks);
+  const matches = useMemo(() => searchLines(lines, query), [lines, query]);
+
+  const name = query.trim();
+  const isNew =
+    name !== "" &&
+    !findByName(
+      matches.map((line) => line.item),
+      name
+    );
+  const problem = problemWith(FIELD.name, name);
+
+  async function add(adding: Promise<boolean>) {
+    const saved = await adding;
+    if (saved) setQuery("");
+    return saved;
+  }
+
+  return (
+    <SheetScreen tall title="Add to the check">
+      <Toolbar>
+        <SearchField
+          autoFocus
+          label="Search or name a new item"
+          testID="picker-search"
+          value={query}
+          onChangeText={setQuery}
+        />
+      </Toolbar>
+      <PageList
+        data={matches}
+        extraData={checks}
+        keyExtractor={(line) => line.item.id}
+        renderItem={({ item: line }) => {
+          const { id, name: itemName, category, active } = line.item;
+          const check = checks.get(id);
+          return (
+            <OptionRow
+              name={itemName}
+              meta={
+                check
+                  ? `On the check: ${check.quantity}`
+                  : dotted(active ? describeDaysLeft(line) : "Inactive", category)
+              }
+              icon={check ? "checkmark-circle" : "add-circle-outline"}
+              onPress={() => (check ? goTo.checkEditor(id) : add(actions.addToCheck([id])))}
+            />
+          );
+        }}
+        ListEmptyComponent={
+          isNew ? null : (
+            <EmptyState
+              icon="cube-outline"
+              title="No items yet"
+              hint="Type a name to create one."
+            />
+          )
+        }
+        ListFooterComponent={
+          isNew ? (
+            <OptionRow
+              testID="create-item"
+              name={`Create “${name}”`}
+              meta={
+                problem
+                  ? `The name ${problem}`
+                  : `${describeLifetime(STARTER_DETAILS)}, until you change it in Items`
+              }
+              icon="add"
+              disabled={problem !== undefined}
+              onPress={() => add(actions.addNewItemToCheck(name))}
+            />
+          ) : null
+        }
+      />
+    </SheetScreen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useMeasured } from "@/components/useMeasured";
+import { useShopper } from "@/store";
+import { useStacked, useTextScale } from "@/theme";
+import { CheckFooter } from "./CheckFooter";
+import { CheckSection } from "./CheckSection";
+import { ClockNotice } from "./ClockNotice";
+import { holdsBoth, metricsFor, type SectionName, shareRows } from "./layout";
+import { LowSection } from "./LowSection";
+import { Receipt } from "./Receipt";
+import type { Placement } from "./Section";
+import { useLowList } from "./useLowList";
+
+/** About what the full receipt takes at normal text size. */
+const RECEIPT_HEIGHT = 190;
+
+/** Never scrolls vertically: that axis belongs to flicks. */
+export function HomeScreen() {
+  const scale = useTextScale();
+  const stacked = useStacked();
+  const windowHeight = useWindowDimensions().height;
+  const metrics = useMemo(
+    () => metricsFor(scale, stacked, windowHeight),
+    [scale, stacked, windowHeight]
+  );
+  const [body, measureBody] = useMeasured();
+  const [area, measureArea] = useMeasured();
+  const [expanded, setExpanded] = useState<SectionName>();
+  const low = useLowList();
+  const checkCount = useShopper((state) => state.household.checks.size);
+
+  const roomForBoth = holdsBoth(area.height, metrics);
+  const likelier = low.lines.length === 0 && checkCount > 0 ? "check" : "low";
+  const only = expanded ?? (roomForBoth ? undefined : likelier);
+  const rows = shareRows(area.height, metrics, { low: low.lines.length, check: checkCount }, only);
+
+  const place = (name: SectionName): Placement => ({
+    rows: rows[name],
+    width: area.width,
+    metrics,
+    expanded: only === name,
+    onResize: roomForBoth ? () => setExpanded(only === name ? undefined : name) : undefined,
+    onUnfold: () => setExpanded(roomForBoth ? undefined : name),
+  });
+
+  return (
+    <>
+      <View style={styles.body} onLayout={measureBody}>
+        <ClockNotice />
+        <Receipt
+          brief={
+            expanded !== undefined || !holdsBoth(body.height - RECEIPT_HEIGHT * scale, metrics)
+          }
+        />
+        <View testID="home-sections" style={styles.sections} onLayout={measureArea}>
+          {area.width > 0 && (
+            <>
+              <LowSection list={low} {...place("low")} />
+              <CheckSection {...place("check")} />
+            </>
+          )}
+        </View>
+      </View>
+      <CheckFooter />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clips the neighbouring pages at the sides.
+  body: { flex: 1, overflow: "hidden" },
+  sections: { flex: 1 },
+});

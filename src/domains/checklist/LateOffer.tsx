@@ -1,0 +1,14 @@
+import { Button } from "@/components/Button";
+import { Callout } from "@/components/Callout";
+import type { ReceiptLine } from "@/rules/model";
+import { useLateOffer } from "./useLateOffer";
+
+export function LateOffer({ lines }: { lines: readonly ReceiptLine[] }) {
+  const offer = useLateOffer(lines);
+  if (!offer) return null;
+  return (
+    <Callout tone="soon" icon="hourglass-outline" text={offer.text}>
+      <Button kind="link" label={offer.label} testID="receipt-likelier" onPress={offer.accept} />
+    </Callout>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ViewProps } from "react-native";
+
+export type Keys = Partial<Record<string, () => void>>;
+
+// A phone's screen reader uses accessibility actions. Only a browser needs keys.
+
+export const keyProps = (_keys: Keys): ViewProps => ({});
+
+export const usePagesRef = (): undefined => undefined;

@@ -1,0 +1,54 @@
+export type SectionName = "low" | "check";
+
+export interface Metrics {
+  /** Text is too large for a row's parts to sit side by side. */
+  stacked: boolean;
+  nameLines: number;
+  rowHeight: number;
+  headerHeight: number;
+}
+
+export const ROW_GAP = 8;
+export const BAR_HEIGHT = 44;
+/** An empty section shows a title, a hint and perhaps a button. */
+const ROWS_FOR_EMPTY = 2;
+
+/** Rows have one known height, so that a section can hold a whole number of them. */
+export function metricsFor(textScale: number, stacked: boolean, windowHeight: number): Metrics {
+  const scale = Math.max(1, textScale);
+  const nameLines = !stacked || windowHeight / scale >= 400 ? 2 : 1;
+  const metaLines = stacked ? 2 : 1;
+  return {
+    stacked,
+    nameLines,
+    rowHeight: Math.ceil((20 * nameLines + 16 * metaLines) * scale) + (stacked ? 12 : 6),
+    headerHeight: stacked ? 2 * BAR_HEIGHT : BAR_HEIGHT,
+  };
+}
+
+const rowsIn = (height: number, { rowHeight }: Metrics) =>
+  Math.floor(height / (rowHeight + ROW_GAP));
+
+export const holdsBoth = (height: number, metrics: Metrics): boolean =>
+  rowsIn(height - 2 * metrics.headerHeight, metrics) >= 2;
+
+/** How many rows each section gets. A section with none is shown as a bar that opens it. */
+export function shareRows(
+  height: number,
+  metrics: Metrics,
+  counts: Record<SectionName, number>,
+  only: SectionName | undefined
+): Record<SectionName, number> {
+  if (only) {
+    const rows = Math.max(1, rowsIn(height - metrics.headerHeight - BAR_HEIGHT, metrics));
+    return { low: 0, check: 0, [only]: rows };
+  }
+  const total = rowsIn(height - 2 * metrics.headerHeight, metrics);
+  // Each may have half, and whatever the other does not need.
+  const checkNeeds = counts.check || (total > 3 ? ROWS_FOR_EMPTY : 1);
+  const low = Math.min(
+    counts.low || ROWS_FOR_EMPTY,
+    Math.max(Math.floor(total / 2), total - checkNeeds)
+  );
+  return { low, check: total - low };
+}

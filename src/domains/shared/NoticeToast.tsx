@@ -1,0 +1,43 @@
+import { useIsFocused } from "expo-router";
+import { type StyleProp, View, type ViewStyle } from "react-native";
+import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
+import { Toast } from "@/components/Toast";
+import { actions, useShopper } from "@/store";
+import { goTo } from "./navigation";
+
+/** The store's notice. Every screen has a place for it, and the one in front shows it. */
+export function NoticeToast({ style }: { style?: StyleProp<ViewStyle> }) {
+  const notice = useShopper((state) => state.notice);
+  const inFront = useIsFocused();
+  if (!notice || !inFront) return null;
+
+  const { message, isError, undoable, correctItemId, held } = notice;
+  const dismiss = () => actions.notify(undefined);
+  function correctStock() {
+    dismiss();
+    if (correctItemId) goTo.stockSheet(correctItemId);
+    else goTo.stock();
+  }
+
+  return (
+    <View style={style}>
+      <Toast message={message} isError={isError}>
+        {correctItemId !== undefined && (
+          <Button kind="link" label="Correct stock" onPress={correctStock} />
+        )}
+        {undoable && (
+          <Button
+            kind="link"
+            label="Undo"
+            testID="toast-undo"
+            onPress={() => void actions.undo()}
+          />
+        )}
+        {(isError || held) && (
+          <IconButton icon="close" label="Dismiss" color="secondary" onPress={dismiss} />
+        )}
+      </Toast>
+    </View>
+  );
+}

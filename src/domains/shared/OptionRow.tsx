@@ -1,0 +1,41 @@
+import { View } from "react-native";
+import { Icon, type IconName } from "@/components/Icon";
+import { Label } from "@/components/Label";
+import { Touchable, type TouchableProps } from "@/components/Touchable";
+import { SPACE, themed } from "@/theme";
+
+interface Props extends Omit<TouchableProps, "children"> {
+  name: string;
+  meta?: string;
+  icon?: IconName;
+}
+
+export function OptionRow({ name, meta, icon, ...rest }: Props) {
+  const styles = useStyles();
+  return (
+    <Touchable testID="option-row" style={styles.row} {...rest}>
+      <View style={styles.text}>
+        <Label type="title">{name}</Label>
+        {meta !== undefined && (
+          <Label type="meta" color="secondary">
+            {meta}
+          </Label>
+        )}
+      </View>
+      {icon && <Icon name={icon} color="accent" />}
+    </Touchable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  row: {
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  text: { flex: 1 },
+}));

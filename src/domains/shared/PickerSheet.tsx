@@ -1,0 +1,83 @@
+import { useMemo, useState } from "react";
+import { EmptyState } from "@/components/EmptyState";
+import { Overlay } from "@/components/Overlay";
+import { SearchField } from "@/components/SearchField";
+import { Sheet } from "@/components/Sheet";
+import { searchByName } from "@/rules/search";
+import { OptionRow } from "./OptionRow";
+import { PageList } from "./PageList";
+import { Toolbar } from "./Toolbar";
+
+interface Option {
+  id: string;
+  name: string;
+}
+
+interface Props<T extends Option> {
+  title: string;
+  options: readonly T[];
+  /** The first row, which picks nothing. */
+  noneLabel: string;
+  chosenId: string | undefined;
+  metaOf?: (option: T) => string | undefined;
+  onPick: (id: string | undefined) => void;
+  onClose: () => void;
+}
+
+/** Picks one of many items, shops or categories, with a search. */
+export function PickerSheet<T extends Option>({
+  title,
+  options,
+  noneLabel,
+  chosenId,
+  metaOf,
+  onPick,
+  onClose,
+}: Props<T>) {
+  const [query, setQuery] = useState("");
+  const matches = useMemo(() => searchByName(options, query), [options, query]);
+  function pick(id: string | undefined) {
+    onPick(id);
+    onClose();
+  }
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Sheet tall title={title} onClose={onClose}>
+        <Toolbar>
+          <SearchField
+            label="Search"
+            testID="picker-search"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </Toolbar>
+        <PageList
+          data={matches}
+          keyExtractor={(option) => option.id}
+          ListHeaderComponent={
+            query ? null : (
+              <OptionRow
+                name={noneLabel}
+                icon={chosenId === undefined ? "checkmark" : undefined}
+                onPress={() => pick(undefined)}
+              />
+            )
+          }
+          ListEmptyComponent={
+            query ? (
+              <EmptyState icon="search-outline" title="No match" hint="Try fewer letters" />
+            ) : null
+          }
+          renderItem={({ item }) => (
+            <OptionRow
+              name={item.name}
+              meta={metaOf?.(item)}
+              icon={item.id === chosenId ? "checkmark" : undefined}
+              onPress={() => pick(item.id)}
+            />
+          )}
+        />
+      </Sheet>
+    </Overlay>
+  );
+}

@@ -1,0 +1,118 @@
+import { useWatch } from "react-hook-form";
+import { Chip } from "@/components/Chip";
+import { Label } from "@/components/Label";
+import { Row } from "@/components/Row";
+import { outlookOn, runOutDay } from "@/rules/estimate";
+import { FIELD } from "@/rules/fields";
+import { MAX_BOUGHT } from "@/rules/limits";
+import type { Item, Terms } from "@/rules/model";
+import { formatCents, formatPrice, lineCents } from "@/rules/money";
+import { cheapestRecent, lastPriced, usualQuantity } from "@/rules/prices";
+import { dotted, shortDay } from "@/rules/wording";
+import { useCurrency, usePurchasesOf, useShopper, useToday } from "@/store";
+import { asTyped, priceAsTyped, typedNumber } from "./formValues";
+import { NumberEntry } from "./NumberEntry";
+import { ShopPicker } from "./ShopPicker";
+import { fill, type QuantityForm, StepperEntry } from "./StepperEntry";
+import type { ShopChoice } from "./useShopChoice";
+
+export function typedTerms(values: { quantity: string; unitPrice: string }): Terms | undefined {
+  const quantity = typedNumber(values.quantity, FIELD.boughtQuantity);
+  const unitPrice = typedNumber(values.unitPrice, FIELD.typedPrice);
+  return quantity === undefined ? undefined : { quantity, unitPrice };
+}
+
+interface Props {
+  item: Item;
+  form: QuantityForm;
+  shop: ShopChoice;
+}
+
+/** Quantity, price and shop, for a check or a replenishment. */
+export function TermsFields({ item, form, shop }: Props) {
+  const today = useToday();
+  const currency = useCurrency();
+  const stock = useShopper((state) => state.household.stocks.get(item.id));
+  const purchases = usePurchasesOf(item.id);
+  const [quantity, unitPrice] = useWatch({
+    control: form.control,
+    name: ["quantity", "unitPrice"],
+  });
+
+  const terms = typedTerms({ quantity, unitPrice });
+  const cents = terms && lineCents(terms);
+  const usual = usualQuantity(purchases);
+  const last = lastPriced(purchases);
+  const cheapest = cheapestRecent(purchases, today);
+  const lastsUntil =
+    terms &&
+    stock &&
+    runOutDay(item, {
+      baseQuantity: outlookOn(item, stock, today).estimate + terms.quantity,
+      baseDate: today,
+    });
+
+  const fillUsual = () => fill(form, "quantity", asTyped(usual));
+  const fillPrice = (price: number) => fill(form, "unitPrice", priceAsTyped(price));
+
+  return (
+    <>
+      <StepperEntry
+        form={form}
+        label="Quantity"
+        rule={FIELD.boughtQuantity}
+        min={1}
+        max={MAX_BOUGHT}
+      />
+      <Row wrap justify="space-between">
+        <Label color="secondary">
+          {lastsUntil ? `Lasts until ${shortDay(lastsUntil, today)}` : " "}
+        </Label>
+        {usual !== undefined && <Chip label={`Usual ${usual}`} onPress={fillUsual} />}
+      </Row>
+      <NumberEntry
+        optional
+        control={form.control}
+        name="unitPrice"
+        label={`Unit price (${currency})`}
+        subject="Price"
+        placeholder="Unknown"
+        rule={FIELD.typedPrice}
+        after={
+          cents !== undefined && (
+            <Label type="title" testID="line-total" maxScale={1.3}>
+              Total {formatCents(cents, currency)}
+            </Label>
+          )
+        }
+      />
+      {last && (
+        <Row wrap>
+          <Chip
+            label={`Last ${formatPrice(last.unitPrice, currency)}`}
+            onPress={() => fillPrice(last.unitPrice)}
+          />
+          {usual !== undefined && usual > 1 && (
+            <Chip
+              label={`Repeat ${usual} × ${formatPrice(last.unitPrice, currency)}`}
+              onPress={() => {
+                fillUsual();
+                fillPrice(last.unitPrice);
+              }}
+            />
+          )}
+        </Row>
+      )}
+      {cheapest && (
+        <Label type="meta" color="secondary">
+          {dotted(
+            `Cheapest lately: ${formatPrice(cheapest.unitPrice, currency)}`,
+            cheapest.shopName,
+            shortDay(cheapest.date, today)
+          )}
+        </Label>
+      )}
+      <ShopPicker choice={shop} />
+    </>
+  );
+}

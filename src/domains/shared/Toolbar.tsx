@@ -1,0 +1,9 @@
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { SPACE } from "@/theme";
+
+/** What stays above a tab's list while it scrolls. */
+export const Toolbar = (props: ViewProps) => <View style={styles.bar} {...props} />;
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: SPACE.md, paddingTop: 12, paddingBottom: SPACE.sm, gap: SPACE.sm },
+});

@@ -1,0 +1,13 @@
+import { Pill } from "@/components/Pill";
+import { type Outlook, type Urgency, urgencyOf } from "@/rules/estimate";
+import { describeDaysLeft } from "@/rules/wording";
+import { useTermDays } from "@/store";
+import type { Tone } from "@/theme";
+
+const TONES: Record<Urgency, Tone> = { out: "danger", today: "danger", soon: "soon", fine: "good" };
+
+export const useUrgencyTone = (outlook: Outlook): Tone => TONES[urgencyOf(outlook, useTermDays())];
+
+export function UrgencyPill({ outlook }: { outlook: Outlook }) {
+  return <Pill label={describeDaysLeft(outlook)} tone={useUrgencyTone(outlook)} />;
+}

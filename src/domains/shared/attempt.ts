@@ -1,0 +1,14 @@
+import { Refusal } from "@/rules/work";
+import { reportCrash } from "@/services/crashReports";
+import { actions } from "@/store";
+
+/** Runs something that can fail outside the store, and tells the shopper if it does. */
+export async function attempt<T>(failure: string, task: () => Promise<T>): Promise<T | undefined> {
+  try {
+    return await task();
+  } catch (error) {
+    if (!(error instanceof Refusal)) reportCrash(error, "task");
+    actions.notify({ message: error instanceof Refusal ? error.message : failure, isError: true });
+    return undefined;
+  }
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from "expo-router";
+import { useEffect, useRef, useState } from "react";
+import { Dialog } from "@/components/Dialog";
+
+/** Asks before any way of leaving a changed form. Render `prompt`; wrap saves in `allowingExit`. */
+export function useDiscardPrompt(changed: boolean) {
+  const navigation = useNavigation();
+  const allowed = useRef(false);
+  const [resume, setResume] = useState<() => void>();
+
+  useEffect(() => {
+    if (!changed) return undefined;
+    return navigation.addListener("beforeRemove", (event) => {
+      if (allowed.current) return;
+      event.preventDefault();
+      setResume(() => () => {
+        allowed.current = true;
+        navigation.dispatch(event.data.action);
+      });
+    });
+  }, [changed, navigation]);
+
+  async function allowingExit(save: () => Promise<boolean>): Promise<boolean> {
+    allowed.current = true;
+    allowed.current = await save();
+    return allowed.current;
+  }
+
+  const prompt = resume && (
+    <Dialog
+      danger
+      title="Discard changes?"
+      message="What you entered has not been saved."
+      cancelLabel="Keep editing"
+      confirm={{ label: "Discard", onPress: resume }}
+      onCancel={() => setResume(undefined)}
+    />
+  );
+  return { prompt, allowingExit };
+}

@@ -1,0 +1,43 @@
+import { formatDay } from "@/rules/days";
+import { counted, dotted } from "@/rules/wording";
+import { allLowLines } from "@/store/selectors";
+import type { ShopperState } from "@/store/state";
+
+interface TabInfo {
+  route: string;
+  title: string;
+  icon: "home" | "cube" | "storefront" | "layers" | "time" | "settings";
+  subtitle: (state: ShopperState) => string;
+}
+
+const itemCount = ({ household }: ShopperState) => counted(household.items.size, "item");
+
+export const TABS: readonly TabInfo[] = [
+  {
+    route: "index",
+    title: "Home",
+    icon: "home",
+    subtitle: ({ today }) => formatDay(today, "EEEE d MMMM"),
+  },
+  { route: "items", title: "Items", icon: "cube", subtitle: itemCount },
+  {
+    route: "shops",
+    title: "Shops",
+    icon: "storefront",
+    subtitle: ({ household }) => counted(household.shops.size, "shop"),
+  },
+  {
+    route: "stock",
+    title: "Stock",
+    icon: "layers",
+    subtitle: (state) => dotted(itemCount(state), `${allLowLines(state).length} low`),
+  },
+  {
+    route: "history",
+    title: "History",
+    icon: "time",
+    subtitle: ({ history: { index } }) =>
+      index.complete ? counted(index.entries.length, "purchase") : "Loading…",
+  },
+  { route: "system", title: "System", icon: "settings", subtitle: () => "Stored on this device" },
+];

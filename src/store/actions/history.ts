@@ -1,0 +1,34 @@
+import { bringDatesBack } from "@/rules/clock";
+import type { Purchase } from "@/rules/model";
+import { deletePurchases } from "@/rules/receipt";
+import { counted } from "@/rules/wording";
+import type { Engine } from "../engine";
+import { withLedgers } from "../withLedgers";
+
+export const historyActions = (engine: Engine) => ({
+  deletePurchases: (chosen: readonly Purchase[]) =>
+    engine.act((draft) => {
+      const { index } = engine.store.getState().history;
+      const purchases = chosen.filter((purchase) => index.has(purchase));
+      deletePurchases(draft, purchases);
+      const itemId = purchases[0]?.itemId ?? "";
+      const ofOneItem = purchases.every((purchase) => purchase.itemId === itemId);
+      return {
+        message: `${counted(purchases.length, "entry", "entries")} deleted`,
+        correctItemId: ofOneItem && draft.household.items.has(itemId) ? itemId : "",
+      };
+    }),
+
+  bringDatesBack() {
+    const { today } = engine.store.getState();
+    return withLedgers(
+      engine,
+      (_, date) => date > today,
+      (future) =>
+        engine.act((draft) => {
+          bringDatesBack(draft, future);
+          return "Dates brought back to today";
+        })
+    );
+  },
+});

@@ -1,0 +1,38 @@
+import type { DayRange, Terms } from "@/rules/model";
+import { countStock, giveBackAbsence, replenish } from "@/rules/stock";
+import { applySuggestion, dismissSuggestion, type RateSuggestion } from "@/rules/suggestion";
+import { counted, oneDecimal } from "@/rules/wording";
+import type { Engine } from "../engine";
+import { nameOf } from "./nameOf";
+
+export const stockActions = (engine: Engine) => ({
+  countStock: (itemId: string, quantity: number, includesCheck = false) =>
+    engine.act((draft) => {
+      countStock(draft, itemId, quantity, includesCheck);
+      return `${nameOf(draft, itemId)} counted: ${oneDecimal(quantity)}`;
+    }),
+
+  replenish: (itemId: string, terms: Terms, replacesCheck = false) =>
+    engine.act((draft) => {
+      replenish(draft, itemId, terms, replacesCheck);
+      return `${nameOf(draft, itemId)}: ${terms.quantity} added to stock`;
+    }),
+
+  giveBackAbsence: (itemIds: readonly string[], away: DayRange) =>
+    engine.act((draft) => {
+      const corrected = giveBackAbsence(draft, itemIds, away);
+      return `Days away given back to ${counted(corrected, "item")}`;
+    }),
+
+  applySuggestion: (itemId: string, suggestion: RateSuggestion) =>
+    engine.act((draft) => {
+      applySuggestion(draft, itemId, suggestion);
+      return `${nameOf(draft, itemId)}: rate changed`;
+    }),
+
+  dismissSuggestion: (itemId: string, suggestion: RateSuggestion) =>
+    engine.act((draft) => {
+      dismissSuggestion(draft, itemId, suggestion);
+      return "Suggestion dismissed";
+    }),
+});

@@ -1,0 +1,88 @@
+import { imageOwners, withImages } from "@/rules/backup/images";
+import { readBackup } from "@/rules/backup/read";
+import { writeBackup } from "@/rules/backup/write";
+import { writeHistoryCsv } from "@/rules/csv/export";
+import { planItemImport } from "@/rules/csv/items";
+import type { ImportPlan } from "@/rules/csv/plan";
+import { planShopImport } from "@/rules/csv/shops";
+import { toSnapshot } from "@/rules/household";
+import { MAX_EMBEDDED_IMAGE_BYTES } from "@/rules/limits";
+import type { Purchase, Snapshot } from "@/rules/model";
+import type { ImageFiles } from "@/services/imageFiles";
+import type { Engine, EngineServices } from "../engine";
+import { inSlices } from "../slices";
+import { withLedgers } from "../withLedgers";
+
+type OnProgress = (fraction: number) => void;
+
+export function transferActions(
+  engine: Engine,
+  { images, blank, now }: EngineServices & { images: ImageFiles }
+) {
+  const household = () => engine.store.getState().household;
+
+  /** Old image files go only once the data that named them is gone. */
+  async function replaceAll(snapshot: Snapshot, message: string, onProgress?: OnProgress) {
+    const owners = imageOwners(snapshot);
+    const files: string[] = [];
+    try {
+      for (const { uri } of owners) files.push(await images.keep(uri));
+      await engine.replaceAll(withImages(snapshot, files), onProgress);
+    } catch (error) {
+      await images.remove(files);
+      throw error;
+    }
+    engine.notify({ message });
+    await images.removeAllExcept(files).catch(() => undefined);
+  }
+
+  return {
+    planImport: (kind: "items" | "shops", bytes: Uint8Array, onProgress?: OnProgress) =>
+      inSlices(
+        (kind === "items" ? planItemImport : planShopImport)(bytes, household()),
+        onProgress
+      ),
+
+    applyImport: (plan: ImportPlan, keepCounts: boolean) =>
+      engine.settle((draft) => {
+        plan.apply(draft, keepCounts);
+        return `Imported: ${plan.added} new, ${plan.updated} updated, ${plan.skipped.length} skipped`;
+      }),
+
+    exportHistory: (purchases: readonly Purchase[]) => inSlices(writeHistoryCsv(purchases)),
+
+    async writeBackup(onProgress?: OnProgress) {
+      const snapshot = await withLedgers(
+        engine,
+        () => true,
+        (ledgers) => toSnapshot(household(), ledgers)
+      );
+      const embedded: (string | undefined)[] = [];
+      const warnings: string[] = [];
+      for (const { uri, owner } of imageOwners(snapshot)) {
+        const dataUri = await images.read(uri);
+        const fits = dataUri !== undefined && bytesIn(dataUri) <= MAX_EMBEDDED_IMAGE_BYTES;
+        embedded.push(fits ? dataUri : undefined);
+        if (!fits) {
+          warnings.push(
+            `The image of ${owner} is ${dataUri ? "over 2 MB" : "missing"} and was left out.`
+          );
+        }
+      }
+      const work = writeBackup(withImages(snapshot, embedded), now().toISOString());
+      return { chunks: await inSlices(work, onProgress), warnings };
+    },
+
+    markBackedUp: () => engine.quietly((draft) => draft.configure({ lastBackupDate: draft.today })),
+
+    readBackup: (bytes: Uint8Array, onProgress?: OnProgress) =>
+      inSlices(readBackup(bytes), onProgress),
+
+    restore: (snapshot: Snapshot, onProgress?: OnProgress) =>
+      replaceAll(snapshot, "Backup restored", onProgress),
+
+    initialise: () => replaceAll(blank(), "All data deleted"),
+
+    rawData: () => engine.repository.dump(),
+  };
+}

@@ -1,0 +1,40 @@
+import { dayOf } from "@/rules/days";
+import { defaultSettings, emptySnapshot } from "@/rules/household";
+import type { ImageFiles } from "@/services/imageFiles";
+import type { Locator } from "@/services/location";
+import type { KeyValueStore, WriteLock } from "@/services/storage/keyValue";
+import { createRepository } from "@/services/storage/repository";
+import { catalogueActions } from "./actions/catalogue";
+import { checkActions } from "./actions/checks";
+import { historyActions } from "./actions/history";
+import { stockActions } from "./actions/stock";
+import { transferActions } from "./actions/transfer";
+import { createEngine, type EngineServices } from "./engine";
+
+export interface ShopperServices extends Omit<EngineServices, "repository" | "blank"> {
+  keyValues: KeyValueStore;
+  lock: WriteLock;
+  images: ImageFiles;
+  locator: Locator;
+  localCurrency: () => string;
+}
+
+/** The whole app without its screens. Tests and benchmarks pass their own services. */
+export function createShopper(given: ShopperServices) {
+  const defaults = () => defaultSettings(dayOf(given.now()), given.localCurrency());
+  const blank = () => emptySnapshot(defaults());
+  const repository = createRepository(given.keyValues, given.lock, blank);
+  const services = { ...given, repository, blank };
+  const engine = createEngine(services);
+  const actions = {
+    undo: engine.undo,
+    notify: engine.notify,
+    defaultSettings: defaults,
+    ...checkActions(engine, given.locator),
+    ...stockActions(engine),
+    ...historyActions(engine),
+    ...catalogueActions(engine, given.images),
+    ...transferActions(engine, services),
+  };
+  return { engine, actions };
+}
