@@ -31,7 +31,8 @@ export function PlainMap({ pins, zoom, focus, extent, onPressPin, onMovePin }: G
         centre: placeAt({ centre: centreOf(last), zoom }, { x: -changeX, y: -changeY }),
       }))
     )
-    .onFinalize(() => setPanning(false));
+    // In a browser, a mouse pan that began on a pin ends with a click on it, just after this.
+    .onFinalize(() => void setTimeout(() => setPanning(false)));
   // In a form, a drag that starts upright scrolls the form, which the map would otherwise trap.
   if (onMovePin) pan.activeOffsetX([-PAN_SLOP, PAN_SLOP]).failOffsetY([-PAN_SLOP, PAN_SLOP]);
   else pan.minDistance(PAN_SLOP);
@@ -44,32 +45,27 @@ export function PlainMap({ pins, zoom, focus, extent, onPressPin, onMovePin }: G
       <View style={StyleSheet.absoluteFill} collapsable={false}>
         <GroundGrid extent={extent} shift={offsetOf(view, focus)} />
         <ScaleBar view={view} />
-        {/* A pin moves with the ground, so a pan that began on one would end as a click on it. */}
-        <View style={[StyleSheet.absoluteFill, panning && styles.untouchable]}>
-          {visible.map(({ place: { id, name }, offset }) =>
-            onMovePin ? (
-              <DraggablePin
-                key={id}
-                name={name}
-                offset={offset}
-                extent={extent}
-                onDrop={(dropped) => onMovePin(placeAt(view, dropped))}
-              />
-            ) : (
-              <PlainPin
-                key={id}
-                name={name}
-                offset={offset}
-                extent={extent}
-                named={visible.length <= MAX_NAMED_PINS}
-                onPress={() => onPressPin?.(id)}
-              />
-            )
-          )}
-        </View>
+        {visible.map(({ place: { id, name }, offset }) =>
+          onMovePin ? (
+            <DraggablePin
+              key={id}
+              name={name}
+              offset={offset}
+              extent={extent}
+              onDrop={(dropped) => onMovePin(placeAt(view, dropped))}
+            />
+          ) : (
+            <PlainPin
+              key={id}
+              name={name}
+              offset={offset}
+              extent={extent}
+              named={visible.length <= MAX_NAMED_PINS}
+              onPress={() => !panning && onPressPin?.(id)}
+            />
+          )
+        )}
       </View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({ untouchable: { pointerEvents: "none" } });
