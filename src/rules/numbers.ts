@@ -30,6 +30,9 @@ function inAscii(text: string): string {
     .replace(/\u2019/g, "'");
 }
 
+/** Spreadsheets also write -2 as (2) or 2-. */
+const plainForm = (text: string) => inAscii(text).replace(/^(?:\((.*)\)|(.*)-)$/, "-$1$2");
+
 function valueWith(mark: DecimalMark, ascii: string): number | undefined {
   const { valid, grouping } = NOTATION[mark];
   // Adding zero turns -0 into 0.
@@ -46,7 +49,7 @@ function ambiguity(a: number, b: number): Reading {
 
 /** `decimalMark` settles only what could be read two ways, such as "1,200". */
 export function readNumber(text: string, decimalMark?: DecimalMark): Reading {
-  const ascii = inAscii(text);
+  const ascii = plainForm(text);
   if (ascii === "") return { problem: "is required" };
   const withPoint = valueWith(".", ascii);
   const withComma = valueWith(",", ascii);
@@ -65,7 +68,7 @@ export const readCoordinate = (text: string): Reading =>
 
 /** The mark that a number gives away, as "2,5" does and "1,200" and "12" do not. */
 export function decimalMarkShownBy(text: string): DecimalMark | undefined {
-  const ascii = inAscii(text);
+  const ascii = plainForm(text);
   const point = NOTATION["."].valid.test(ascii);
   if (point === NOTATION[","].valid.test(ascii)) return undefined;
   return point ? "." : ",";

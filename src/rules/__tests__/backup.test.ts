@@ -41,6 +41,10 @@ describe("a file with only the specification's fields", () => {
     expect(snapshot.stocks).toEqual([{ itemId: "rice", baseQuantity: 0, baseDate: TODAY }]);
   });
 
+  test("may give its times in any zone", () => {
+    expect(read({ exportedAt: "2027-01-06 17:30:00+0530" }).exportedAt).toBe(EXPORTED_AT);
+  });
+
   test("may hold twin names, an empty check, and history of things that are gone", () => {
     const snapshot = restored({
       items: [anItem(), anItem({ id: "twin" })],

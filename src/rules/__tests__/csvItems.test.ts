@@ -52,6 +52,7 @@ describe("a file as people save it", () => {
     ["an exponent", clean.replace("1500", "1.5E+03")],
     ["a sep= line", `sep=|\n${clean.replaceAll(",", "|")}`],
     ["titles and comments", `"Pantry, 2027\n# name: ours\n,,\n${clean}\n# the end`],
+    ["a code fence", `\`\`\`csv\n${clean}\n\`\`\``],
     ["empty rows", `${HEADER}\n\n${muesli}\n,,,,,\n${litter}\n \n`],
     ["spaces and quotes", clean.replace(/[^,\n]+/g, ' " $& " ')],
     ["other headings", clean.replace(HEADER, "Item name,CATEGORY,Mode:,value*,Unit,Qty (now)")],
@@ -107,6 +108,10 @@ test.each([
 ])("a whole file is refused with: %s", (message, file) => {
   expect(() => planOf(file)).toThrow(Refusal);
   expect(() => planOf(file)).toThrow(message);
+});
+
+test("a file at the row limit is read", () => {
+  expect(planOf(HEADER + "\nx".repeat(MAX_CSV_ROWS)).skipped).toHaveLength(MAX_CSV_ROWS);
 });
 
 describe("a row that names an existing item", () => {

@@ -16,7 +16,7 @@ function parsedJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new Refusal("This file is not complete JSON. It was cut short, or is not a backup.");
+    throw new Refusal("This file is not valid JSON. It was cut short or edited, or is no backup.");
   }
 }
 

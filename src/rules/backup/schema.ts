@@ -40,10 +40,14 @@ const id = textThat(
   `must be text of 1 to ${MAX_ID_LENGTH} characters`
 );
 const day = textThat(isDay, "must be a real date, written YYYY-MM-DD");
-const instant = textThat(
+const instantText = textThat(
   (text) =>
     text.length <= MAX_INSTANT_LENGTH && isDay(text.slice(0, 10)) && isValid(parseISO(text)),
   "must be a date and time, such as 2026-01-31T09:30:00Z"
+);
+const instant = z.pipe(
+  instantText,
+  z.transform((text) => parseISO(text).toISOString())
 );
 const amount = z.number("must be a number").check(z.gte(0, "must be 0 or more"));
 const flag = z.boolean("must be true or false");

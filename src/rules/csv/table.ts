@@ -38,9 +38,12 @@ function underHeader<Column extends string>(row: CsvRow, { positions, width }: H
   return named;
 }
 
+/** A table copied from a chat or a wiki comes between two lines of backticks. */
+const COMMENT = /^(# |```)/;
+
 function isBlankOrComment({ cells }: CsvRow): boolean {
   const [first, second] = cells.filter((cell) => cell.trim());
-  return first === undefined || (second === undefined && first.startsWith("# "));
+  return first === undefined || (second === undefined && COMMENT.test(first));
 }
 
 /** As in ",,,days,,packs". */
@@ -61,17 +64,18 @@ export function* readTable<Column extends string>(
   const rows: TableRow<Column>[] = [];
   let header: Header<Column> | undefined;
   let parsed = 0;
+  let belowHeader = 0;
 
   for (const row of parseCsv(text, delimiter)) {
     if (++parsed % LINES_PER_PAUSE === 0) yield rows.length / MAX_CSV_ROWS;
     if (isBlankOrComment(row)) continue;
+    if (header && ++belowHeader > MAX_CSV_ROWS) {
+      throw new Refusal(`This file has more than ${counted(MAX_CSV_ROWS, "row")}. Split it up.`);
+    }
     if (isHeader(row)) header = readHeader(row, layout);
     else if (header) {
       const named = underHeader(row, header);
       if (rows.length > 0 || !isUnitsRow(named, layout)) rows.push(named);
-    }
-    if (rows.length > MAX_CSV_ROWS) {
-      throw new Refusal(`This file has more than ${counted(MAX_CSV_ROWS, "row")}. Split it up.`);
     }
   }
   if (rows.length === 0) throw new Refusal("This file has no rows below its header.");
