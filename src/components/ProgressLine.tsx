@@ -23,7 +23,7 @@ export function ProgressLine({ label, fraction }: { label: string; fraction: num
 }
 
 const useStyles = themed((colors) => ({
-  box: { gap: SPACE.xs },
+  box: { flexGrow: 1, gap: SPACE.xs },
   track: { height: 6, borderRadius: RADIUS.round, backgroundColor: colors.line },
   done: { height: 6, borderRadius: RADIUS.round, backgroundColor: colors.accent },
 }));

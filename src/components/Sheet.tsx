@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SIZE, SPACE, themed } from "@/theme";
 import { Backdrop } from "./Backdrop";
+import { FootBar } from "./FootBar";
 import { IconButton } from "./IconButton";
 import { Label } from "./Label";
 import { Row } from "./Row";
@@ -54,11 +55,7 @@ export function Sheet({ title, onClose, badge, footer, toast, tall, children }: 
           </ScrollView>
         )}
         {toast}
-        {footer !== undefined && (
-          <Row wrap style={styles.footer}>
-            {footer}
-          </Row>
-        )}
+        {footer !== undefined && <FootBar>{footer}</FootBar>}
       </View>
     </Backdrop>
   );
@@ -77,10 +74,4 @@ const useStyles = themed((colors) => ({
   head: { paddingLeft: SPACE.md, paddingRight: SPACE.xs, paddingVertical: SPACE.xs, gap: 0 },
   heading: { flex: 1, rowGap: 0 },
   body: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md, gap: 12 },
-  footer: {
-    paddingHorizontal: SPACE.md,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
-  },
 }));

@@ -1,5 +1,6 @@
 import { daysBetween } from "./days";
 import type { Day, Purchase } from "./model";
+import { counted, roundTo } from "./wording";
 
 export interface PurchaseCycle {
   days: number;
@@ -14,3 +15,6 @@ export function purchaseCycle(purchases: readonly Purchase[]): PurchaseCycle | u
   const dates = third ? [third.date, second.date, latest.date] : [second.date, latest.date];
   return { days: daysBetween((third ?? second).date, latest.date) / (dates.length - 1), dates };
 }
+
+export const describeCycle = (cycle: PurchaseCycle | undefined): string =>
+  cycle ? counted(roundTo(cycle.days, 1), "day") : "";

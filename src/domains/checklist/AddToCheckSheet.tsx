@@ -48,6 +48,7 @@ export function AddToCheckSheet() {
         />
       </Toolbar>
       <PageList
+        topKey={query}
         data={matches}
         extraData={checks}
         keyExtractor={(line) => line.item.id}

@@ -1,19 +1,19 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { useCardStyles } from "@/components/Card";
+import { FootBar } from "@/components/FootBar";
 import { IconButton } from "@/components/IconButton";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/Row";
 import { describeTally, tallyOf } from "@/rules/money";
 import { actions, useCurrency, useShopper } from "@/store";
-import { SPACE, themed, useStacked } from "@/theme";
+import { SPACE, useStacked } from "@/theme";
 import { confirmChecks } from "../shared/confirmChecks";
 import { goTo } from "../shared/navigation";
 import { NoticeToast } from "../shared/NoticeToast";
 
 /** The toast has a strip of its own, so that it never covers a row or Check confirm. */
 export function CheckFooter() {
-  const styles = useStyles();
   const { ground } = useCardStyles();
   const stacked = useStacked();
   const currency = useCurrency();
@@ -57,7 +57,7 @@ export function CheckFooter() {
         )}
         <NoticeToast style={styles.toast} />
       </View>
-      <Row style={styles.footer}>
+      <FootBar>
         {!stacked && total}
         <Button
           grow={stacked}
@@ -67,22 +67,14 @@ export function CheckFooter() {
           disabled={tally.count === 0}
           onPress={confirmChecks}
         />
-      </Row>
+      </FootBar>
     </>
   );
 }
 
-const useStyles = themed((colors) => ({
+const styles = StyleSheet.create({
   strip: { minHeight: 50, justifyContent: "center" },
   tools: { marginLeft: SPACE.sm, marginRight: SPACE.xs, paddingLeft: SPACE.sm, gap: 0 },
   toast: { position: "absolute", left: SPACE.sm, right: SPACE.xs, bottom: SPACE.xs },
   grow: { flex: 1 },
-  footer: {
-    minHeight: 60,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: 5,
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
-    backgroundColor: colors.card,
-  },
-}));
+});

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { Button } from "@/components/Button";
+import { ChoiceSheet } from "@/components/ChoiceSheet";
 import { dotted } from "@/rules/wording";
 import { haptics } from "@/services/haptics";
 import { actions } from "@/store";
-import { CategorySheet } from "./CategorySheet";
 import { LowRow } from "./LowRow";
 import { NothingLow } from "./NothingLow";
 import { type Placement, Section } from "./Section";
@@ -43,7 +43,15 @@ export function LowSection({ list, ...placement }: Placement & { list: LowList }
         }}
         empty={<NothingLow checkedCount={list.lowCount} roomy={placement.rows > 2} />}
       />
-      {filtering && <CategorySheet list={list} onClose={() => setFiltering(false)} />}
+      {filtering && (
+        <ChoiceSheet
+          title="Category"
+          options={[undefined, ...categories].map((value) => ({ value, label: value ?? "All" }))}
+          value={category}
+          onChange={list.setCategory}
+          onClose={() => setFiltering(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,19 +1,26 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { Ref } from "react";
+import { useEffect, useRef } from "react";
 import { PAGE_PADDING } from "./TabPage";
 
 const NO_ANCHORING = { disabled: true };
 
+interface Props<T> extends FlashListProps<T> {
+  /** The list goes back to its top when this changes, as it should for a new search or order. */
+  topKey?: unknown;
+}
+
 /** A long list, set up as every list here needs. */
-export function PageList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }) {
+export function PageList<T>({ topKey, ...rest }: Props<T>) {
+  const list = useRef<FlashListRef<T>>(null);
+  useEffect(() => list.current?.scrollToTop(), [topKey]);
   return (
     <FlashList
+      ref={list}
       contentContainerStyle={PAGE_PADDING}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       // Rows arrive at the top, where they should be seen and not scrolled past.
       maintainVisibleContentPosition={NO_ANCHORING}
-      {...props}
+      {...rest}
     />
   );
 }

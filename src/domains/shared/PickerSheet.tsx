@@ -16,27 +16,22 @@ interface Option {
 interface Props<T extends Option> {
   title: string;
   options: readonly T[];
-  /** The first row, which picks nothing. */
-  noneLabel: string;
-  chosenId: string | undefined;
   metaOf?: (option: T) => string | undefined;
-  onPick: (id: string | undefined) => void;
+  onPick: (id: string) => void;
   onClose: () => void;
 }
 
-/** Picks one of many items, shops or categories, with a search. */
+/** Picks one of many items or shops, with a search. */
 export function PickerSheet<T extends Option>({
   title,
   options,
-  noneLabel,
-  chosenId,
   metaOf,
   onPick,
   onClose,
 }: Props<T>) {
   const [query, setQuery] = useState("");
   const matches = useMemo(() => searchByName(options, query), [options, query]);
-  function pick(id: string | undefined) {
+  function pick(id: string) {
     onPick(id);
     onClose();
   }
@@ -52,29 +47,16 @@ export function PickerSheet<T extends Option>({
           />
         </Toolbar>
         <PageList
+          topKey={query}
           data={matches}
           keyExtractor={(option) => option.id}
-          ListHeaderComponent={
-            query ? null : (
-              <OptionRow
-                name={noneLabel}
-                icon={chosenId === undefined ? "checkmark" : undefined}
-                onPress={() => pick(undefined)}
-              />
-            )
-          }
           ListEmptyComponent={
             query ? (
               <EmptyState icon="search-outline" title="No match" hint="Try fewer letters" />
             ) : null
           }
           renderItem={({ item }) => (
-            <OptionRow
-              name={item.name}
-              meta={metaOf?.(item)}
-              icon={item.id === chosenId ? "checkmark" : undefined}
-              onPress={() => pick(item.id)}
-            />
+            <OptionRow name={item.name} meta={metaOf?.(item)} onPress={() => pick(item.id)} />
           )}
         />
       </Sheet>

@@ -41,8 +41,6 @@ export function ShopPicker({ choice: { ranked, shopId, pick } }: { choice: ShopC
         <PickerSheet
           title="Shop"
           options={ranked.map(({ shop, meters }) => ({ id: shop.id, name: shop.name, meters }))}
-          noneLabel="No shop"
-          chosenId={shopId}
           metaOf={distanceOf}
           onPick={pick}
           onClose={() => setSearching(false)}

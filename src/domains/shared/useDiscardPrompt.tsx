@@ -2,7 +2,7 @@ import { useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { Dialog } from "@/components/Dialog";
 
-/** Asks before any way of leaving a changed form. Render `prompt`; wrap saves in `allowingExit`. */
+/** Asks before any way of leaving a changed form. Render `prompt`, and `allowExit` once saved. */
 export function useDiscardPrompt(changed: boolean) {
   const navigation = useNavigation();
   const allowed = useRef(false);
@@ -20,10 +20,8 @@ export function useDiscardPrompt(changed: boolean) {
     });
   }, [changed, navigation]);
 
-  async function allowingExit(save: () => Promise<boolean>): Promise<boolean> {
+  function allowExit() {
     allowed.current = true;
-    allowed.current = await save();
-    return allowed.current;
   }
 
   const prompt = resume && (
@@ -36,5 +34,5 @@ export function useDiscardPrompt(changed: boolean) {
       onCancel={() => setResume(undefined)}
     />
   );
-  return { prompt, allowingExit };
+  return { prompt, allowExit };
 }

@@ -1,4 +1,4 @@
-import { imageOwners, withImages } from "@/rules/backup/images";
+import { imageOwners, keepEmbeddedImages, withImages } from "@/rules/backup/images";
 import { readBackup } from "@/rules/backup/read";
 import { writeBackup } from "@/rules/backup/write";
 import { writeHistoryCsv } from "@/rules/csv/export";
@@ -6,7 +6,6 @@ import { planItemImport } from "@/rules/csv/items";
 import type { ImportPlan } from "@/rules/csv/plan";
 import { planShopImport } from "@/rules/csv/shops";
 import { toSnapshot } from "@/rules/household";
-import { MAX_EMBEDDED_IMAGE_BYTES } from "@/rules/limits";
 import type { Purchase, Snapshot } from "@/rules/model";
 import type { ImageFiles } from "@/services/imageFiles";
 import type { Engine, EngineServices } from "../engine";
@@ -57,20 +56,16 @@ export function transferActions(
         () => true,
         (ledgers) => toSnapshot(household(), ledgers)
       );
-      const embedded: (string | undefined)[] = [];
-      const warnings: string[] = [];
+      const dataUris: (string | undefined)[] = [];
+      const missing: string[] = [];
       for (const { uri, owner } of imageOwners(snapshot)) {
         const dataUri = await images.read(uri);
-        const fits = dataUri !== undefined && bytesIn(dataUri) <= MAX_EMBEDDED_IMAGE_BYTES;
-        embedded.push(fits ? dataUri : undefined);
-        if (!fits) {
-          warnings.push(
-            `The image of ${owner} is ${dataUri ? "over 2 MB" : "missing"} and was left out.`
-          );
-        }
+        dataUris.push(dataUri);
+        if (!dataUri) missing.push(`The image for ${owner} was left out: its file is missing.`);
       }
-      const work = writeBackup(withImages(snapshot, embedded), now().toISOString());
-      return { chunks: await inSlices(work, onProgress), warnings };
+      const kept = await inSlices(keepEmbeddedImages(withImages(snapshot, dataUris)));
+      const chunks = await inSlices(writeBackup(kept.snapshot, now().toISOString()), onProgress);
+      return { chunks, warnings: [...missing, ...kept.warnings] };
     },
 
     markBackedUp: () => engine.quietly((draft) => draft.configure({ lastBackupDate: draft.today })),

@@ -1,0 +1,1 @@
+export { ShopsScreen as default } from "@/domains/shops/ShopsScreen";

@@ -1,0 +1,1 @@
+export { ActionMenu as default } from "@/domains/transfer/ActionMenu";

@@ -1,0 +1,1 @@
+export { AddToCheckSheet as default } from "@/domains/checklist/AddToCheckSheet";

@@ -1,0 +1,1 @@
+export { CheckEditorScreen as default } from "@/domains/checklist/CheckEditorScreen";

@@ -1,0 +1,1 @@
+export { CheckOptionsSheet as default } from "@/domains/checklist/CheckOptionsSheet";

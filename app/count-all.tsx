@@ -1,0 +1,1 @@
+export { CountAllScreen as default } from "@/domains/stock/CountAllScreen";

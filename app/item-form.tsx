@@ -1,0 +1,1 @@
+export { ItemFormScreen as default } from "@/domains/items/ItemFormScreen";

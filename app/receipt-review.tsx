@@ -1,0 +1,1 @@
+export { ReceiptSheet as default } from "@/domains/checklist/ReceiptSheet";

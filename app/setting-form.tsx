@@ -1,0 +1,1 @@
+export { SettingFormScreen as default } from "@/domains/settings/SettingFormScreen";

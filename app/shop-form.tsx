@@ -1,0 +1,1 @@
+export { ShopFormScreen as default } from "@/domains/shops/ShopFormScreen";

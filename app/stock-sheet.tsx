@@ -1,0 +1,1 @@
+export { StockSheetScreen as default } from "@/domains/stock/StockSheetScreen";

@@ -1,0 +1,31 @@
+// What the package's commands do. Each installs what is missing first.
+import { ensureChromium } from "./chromium.mjs";
+import { installPackages } from "./install.mjs";
+import { run } from "./run.mjs";
+
+const [task, ...args] = process.argv.slice(2);
+
+const buildWeb = () => run("expo", ["export", "--platform", "web", "--output-dir", "dist"]);
+const withChromium = async () => ({ CHROMIUM_PATH: await ensureChromium() });
+
+const TASKS = {
+  start: () => run("expo", ["start", "--dev-client", "--web", ...args], { BROWSER: "none" }),
+
+  "build:web": buildWeb,
+
+  "build:native": () =>
+    run("expo", ["export", "-p", "android", "-p", "ios", "--output-dir", ".build/native", ...args]),
+
+  async test() {
+    await run("prettier", ["--check", "."]);
+    await run("eslint", [".", "--max-warnings", "0"]);
+    await run("tsc");
+    await run("knip");
+    await run("jest");
+    await buildWeb();
+    await run("playwright", ["test"], await withChromium());
+  },
+};
+
+await installPackages();
+await TASKS[task]();

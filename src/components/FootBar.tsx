@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { SPACE, themed } from "@/theme";
+import { Row } from "./Row";
+
+/** The main actions of a screen or sheet, pinned within reach of the thumb. */
+export function FootBar({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <Row wrap style={styles.bar}>
+      {children}
+    </Row>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  bar: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from "react-native";
+import { useCardStyles } from "@/components/Card";
+import { Label } from "@/components/Label";
+import { Row } from "@/components/Row";
+import { Toggle } from "@/components/Toggle";
+import type { HistoryDay } from "@/rules/historyQuery";
+import type { Purchase } from "@/rules/model";
+import { describeTally } from "@/rules/money";
+import { dotted, longDay } from "@/rules/wording";
+import { useCurrency, useToday } from "@/store";
+import { SPACE } from "@/theme";
+
+interface Props {
+  day: HistoryDay;
+  /** Given, true or false, while selecting. */
+  selected: boolean | undefined;
+  onToggle: (entries: readonly Purchase[]) => void;
+}
+
+export function DayHeading({ day, selected, onToggle }: Props) {
+  const { ground } = useCardStyles();
+  const name = longDay(day.date, useToday());
+  const total = describeTally(day, useCurrency());
+  if (selected !== undefined) {
+    return (
+      <View style={[ground, styles.choosing]}>
+        <Toggle
+          testID="history-day"
+          label={dotted(name, total)}
+          value={selected}
+          onChange={() => onToggle(day.entries)}
+        />
+      </View>
+    );
+  }
+  return (
+    <Row wrap justify="space-between" testID="history-day" style={[ground, styles.heading]}>
+      <Label type="label" color="secondary" role="heading" aria-level={2}>
+        {name}
+      </Label>
+      <Label type="meta" color="secondary">
+        {total}
+      </Label>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: SPACE.sm, padding: SPACE.xs, paddingVertical: SPACE.sm, rowGap: 0 },
+  choosing: { paddingLeft: 13 },
+});

@@ -1,0 +1,163 @@
+import { memo } from "react";
+import { Pressable, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
+import { Icon } from "@/components/Icon";
+import { Label } from "@/components/Label";
+import { Touchable } from "@/components/Touchable";
+import type { Purchase } from "@/rules/model";
+import { describeQuantityAndPrice, formatCents, lineCents } from "@/rules/money";
+import { dotted, shortDay } from "@/rules/wording";
+import { useCurrency, useItem, useToday } from "@/store";
+import { RADIUS, SPACE, themed, useStacked } from "@/theme";
+import { goTo } from "../shared/navigation";
+import { Thumb } from "../shared/Thumb";
+import { REVEAL_WIDTH, useSwipeLeft } from "./useSwipeLeft";
+
+interface Props {
+  entry: Purchase;
+  first: boolean;
+  last: boolean;
+  /** Given, true or false, while selecting. */
+  selected: boolean | undefined;
+  swiped: boolean;
+  onSwipe: (id: string | undefined) => void;
+  onToggle: (entries: readonly Purchase[]) => void;
+  onDelete: (entries: readonly Purchase[]) => void;
+}
+
+const ACTIONS = [
+  { name: "delete", label: "Delete" },
+  { name: "select", label: "Select" },
+];
+
+export const EntryRow = memo(function EntryRow({
+  entry,
+  first,
+  last,
+  selected,
+  swiped,
+  onSwipe,
+  onToggle,
+  onDelete,
+}: Props) {
+  const styles = useStyles();
+  const stacked = useStacked();
+  const today = useToday();
+  const currency = useCurrency();
+  const imageUri = useItem(entry.itemId)?.imageUri;
+  const selecting = selected !== undefined;
+  const { gesture, style, slid } = useSwipeLeft({
+    id: entry.id,
+    open: swiped,
+    enabled: !selecting,
+    onSwipe,
+  });
+
+  const cents = lineCents(entry);
+  const total = cents !== undefined && (
+    <Label type="strong" style={styles.total}>
+      {formatCents(cents, currency)}
+    </Label>
+  );
+  function press() {
+    if (slid.get()) return slid.set(false);
+    onSwipe(undefined);
+    if (selecting) onToggle([entry]);
+    else if (!swiped) goTo.historyEntry(entry.id);
+  }
+  function remove() {
+    onSwipe(undefined);
+    onDelete([entry]);
+  }
+
+  return (
+    <View testID="history-row" style={[styles.frame, first && styles.first, last && styles.last]}>
+      <View style={styles.behind}>
+        {swiped && (
+          <Touchable
+            testID="history-delete"
+            aria-label={`Delete ${entry.itemName}`}
+            onPress={remove}
+            style={styles.delete}
+          >
+            <Label type="strong" color="onSolid" maxScale={1.5}>
+              Delete
+            </Label>
+          </Touchable>
+        )}
+      </View>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={[styles.sliding, style]}>
+          <Pressable
+            role={selecting ? "checkbox" : "button"}
+            aria-checked={selected}
+            accessibilityActions={ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === "delete" ? remove() : onToggle([entry])
+            }
+            onPress={press}
+            onPressIn={() => slid.set(false)}
+            style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+          >
+            {selecting && (
+              <Icon
+                name={selected ? "checkbox" : "square-outline"}
+                color={selected ? "accent" : "secondary"}
+                size={26}
+              />
+            )}
+            {!selecting && !stacked && <Thumb name={entry.itemName} imageUri={imageUri} />}
+            <View style={styles.text}>
+              <Label type="title">{entry.itemName}</Label>
+              <Label type="meta" color="secondary">
+                {dotted(
+                  shortDay(entry.date, today),
+                  describeQuantityAndPrice(entry, currency),
+                  entry.shopName
+                )}
+              </Label>
+              {stacked && total}
+            </View>
+            {!stacked && total}
+          </Pressable>
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+});
+
+const useStyles = themed((colors) => ({
+  frame: {
+    overflow: "hidden",
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  // Inset, so that no red shows round a closed row's corners.
+  behind: {
+    position: "absolute",
+    top: SPACE.xs,
+    bottom: SPACE.xs,
+    right: SPACE.xs,
+    width: REVEAL_WIDTH - SPACE.sm,
+    borderRadius: 14,
+    backgroundColor: colors.danger,
+  },
+  delete: { flex: 1, alignItems: "center", justifyContent: "center" },
+  sliding: { backgroundColor: colors.card },
+  content: {
+    minHeight: 60,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingHorizontal: 12,
+    paddingVertical: SPACE.sm,
+  },
+  pressed: { backgroundColor: colors.fill },
+  text: { flex: 1 },
+  total: { flexShrink: 0 },
+}));

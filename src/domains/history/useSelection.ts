@@ -1,0 +1,25 @@
+import { useCallback, useState } from "react";
+import type { Purchase } from "@/rules/model";
+
+/** The entries picked for deletion, by id. None while the list is not in selecting mode. */
+export type Selection = ReadonlyMap<string, Purchase> | undefined;
+
+export function useSelection() {
+  const [selection, setSelection] = useState<Selection>();
+
+  /** Picks all of these, or drops them if they were all picked. Starts selecting if need be. */
+  const toggle = useCallback((entries: readonly Purchase[]) => {
+    setSelection((old) => {
+      const next = new Map(old);
+      const dropping = entries.every(({ id }) => next.has(id));
+      for (const entry of entries) {
+        if (dropping) next.delete(entry.id);
+        else next.set(entry.id, entry);
+      }
+      return next;
+    });
+  }, []);
+
+  const stop = useCallback(() => setSelection(undefined), []);
+  return { selection, toggle, stop };
+}

@@ -1,0 +1,18 @@
+import { memo } from "react";
+import { Pill } from "@/components/Pill";
+import type { Item } from "@/rules/model";
+import { describeFullRate, dotted } from "@/rules/wording";
+import { ListCard } from "../shared/ListCard";
+import { goTo } from "../shared/navigation";
+
+export const ItemRow = memo(function ItemRow({ item }: { item: Item }) {
+  return (
+    <ListCard
+      testID="item-row"
+      subject={item}
+      meta={dotted(item.category, describeFullRate(item))}
+      badge={!item.active && <Pill label="Inactive" />}
+      onPress={() => goTo.itemForm(item.id)}
+    />
+  );
+});

@@ -1,0 +1,61 @@
+import { useForm } from "react-hook-form";
+import { Button } from "@/components/Button";
+import { Label } from "@/components/Label";
+import { FIELD, problemWith } from "@/rules/fields";
+import { actions, useShopper } from "@/store";
+import { numberProblem, submit, typedNumber } from "../shared/formValues";
+import { SheetScreen } from "../shared/SheetScreen";
+import { TextEntry } from "../shared/TextEntry";
+import { useLeave } from "../shared/useLeave";
+import { type ParameterName, PARAMETERS } from "./parameters";
+
+export function SettingForm({ name }: { name: ParameterName }) {
+  const { label, purpose, range, show } = PARAMETERS[name];
+  const { leaveOnceSaved } = useLeave();
+  const current = useShopper((state) => state.household.settings[name]);
+  const form = useForm({ defaultValues: { value: String(current) } });
+  const defaults = actions.defaultSettings();
+  const isText = name === "currency";
+
+  const set = (value: string | number | undefined, verb: string) =>
+    leaveOnceSaved(actions.configure({ [name]: value }, `${label} ${verb}`));
+  const save = () =>
+    submit(form, ({ value }) =>
+      set(isText ? value.trim() : typedNumber(value, FIELD[name]), "changed")
+    );
+
+  return (
+    <SheetScreen
+      title={label}
+      footer={
+        <>
+          <Button
+            grow
+            kind="quiet"
+            label={`Reset to ${show(defaults)}`}
+            testID="setting-reset"
+            onPress={() => set(defaults[name], "reset")}
+          />
+          <Button grow label="Save" testID="sheet-save" onPress={save} />
+        </>
+      }
+    >
+      <Label color="secondary">{purpose}.</Label>
+      <TextEntry
+        hideLabel
+        figure
+        selectTextOnFocus
+        control={form.control}
+        name="value"
+        testID={`field-${name}`}
+        label={label}
+        hint={range}
+        inputMode={isText ? "text" : "numeric"}
+        autoCorrect={false}
+        problem={(text) =>
+          isText ? problemWith(FIELD.currency, text.trim()) : numberProblem(text, FIELD[name])
+        }
+      />
+    </SheetScreen>
+  );
+}

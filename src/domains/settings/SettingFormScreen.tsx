@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
+import { Vanished } from "../shared/Vanished";
+import { isParameter } from "./parameters";
+import { SettingForm } from "./SettingForm";
+
+export function SettingFormScreen() {
+  const { name } = useLocalSearchParams<{ name: string }>();
+  return isParameter(name) ? <SettingForm key={name} name={name} /> : <Vanished />;
+}

@@ -1,0 +1,53 @@
+import { ScrollView } from "react-native";
+import { Card } from "@/components/Card";
+import { Label } from "@/components/Label";
+import { MenuRow } from "@/components/MenuRow";
+import { SectionHeading } from "@/components/SectionHeading";
+import { useShopper } from "@/store";
+import { goTo } from "../shared/navigation";
+import { PAGE_PADDING, TabPage } from "../shared/TabPage";
+import { useLastBackup } from "../shared/useLastBackup";
+import { type ParameterName, PARAMETERS } from "./parameters";
+
+const GROUPS: Record<string, ParameterName[]> = {
+  Shopping: ["termDays", "currency"],
+  Places: ["nearbyMeters", "zoom"],
+};
+
+export function SystemScreen() {
+  const settings = useShopper((state) => state.household.settings);
+  const lastBackup = useLastBackup();
+  return (
+    <TabPage>
+      <ScrollView contentContainerStyle={PAGE_PADDING}>
+        {Object.entries(GROUPS).flatMap(([heading, names]) => [
+          <SectionHeading key={heading}>{heading}</SectionHeading>,
+          <Card key={`${heading} rows`}>
+            {names.map((name) => {
+              const { icon, label, purpose, show } = PARAMETERS[name];
+              return (
+                <MenuRow
+                  key={name}
+                  testID={`setting-${name}`}
+                  icon={icon}
+                  label={label}
+                  hint={purpose}
+                  value={show(settings)}
+                  onPress={() => goTo.settingForm(name)}
+                />
+              );
+            })}
+          </Card>,
+        ])}
+        <SectionHeading>Your data</SectionHeading>
+        <Card>
+          <Label color="secondary">
+            Everything is stored on this device only, and a new phone will not get it by itself.
+            Move it with Backup and Restore in the action menu.
+          </Label>
+          <Label type="strong">{lastBackup}</Label>
+        </Card>
+      </ScrollView>
+    </TabPage>
+  );
+}

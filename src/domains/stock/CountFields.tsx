@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { Chip } from "@/components/Chip";
+import { Row } from "@/components/Row";
+import { FIELD } from "@/rules/fields";
+import { MAX_COUNTED } from "@/rules/limits";
+import { asTyped } from "../shared/formValues";
+import { fill, type QuantityForm, StepperEntry } from "../shared/StepperEntry";
+
+const QUICK_COUNTS = [
+  { label: "Out", quantity: 0 },
+  { label: "Half", quantity: 0.5 },
+  { label: "1", quantity: 1 },
+  { label: "2", quantity: 2 },
+];
+
+/** `children` are further chips. */
+export function CountFields({ form, children }: { form: QuantityForm; children?: ReactNode }) {
+  return (
+    <>
+      <StepperEntry
+        form={form}
+        label="How many do you have now?"
+        rule={FIELD.countedQuantity}
+        min={0}
+        max={MAX_COUNTED}
+      />
+      <Row wrap justify="center">
+        {QUICK_COUNTS.map(({ label, quantity }) => (
+          <Chip
+            key={label}
+            label={label}
+            onPress={() => fill(form, "quantity", asTyped(quantity))}
+          />
+        ))}
+        {children}
+      </Row>
+    </>
+  );
+}

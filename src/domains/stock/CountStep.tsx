@@ -1,0 +1,50 @@
+import { Button } from "@/components/Button";
+import { Label } from "@/components/Label";
+import { ProgressLine } from "@/components/ProgressLine";
+import { Row } from "@/components/Row";
+import type { StockLine } from "@/rules/overview";
+import { SheetScreen } from "../shared/SheetScreen";
+import { Thumb } from "../shared/Thumb";
+import { CountFields } from "./CountFields";
+import { useCountForm } from "./useCountForm";
+import { Working } from "./Working";
+
+interface Props {
+  line: StockLine;
+  position: number;
+  total: number;
+  onSkip: () => void;
+}
+
+/** The main button stays in one place from item to item, under the thumb. */
+export function CountStep({ line, position, total, onSkip }: Props) {
+  const { item } = line;
+  const count = useCountForm(line, (saving) => saving);
+  return (
+    <SheetScreen
+      title="Count all"
+      footer={
+        <>
+          <Button kind="quiet" label="Skip" onPress={onSkip} />
+          <Button
+            grow
+            label={count.edited ? "Save count" : "That's right"}
+            testID="sheet-save"
+            onPress={count.edited ? count.save : count.agree}
+          />
+        </>
+      }
+    >
+      <ProgressLine label={`${position} of ${total}`} fraction={(position - 1) / total} />
+      <Row>
+        <Thumb name={item.name} imageUri={item.imageUri} />
+        <Label type="header" testID="count-name" aria-live="polite">
+          {item.name}
+        </Label>
+      </Row>
+      <Working line={line} />
+      <CountFields form={count.form} />
+      {count.question}
+    </SheetScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import { Button } from "@/components/Button";
+import { Callout } from "@/components/Callout";
+import { IconButton } from "@/components/IconButton";
+import type { Item } from "@/rules/model";
+import { describeSuggestion } from "@/rules/suggestion";
+import { actions, useShopper } from "@/store";
+import { figuresOf } from "@/store/selectors";
+
+export function RateTip({ item }: { item: Item }) {
+  const { suggestion } = useShopper((state) => figuresOf(state, item.id));
+  if (!suggestion) return null;
+  return (
+    <Callout
+      tone="accent"
+      icon="bulb-outline"
+      testID="rate-suggestion"
+      text={describeSuggestion(item, suggestion)}
+    >
+      <Button
+        kind="link"
+        label={`Use ${suggestion.consumptionValue}`}
+        onPress={() => actions.applySuggestion(item.id, suggestion)}
+      />
+      <IconButton
+        icon="close"
+        label="Dismiss suggestion"
+        color="secondary"
+        onPress={() => actions.dismissSuggestion(item.id, suggestion)}
+      />
+    </Callout>
+  );
+}

@@ -1,0 +1,50 @@
+import { memo } from "react";
+import { FigureStrip } from "@/components/FigureStrip";
+import { Pill } from "@/components/Pill";
+import { describeCycle } from "@/rules/cycle";
+import { HORIZON_DAYS } from "@/rules/estimate";
+import type { StockLine } from "@/rules/overview";
+import { describeAmount, describeDaysLeft, dotted, oneDecimal, shortDay } from "@/rules/wording";
+import { useShopper, useToday } from "@/store";
+import { figuresOf } from "@/store/selectors";
+import { ListCard } from "../shared/ListCard";
+import { goTo } from "../shared/navigation";
+import { useUrgencyTone } from "../shared/UrgencyPill";
+
+export const StockRow = memo(function StockRow(line: StockLine) {
+  const { item, stock, estimate, daysLeft } = line;
+  const today = useToday();
+  const tone = useUrgencyTone(line);
+  const { cycle, suggestion } = useShopper((state) => figuresOf(state, item.id));
+  const base = `${describeAmount(stock.baseQuantity, item.unitLabel)} on ${shortDay(stock.baseDate, today)}`;
+  const days = daysLeft > HORIZON_DAYS ? `${HORIZON_DAYS}+` : String(Math.floor(daysLeft));
+  return (
+    <ListCard
+      testID="stock-row"
+      aria-label={dotted(
+        item.name,
+        `estimated ${oneDecimal(estimate)}`,
+        describeDaysLeft(line),
+        base,
+        cycle && `bought every ${describeCycle(cycle)}`,
+        suggestion && "rate suggestion"
+      )}
+      subject={item}
+      meta={base}
+      badge={suggestion && <Pill tone="accent" label="Rate tip" />}
+      onPress={() => goTo.stockSheet(item.id)}
+    >
+      <FigureStrip
+        figures={[
+          { label: "Estimated", value: oneDecimal(estimate) },
+          {
+            label: "Days left",
+            value: estimate === 0 ? "Out" : days,
+            color: item.active ? tone : "secondary",
+          },
+          { label: "Purchase cycle", value: describeCycle(cycle) },
+        ]}
+      />
+    </ListCard>
+  );
+});

@@ -1,0 +1,105 @@
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { useWindowDimensions, View } from "react-native";
+import { Button } from "@/components/Button";
+import { Chip } from "@/components/Chip";
+import { Choices } from "@/components/Choices";
+import { Pill } from "@/components/Pill";
+import type { StockLine } from "@/rules/overview";
+import { actions, useOpenCheck } from "@/store";
+import { useTextScale } from "@/theme";
+import { submit } from "../shared/formValues";
+import { goTo } from "../shared/navigation";
+import { SheetScreen } from "../shared/SheetScreen";
+import { TermsFields, typedTerms } from "../shared/TermsFields";
+import { UrgencyPill } from "../shared/UrgencyPill";
+import { useLeave } from "../shared/useLeave";
+import { useShopChoice } from "../shared/useShopChoice";
+import { CountFields } from "./CountFields";
+import { RateTip } from "./RateTip";
+import { StockChart } from "./StockChart";
+import { StockFacts } from "./StockFacts";
+import { useCountForm } from "./useCountForm";
+import { useIncludedQuestion } from "./useIncludedQuestion";
+import { Working } from "./Working";
+
+const TASKS = [
+  { value: "count", label: "Count" },
+  { value: "replenish", label: "Replenish" },
+] as const;
+
+/** Below this height the count comes before the explanation, so that it needs no scrolling. */
+const ROOM_TO_EXPLAIN_FIRST = 700;
+
+export function StockSheet({ line }: { line: StockLine }) {
+  const { item } = line;
+  const { leaveOnceSaved } = useLeave();
+  const [task, setTask] = useState<"count" | "replenish">("count");
+  const counting = task === "count";
+  const explainFirst = useWindowDimensions().height / useTextScale() >= ROOM_TO_EXPLAIN_FIRST;
+  const check = useOpenCheck(item.id);
+  const count = useCountForm(line, leaveOnceSaved);
+
+  const purchaseForm = useForm({
+    mode: "onTouched",
+    defaultValues: { quantity: "1", unitPrice: "" },
+  });
+  const shop = useShopChoice(undefined, !counting);
+  const { saveAsking, question } = useIncludedQuestion(item);
+  const replenish = () =>
+    submit(purchaseForm, (values) => {
+      const terms = typedTerms(values);
+      return (
+        terms &&
+        saveAsking((included) =>
+          leaveOnceSaved(actions.replenish(item.id, { ...terms, shopId: shop.shopId }, included))
+        )
+      );
+    });
+
+  const explanation = counting && (
+    <View style={{ gap: 12 }}>
+      <StockChart line={line} />
+      <Working line={line} />
+      <RateTip item={item} />
+    </View>
+  );
+
+  return (
+    <SheetScreen
+      title={item.name}
+      badge={item.active ? <UrgencyPill outlook={line} /> : <Pill label="Inactive" />}
+      footer={
+        <Button
+          grow
+          label={counting ? "Save" : "Add to stock"}
+          testID="sheet-save"
+          onPress={counting ? count.save : replenish}
+        />
+      }
+    >
+      {explainFirst && explanation}
+      <Choices hideLabel label="What to do" options={TASKS} value={task} onChange={setTask}>
+        {check ? (
+          <Chip label={`On check: ${check.quantity}`} onPress={() => goTo.checkEditor(item.id)} />
+        ) : (
+          <Chip
+            label="Add to check"
+            onPress={() => leaveOnceSaved(actions.addToCheck([item.id]))}
+          />
+        )}
+      </Choices>
+      {counting ? (
+        <CountFields form={count.form}>
+          <Chip label="That's right" onPress={count.agree} />
+        </CountFields>
+      ) : (
+        <TermsFields item={item} form={purchaseForm} shop={shop} />
+      )}
+      {!explainFirst && explanation}
+      {counting && <StockFacts itemId={item.id} />}
+      {count.question}
+      {question}
+    </SheetScreen>
+  );
+}

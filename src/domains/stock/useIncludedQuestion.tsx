@@ -1,0 +1,34 @@
+import { useState } from "react";
+import { Dialog } from "@/components/Dialog";
+import type { Item } from "@/rules/model";
+import { describeAmount } from "@/rules/wording";
+import { useOpenCheck } from "@/store";
+
+type Save = (included: boolean) => Promise<boolean>;
+
+/** With a check open, stock added here could be added again at midnight. So the shopper is asked. */
+export function useIncludedQuestion(item: Item) {
+  const check = useOpenCheck(item.id);
+  const [waiting, setWaiting] = useState<{ save: Save }>();
+
+  function saveAsking(save: Save): Promise<boolean> | undefined {
+    if (!check) return save(false);
+    setWaiting({ save });
+    return undefined;
+  }
+
+  const answer = (included: boolean) => () => {
+    setWaiting(undefined);
+    return waiting?.save(included);
+  };
+  const question = waiting && check && (
+    <Dialog
+      title="Is the checked purchase included?"
+      message={`The purchase check has ${describeAmount(check.quantity, item.unitLabel)} of ${item.name}. If that is part of what you entered, it will not be added again.`}
+      confirm={{ label: "Yes, included", onPress: answer(true) }}
+      other={{ label: "No, still to buy", onPress: answer(false) }}
+      onCancel={() => setWaiting(undefined)}
+    />
+  );
+  return { saveAsking, question };
+}

@@ -1,0 +1,94 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { MenuRow } from "@/components/MenuRow";
+import { ProgressLine } from "@/components/ProgressLine";
+import { MAX_CSV_BYTES } from "@/rules/limits";
+import { counted } from "@/rules/wording";
+import { pickFile } from "@/services/files";
+import { actions, useShopper } from "@/store";
+import { confirmChecks } from "../shared/confirmChecks";
+import { SheetScreen } from "../shared/SheetScreen";
+import { useLeave } from "../shared/useLeave";
+import { BackgroundSheet } from "./BackgroundSheet";
+import { BackupRow } from "./BackupRow";
+import { ImportPreview, type PlannedImport } from "./ImportPreview";
+import { InitialiseRow } from "./InitialiseRow";
+import { RestoreRow } from "./RestoreRow";
+import { useTask } from "./useTask";
+
+const IMPORTS = [
+  { kind: "items", icon: "cube-outline", columns: "name, category, mode, value, unit, quantity" },
+  { kind: "shops", icon: "storefront-outline", columns: "name, lat, lng, note" },
+] as const;
+
+export function ActionMenu() {
+  const { leave, leaveOnceSaved } = useLeave();
+  const task = useTask();
+  const [planned, setPlanned] = useState<PlannedImport>();
+  const [choosingBackground, setChoosingBackground] = useState(false);
+  const checkCount = useShopper((state) => state.household.checks.size);
+  const undoMessage = useShopper((state) => state.undo?.message);
+
+  const planImport = (kind: "items" | "shops") =>
+    task.run("Reading the file", "That file could not be read.", async (report) => {
+      const file = await pickFile(MAX_CSV_BYTES);
+      if (!file) return;
+      const plan = await actions.planImport(kind, file.bytes, report);
+      setPlanned({ title: `Import ${kind}`, fileName: file.name, plan });
+    });
+
+  if (planned) return <ImportPreview {...planned} />;
+  if (choosingBackground) return <BackgroundSheet />;
+
+  const busy = task.progress !== undefined;
+  return (
+    <SheetScreen title="Actions" footer={task.progress && <ProgressLine {...task.progress} />}>
+      <View>
+        {undoMessage !== undefined && (
+          <MenuRow
+            icon="arrow-undo-outline"
+            label="Undo last change"
+            hint={undoMessage}
+            testID="action-undo"
+            disabled={busy}
+            onPress={() => leaveOnceSaved(actions.undo())}
+          />
+        )}
+        <MenuRow
+          icon="checkmark-circle-outline"
+          label="Check confirm"
+          hint={
+            checkCount === 0
+              ? "Nothing is on the check"
+              : `Adds ${counted(checkCount, "item")} to stock now`
+          }
+          testID="action-confirm"
+          disabled={busy}
+          onPress={() => leaveOnceSaved(confirmChecks())}
+        />
+        {IMPORTS.map(({ kind, icon, columns }) => (
+          <MenuRow
+            key={kind}
+            icon={icon}
+            label={`Import ${kind}`}
+            hint={`CSV: ${columns}`}
+            testID={`action-import-${kind}`}
+            disabled={busy}
+            onPress={() => planImport(kind)}
+          />
+        ))}
+        <BackupRow task={task} onDone={leave} />
+        <RestoreRow task={task} onDone={leave} />
+        <MenuRow
+          icon="image-outline"
+          label="Background"
+          hint="Choose an image, or clear it"
+          testID="action-background"
+          disabled={busy}
+          onPress={() => setChoosingBackground(true)}
+        />
+        <InitialiseRow task={task} onDone={leave} />
+      </View>
+    </SheetScreen>
+  );
+}
