@@ -15,7 +15,7 @@ export interface SheetProps {
   badge?: ReactNode;
   /** Pinned at the foot, above the keyboard. */
   footer?: ReactNode;
-  /** Between the body and the footer. */
+  /** Floats over the title, where it moves and hides no control. */
   toast?: ReactNode;
   /** Full height, for a body that scrolls by itself. */
   tall?: boolean;
@@ -54,8 +54,8 @@ export function Sheet({ title, onClose, badge, footer, toast, tall, children }: 
             {children}
           </ScrollView>
         )}
-        {toast}
         {footer !== undefined && <FootBar>{footer}</FootBar>}
+        <View style={styles.toast}>{toast}</View>
       </View>
     </Backdrop>
   );
@@ -71,6 +71,7 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.card,
   },
   tall: { flex: 1 },
+  toast: { position: "absolute", top: SPACE.xs, left: SPACE.sm, right: SIZE.touch + SPACE.xs },
   head: { paddingLeft: SPACE.md, paddingRight: SPACE.xs, paddingVertical: SPACE.xs, gap: 0 },
   heading: { flex: 1, rowGap: 0 },
   body: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md, gap: 12 },

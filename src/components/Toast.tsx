@@ -31,6 +31,7 @@ const useStyles = themed((colors) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     justifyContent: "flex-end",
     paddingLeft: 12,
     paddingRight: SPACE.xs,

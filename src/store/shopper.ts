@@ -29,6 +29,10 @@ export function createShopper(given: ShopperServices) {
   const actions = {
     undo: engine.undo,
     notify: engine.notify,
+    /** Errors stay until the shopper has dismissed them. */
+    dismissToast() {
+      if (!engine.store.getState().notice?.isError) engine.notify(undefined);
+    },
     defaultSettings: defaults,
     ...checkActions(engine, given.locator),
     ...stockActions(engine),

@@ -8,7 +8,7 @@ export interface Metrics {
   headerHeight: number;
 }
 
-export const ROW_GAP = 8;
+export const ROW_GAP = 6;
 export const BAR_HEIGHT = 44;
 /** An empty section shows a title, a hint and perhaps a button. */
 const ROWS_FOR_EMPTY = 2;
@@ -21,7 +21,7 @@ export function metricsFor(textScale: number, stacked: boolean, windowHeight: nu
   return {
     stacked,
     nameLines,
-    rowHeight: Math.ceil((20 * nameLines + 16 * metaLines) * scale) + (stacked ? 12 : 6),
+    rowHeight: Math.ceil((20 * nameLines + 16 * metaLines) * scale) + (stacked ? 12 : 4),
     headerHeight: stacked ? 2 * BAR_HEIGHT : BAR_HEIGHT,
   };
 }
