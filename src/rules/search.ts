@@ -4,6 +4,8 @@ import { searchKey } from "./names";
 // Fuzzy matching is slow and loose, so it only runs when plain matching finds little.
 const ENOUGH_PLAIN_MATCHES = 3;
 const SHORTEST_TYPO = 4;
+/** The share of a query's letters that may be wrong. */
+const TYPO_SHARE = 0.34;
 
 interface Searchable {
   name: string;
@@ -31,16 +33,23 @@ function entryFor<T extends Searchable>(record: T): Entry<T> {
 export const searchWords = (query: string): string[] =>
   searchKey(query).split(/\s+/).filter(Boolean);
 
+function holdsEnough(name: string, parts: readonly string[], needed: number): boolean {
+  let found = 0;
+  for (const part of parts) if (name.includes(part)) found += 1;
+  return found >= needed;
+}
+
 function typoMatches<T>(entries: readonly Entry<T>[], key: string): Entry<T>[] {
   // A name within a typo or two has nearly all of the query's letters. Most names fail here.
   const letters = [...new Set(key)];
   const needed = letters.length - Math.ceil(key.length / 6);
-  const near = entries.filter(({ name }) => {
-    let found = 0;
-    for (const letter of letters) if (name.includes(letter)) found += 1;
-    return found >= needed;
-  });
-  const fuse = new Fuse(near, { keys: ["name"], threshold: 0.34, ignoreLocation: true });
+  // Each typo also spoils at most two of its pairs of neighbouring letters.
+  const pairs = Array.from({ length: key.length - 1 }, (_, at) => key.slice(at, at + 2));
+  const neededPairs = pairs.length - 2 * Math.floor(key.length * TYPO_SHARE);
+  const near = entries.filter(
+    ({ name }) => holdsEnough(name, pairs, neededPairs) && holdsEnough(name, letters, needed)
+  );
+  const fuse = new Fuse(near, { keys: ["name"], threshold: TYPO_SHARE, ignoreLocation: true });
   return fuse.search(key, { limit: 20 }).map((result) => result.item);
 }
 

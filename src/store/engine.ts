@@ -8,7 +8,8 @@ import { reversed, stepOf, takeBack } from "@/rules/undo";
 import { OutdatedError, UnreadableError } from "@/services/storage/errors";
 import type { Repository } from "@/services/storage/repository";
 import { HistoryIndex } from "./historyIndex";
-import { nextTask, pacer } from "./slices";
+import { warmFigures } from "./selectors";
+import { inSlices, nextTask, pacer } from "./slices";
 import type { Notice, ShopperState } from "./state";
 
 export interface EngineServices {
@@ -91,6 +92,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
       });
       index.finishLoading();
       publish();
+      await inSlices(warmFigures(getState));
     } catch (error) {
       if (isCurrent()) onReadFault(error);
     }

@@ -3,6 +3,7 @@ import type { Household, Item, Purchase, Stock } from "@/rules/model";
 import { inNameOrder, lowLines, soonestOutFirst, stockLines } from "@/rules/overview";
 import { receiptDays } from "@/rules/receipt";
 import { type RateSuggestion, suggestRate } from "@/rules/suggestion";
+import type { Work } from "@/rules/work";
 import type { ShopperState } from "./state";
 
 /** Remembers the last result, so that an unrelated change recomputes and re-renders nothing. */
@@ -61,4 +62,13 @@ export function figuresOf({ household, history }: ShopperState, itemId: string):
   };
   figureCache.set(stock, { item, purchases, figures });
   return figures;
+}
+
+/** Works out every item's figures ahead of need, so that no Stock row waits for its own. */
+export function* warmFigures(getState: () => ShopperState): Work<void> {
+  const itemIds = [...getState().household.items.keys()];
+  for (const [at, itemId] of itemIds.entries()) {
+    figuresOf(getState(), itemId);
+    yield at / itemIds.length;
+  }
 }
