@@ -16,6 +16,22 @@ const TASKS = {
   "build:native": () =>
     run("expo", ["export", "-p", "android", "-p", "ios", "--output-dir", ".build/native", ...args]),
 
+  async bench() {
+    const named = args.filter((arg) => !/^\d+$/.test(arg));
+    const needsBrowser = named.length === 0 || named.includes("screen");
+    await run("esbuild", [
+      "bench/index.ts",
+      "bench/store/launch.ts",
+      "--bundle",
+      "--platform=node",
+      "--external:@playwright/test",
+      "--outdir=.build/bench",
+      "--log-level=warning",
+    ]);
+    if (needsBrowser) await buildWeb();
+    await run("node", [".build/bench/index.js", ...args], needsBrowser ? await withChromium() : {});
+  },
+
   async test() {
     await run("prettier", ["--check", "."]);
     await run("eslint", [".", "--max-warnings", "0"]);
