@@ -1,10 +1,14 @@
-import { type ReactNode, useEffect, useRef } from "react";
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import {
+  type GestureResponderEvent,
+  Keyboard,
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE, themed } from "@/theme";
-
-/** The second half of the double tap that opened a layer must not close it. */
-const OPENING_MS = 350;
+import { isStrayTap } from "./doubleTap";
 
 interface Props {
   place: "flex-end" | "center";
@@ -16,16 +20,12 @@ interface Props {
 export function Backdrop({ place, onPress, children }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const opened = useRef(false);
-  useEffect(() => {
-    const timer = setTimeout(() => (opened.current = true), OPENING_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
-  function press() {
+  function press({ nativeEvent }: GestureResponderEvent) {
+    if (isStrayTap(onPress, nativeEvent)) return;
     // A number pad has no key to close it, so people tap outside. That must not lose their typing.
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    else if (opened.current) onPress();
+    else onPress();
   }
 
   return (
@@ -35,7 +35,7 @@ export function Backdrop({ place, onPress, children }: Props) {
         onStartShouldSetResponder={() => true}
         onResponderRelease={press}
       />
-      <View style={[styles.stage, { justifyContent: place, marginTop: top + SPACE.md }]}>
+      <View style={[styles.stage, { justifyContent: place, marginTop: top + SPACE.lg }]}>
         {children}
       </View>
     </KeyboardAvoidingView>

@@ -1,6 +1,7 @@
 import { type ReactNode, useRef, useState } from "react";
 import {
   Animated,
+  type GestureResponderEvent,
   Platform,
   Pressable,
   type PressableProps,
@@ -9,16 +10,14 @@ import {
 } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { MOTION } from "@/theme";
+import { DOUBLE_TAP_MS, isStrayTap } from "./doubleTap";
 
 const ScalingPressable = Animated.createAnimatedComponent(Pressable);
 
-/** Long enough to swallow the second half of a double tap. */
-const DOUBLE_TAP_MS = 350;
-
 export interface TouchableProps extends Omit<PressableProps, "style" | "children" | "onPress"> {
   /**
-   * Return a promise to ignore presses until it settles. If it gives `true`, meaning that something
-   * was written, they are ignored a moment longer.
+   * Return a promise to ignore presses until it settles. If it gives `true`, meaning that a step was
+   * taken, they are ignored a moment longer.
    */
   onPress: () => unknown;
   style?: StyleProp<ViewStyle>;
@@ -41,8 +40,8 @@ export function Touchable({ onPress, style, disabled, ...rest }: TouchableProps)
     }).start();
   }
 
-  async function press() {
-    if (busy.current) return;
+  async function press(event?: GestureResponderEvent) {
+    if (isStrayTap(busy, event?.nativeEvent) || busy.current) return;
     const result = onPress();
     if (!(result instanceof Promise)) return;
     busy.current = true;

@@ -75,6 +75,6 @@ export function CheckFooter() {
 const styles = StyleSheet.create({
   strip: { minHeight: 50, justifyContent: "center" },
   tools: { marginLeft: SPACE.sm, marginRight: SPACE.xs, paddingLeft: SPACE.sm, gap: 0 },
-  toast: { position: "absolute", left: SPACE.sm, right: SPACE.xs, bottom: SPACE.xs },
+  toast: { position: "absolute", left: SPACE.md, right: SPACE.md, bottom: SPACE.xs },
   grow: { flex: 1 },
 });

@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect, useMemo } from "react";
+import { type ReactNode, useEffect, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { useOwnedSwipes } from "@/components/useOwnedSwipes";
 import { MOTION, SPACE } from "@/theme";
-import { keyProps, usePagesRef } from "./browserInput";
+import { keyProps, usePassFocusOn } from "./browserInput";
 import { type Metrics, ROW_GAP } from "./layout";
 import { Slot } from "./Slot";
 import { type AxisHandlers, stepOf, useAxisPan } from "./useAxisPan";
@@ -69,10 +70,14 @@ export function Pages({ ids, perPage, width, metrics, paging, renderRow }: Props
   const pagePan = useAxisPan("x", handlers);
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
 
+  const area = useRef<View>(null);
+  useOwnedSwipes(area, "all");
+  usePassFocusOn(area);
+
   const first = Math.max(0, page - 1) * perPage;
   return (
     <View
-      ref={usePagesRef()}
+      ref={area}
       style={styles.fill}
       {...keyProps({ ArrowLeft: () => turn(-1), ArrowRight: () => turn(1) })}
     >

@@ -1,4 +1,5 @@
-import type { ViewProps } from "react-native";
+import type { RefObject } from "react";
+import type { View, ViewProps } from "react-native";
 
 export type Keys = Partial<Record<string, () => void>>;
 
@@ -6,4 +7,4 @@ export type Keys = Partial<Record<string, () => void>>;
 
 export const keyProps = (_keys: Keys): ViewProps => ({});
 
-export const usePagesRef = (): undefined => undefined;
+export function usePassFocusOn(_area: RefObject<View | null>): void {}

@@ -2,6 +2,7 @@ import { useContext, useMemo, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { makeMutable, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { isStrayTap } from "@/components/doubleTap";
 import { MOTION } from "@/theme";
 import { SlotContext } from "./Slot";
 import { type AxisHandlers, SLOP, stepOf, useAxisPan } from "./useAxisPan";
@@ -82,7 +83,9 @@ export function useFlick({ rowKey, height, canGoUp, onFlick, onOpen }: FlickOpti
       .maxDistance(SLOP)
       .maxDuration(1000)
       .runOnJS(true)
-      .onEnd((_, finished) => finished && onOpen());
+      .onEnd(({ absoluteX: pageX, absoluteY: pageY }, finished) => {
+        if (finished && !isStrayTap(rowKey, { pageX, pageY })) onOpen();
+      });
     return Gesture.Exclusive(
       pan.withTestId(`flick-${rowKey}`).simultaneousWithExternalGesture(pagePan),
       tap

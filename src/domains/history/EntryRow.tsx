@@ -1,10 +1,12 @@
-import { memo } from "react";
-import { Pressable, View } from "react-native";
+import { memo, useRef } from "react";
+import { type GestureResponderEvent, Pressable, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
+import { isStrayTap } from "@/components/doubleTap";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import { Touchable } from "@/components/Touchable";
+import { useOwnedSwipes } from "@/components/useOwnedSwipes";
 import type { Purchase } from "@/rules/model";
 import { describeQuantityAndPrice, formatCents, lineCents } from "@/rules/money";
 import { dotted, shortDay } from "@/rules/wording";
@@ -54,14 +56,18 @@ export const EntryRow = memo(function EntryRow({
     onSwipe,
   });
 
+  const area = useRef<View>(null);
+  useOwnedSwipes(area, "sideways");
+
   const cents = lineCents(entry);
   const total = cents !== undefined && (
     <Label type="strong" style={styles.total}>
       {formatCents(cents, currency)}
     </Label>
   );
-  function press() {
+  function press(event?: GestureResponderEvent) {
     if (slid.get()) return slid.set(false);
+    if (isStrayTap(entry.id, event?.nativeEvent)) return;
     onSwipe(undefined);
     if (selecting) onToggle([entry]);
     else if (!swiped) goTo.historyEntry(entry.id);
@@ -72,7 +78,11 @@ export const EntryRow = memo(function EntryRow({
   }
 
   return (
-    <View testID="history-row" style={[styles.frame, first && styles.first, last && styles.last]}>
+    <View
+      ref={area}
+      testID="history-row"
+      style={[styles.frame, first && styles.first, last && styles.last]}
+    >
       <View style={styles.behind}>
         {swiped && (
           <Touchable
@@ -98,7 +108,11 @@ export const EntryRow = memo(function EntryRow({
             }
             onPress={press}
             onPressIn={() => slid.set(false)}
-            style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.content,
+              swiped && styles.swiped,
+              pressed && styles.pressed,
+            ]}
           >
             {selecting && (
               <Icon
@@ -107,7 +121,9 @@ export const EntryRow = memo(function EntryRow({
                 size={26}
               />
             )}
-            {!selecting && !stacked && <Thumb name={entry.itemName} imageUri={imageUri} />}
+            {!selecting && !stacked && !swiped && (
+              <Thumb name={entry.itemName} imageUri={imageUri} />
+            )}
             <View style={styles.text}>
               <Label type="title">{entry.itemName}</Label>
               <Label type="meta" color="secondary">
@@ -157,6 +173,8 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: 12,
     paddingVertical: SPACE.sm,
   },
+  // Keeps the name in sight beside the Delete button.
+  swiped: { paddingLeft: REVEAL_WIDTH + 12 },
   pressed: { backgroundColor: colors.fill },
   text: { flex: 1 },
   total: { flexShrink: 0 },

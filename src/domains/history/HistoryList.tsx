@@ -35,6 +35,7 @@ export function HistoryList({ selection, onToggle, onDelete }: Props) {
       keyExtractor={(row) => ("entry" in row ? row.entry.id : row.date)}
       getItemType={(row) => ("entry" in row ? "entry" : "day")}
       onEndReached={() => rows.length >= limit && grow({ filter, limit: limit * 2 })}
+      onScroll={() => setSwipedId(undefined)}
       onEndReachedThreshold={3}
       ListHeaderComponent={
         <HistoryOverview

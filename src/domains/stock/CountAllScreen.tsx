@@ -35,7 +35,10 @@ export function CountAllScreen() {
   const line = useStockLine(ids[at]);
 
   if (line) {
-    const skip = () => setSkipped(new Set(skipped).add(line.item.id));
+    const skip = async () => {
+      setSkipped(new Set(skipped).add(line.item.id));
+      return true;
+    };
     return <CountStep line={line} position={at + 1} total={ids.length} onSkip={skip} />;
   }
   return (

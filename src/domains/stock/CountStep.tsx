@@ -13,7 +13,7 @@ interface Props {
   line: StockLine;
   position: number;
   total: number;
-  onSkip: () => void;
+  onSkip: () => Promise<boolean>;
 }
 
 /** The main button stays in one place from item to item, under the thumb. */

@@ -49,8 +49,7 @@ export function StockChart({ line: { item, stock, estimate } }: { line: StockLin
               x={x(lowAfter)}
               width={x(lifetime) - x(lowAfter)}
               height={y(0)}
-              fill={colors.soon}
-              opacity={0.14}
+              fill={colors.soonTint}
             />
             <Line x1={0} x2={width} y1={y(0)} y2={y(0)} stroke={colors.line} />
             <Line

@@ -1,7 +1,8 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { Pressable, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
+import { useOwnedSwipes } from "@/components/useOwnedSwipes";
 import type { Position } from "@/rules/model";
 import { watchOnline } from "@/services/connectivity";
 import { RADIUS, SIZE, SPACE, themed } from "@/theme";
@@ -28,8 +29,11 @@ export function ShopMap({ pins, zoom, onPressPin, onMovePin }: ShopMapProps) {
     onMovePin?.(position);
   };
 
+  const area = useRef<View>(null);
+  useOwnedSwipes(area, "sideways");
+
   return (
-    <View style={styles.card} testID="shop-map">
+    <View ref={area} style={styles.card} testID="shop-map">
       <View
         testID="map-ground"
         style={styles.ground}

@@ -1,0 +1,156 @@
+import { backup, check, daysAgo, item, numbered, purchase, shop } from "./support/backups";
+import { livedIn } from "./support/household";
+import { expect, test } from "./support/test";
+
+const checkNames = (app) =>
+  app.id("check-row").evaluateAll((rows) => rows.map((row) => row.ariaLabel.split(",")[0]));
+
+test("twenty low items are on the check in one tap, and off it in another", async ({ app }) => {
+  await app.open(backup({ items: numbered(20).map((name) => item(name)) }));
+  await app.button("Add all").tap();
+  await expect(app.id("check-count")).toHaveText(/ 20$/);
+  await expect(app.text("All 20 low items are on the check")).toBeVisible();
+  await app.id("toast-undo").tap();
+  await expect(app.id("low-count")).toHaveText(/ 20$/);
+});
+
+test("a repeat purchase gets its quantity and price in three taps", async ({ app }) => {
+  const purchases = [20, 40].map((ago) => purchase("Rice", ago, { quantity: 2, unitPrice: 2.5 }));
+  await app.open(backup({ purchases, checks: [check("Rice")] }));
+  await expect(app.id("check-row")).toContainText("Last $2.50");
+  await expect(app.id("check-total")).toHaveText("1 unpriced");
+  await app.id("check-row").tap();
+  await app.button("Repeat 2 × $2.50").tap();
+  await expect(app.text("Lasts until 28 Jan")).toBeVisible();
+  await app.save();
+  await expect(app.id("check-total")).toHaveText("$5.00");
+});
+
+test("the editor takes a decimal comma, and explains what it refuses", async ({ app }) => {
+  await app.open(backup({ checks: [check("Rice")] }));
+  await app.id("check-row").tap();
+  await app.id("field-quantity").fill("1000");
+  await app.id("field-unitPrice").fill("1.105");
+  await app.id("sheet-save").tap();
+  await expect(app.page.getByRole("alert")).toHaveText([
+    "Quantity must be a whole number from 1 to 999",
+    "Price can have at most two decimals",
+  ]);
+  await app.id("field-quantity").fill("3");
+  await app.id("field-unitPrice").fill("1,10");
+  await expect(app.id("line-total")).toHaveText("Total $3.30");
+  await app.save();
+  await expect(app.id("check-row")).toContainText("$3.30");
+});
+
+test("with nothing low, Home says what is next", async ({ app }) => {
+  await app.open(backup({ items: [item("Rice", { since: 1 })] }));
+  await expect(app.text("Next: Rice runs low on Friday")).toBeVisible();
+});
+
+test("a category narrows the low list and Add all", async ({ app, page }) => {
+  await app.open(livedIn({ checks: [] }));
+  await app.id("low-count").tap();
+  await page.getByRole("radio", { name: "Dairy" }).tap();
+  await expect(app.id("low-count")).toHaveText("Low: Dairy · 3");
+  await app.button("Add all").tap();
+  expect(await checkNames(app)).toEqual(["Milk", "Eggs", "Butter"]);
+  await expect(app.id("low-count")).toHaveText("Low stock · 8");
+});
+
+test("search forgives a typo and creates a missing item", async ({ app }) => {
+  await app.open(livedIn({ checks: [] }));
+  await app.id("add-to-check").tap();
+  await app.id("picker-search").fill("shampo0");
+  await app.row("option", "Shampoo").tap();
+  await expect(app.id("picker-search")).toHaveValue("");
+  await app.id("picker-search").fill("Candles");
+  await app.settle();
+  await app.id("create-item").tap();
+  await app.id("sheet-close").tap();
+  expect(await checkNames(app)).toEqual(["Shampoo", "Candles"]);
+});
+
+test("the check can be ordered, given a shop and shared", async ({ app, page, context }) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await app.open(livedIn());
+  await app.id("check-options").tap();
+  await page.getByRole("radio", { name: "Shop", exact: true }).tap();
+  await app.noSheet();
+  expect(await checkNames(app)).toEqual(["Toilet roll", "Coffee", "Oats", "Olive oil"]);
+
+  await app.id("check-options").tap();
+  await page.getByRole("radio", { name: "Big Store" }).tap();
+  await app.button("Set on 1 with no shop").tap();
+  await app.noSheet();
+  await page.clock.fastForward(5000);
+  await app.id("check-options").tap();
+  await app.button("Share as text").tap();
+  await expect(app.id("toast")).toHaveText("List copied");
+  expect((await page.evaluate(() => navigator.clipboard.readText())).split("\n")).toEqual([
+    "Purchase check",
+    "- Toilet roll: 12 rolls · $0.55 each · Big Store",
+    "- Olive oil: 1 bottle · Big Store",
+    "- Coffee: 2 packs · $6.40 each · Corner Market",
+    "- Oats: 1 bag · Corner Market",
+    "Total: $19.40 + 2 unpriced",
+  ]);
+});
+
+test("a section expands to the whole screen, with no row cut off", async ({ app }) => {
+  await app.open(
+    backup({ items: numbered(30).map((name) => item(name)), checks: [check("Item 30")] })
+  );
+  await app.button("Expand Low stock").tap();
+  await expect(app.id("check-row")).toHaveCount(0);
+  await expect(app.row("low", "Item 08")).toBeInViewport({ ratio: 1 });
+  await app.id("check-count").tap();
+  await expect(app.id("check-row")).toHaveCount(1);
+});
+
+test("midnight books the list, and after a restart one tap makes it a list again", async ({
+  app,
+  page,
+}) => {
+  const data = backup({
+    shops: [shop("Corner")],
+    checks: [check("Rice", { quantity: 3, unitPrice: 2, shopId: "Corner" })],
+  });
+  await app.open(data);
+  await page.clock.fastForward("06:00:30");
+  await expect(app.id("receipt")).toContainText("1 item was added to stock");
+  await app.settle();
+  await page.reload();
+  await app.id("receipt-undo").tap();
+  await expect(app.id("check-row")).toContainText("$2.00 each · Corner");
+  expect(await app.backUp()).toMatchObject({
+    stocks: data.stocks,
+    purchases: [],
+    checks: [{ quantity: 3, status: "open", createdDate: "2027-01-07" }],
+  });
+});
+
+test("a late rollover offers the likelier stock", async ({ app }) => {
+  await app.open(
+    backup({
+      items: [item("Rice", { have: 2, since: 21, consumptionValue: 2 })],
+      checks: [check("Rice", { quantity: 6, createdDate: daysAgo(21) })],
+      settings: { lastRolloverDate: daysAgo(21) },
+    })
+  );
+  await expect(app.id("receipt")).toContainText("Rice is likelier 0.0 than 6.0");
+  await app.id("receipt-likelier").tap();
+  await expect(app.row("low", "Rice")).toContainText("Out of stock");
+});
+
+test("dates from a wrong clock can be brought back", async ({ app }) => {
+  const ahead = { items: [item("Rice", { since: -365 })], purchases: [purchase("Rice", -365)] };
+  await app.open(backup({ ...ahead, settings: { lastRolloverDate: daysAgo(-365) } }));
+  await app.id("clock-notice").getByRole("button").tap();
+  await app.id("dialog-confirm").tap();
+  await expect(app.id("clock-notice")).toHaveCount(0);
+  expect(await app.backUp()).toMatchObject({
+    stocks: [{ baseDate: daysAgo(0) }],
+    purchases: [{ date: daysAgo(0) }],
+  });
+});

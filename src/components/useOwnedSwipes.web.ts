@@ -1,0 +1,37 @@
+import { type RefObject, useEffect } from "react";
+
+/**
+ * The gesture library drops the move that crosses a view's edge, and in a fast flick that can be
+ * the only move. Saying it again before the finger lifts lets the flick count.
+ */
+function repeatLastMove(up: PointerEvent): void {
+  up.target?.dispatchEvent(new PointerEvent("pointermove", up));
+}
+
+/**
+ * Tells the browser which touches in this area are the app's own. Left alone, Chromium swallows taps
+ * just after a fast swipe, and follows a tap gesture with a click on whatever the tap has opened.
+ */
+export function useOwnedSwipes(area: RefObject<HTMLElement | null>, which: "all" | "sideways") {
+  useEffect(() => {
+    const listeners = new AbortController();
+    let start: Touch | undefined;
+    function cancel(event: TouchEvent) {
+      const [now] = event.touches;
+      const sideways =
+        start &&
+        now &&
+        Math.abs(now.clientX - start.clientX) > Math.abs(now.clientY - start.clientY);
+      if (event.cancelable && (which === "all" || sideways)) event.preventDefault();
+    }
+    const { signal } = listeners;
+    area.current?.addEventListener("touchstart", ({ touches }) => (start = touches[0]), {
+      passive: true,
+      signal,
+    });
+    area.current?.addEventListener("touchmove", cancel, { passive: false, signal });
+    area.current?.addEventListener("touchend", cancel, { signal });
+    area.current?.addEventListener("pointerup", repeatLastMove, { capture: true, signal });
+    return () => listeners.abort();
+  }, [area, which]);
+}
