@@ -39,3 +39,12 @@ test("an item's form leads to its history, with no second set of tabs", async ()
   expect(openRoutes()).toEqual(["(tabs)"]);
   expect(names()).toEqual(["Rice", "Rice"]);
 });
+
+test("an entry stays when its deletion is cancelled", async () => {
+  await openTab("history");
+  await press(screen.getByRole("button", { name: /Tea/ }));
+  await press("entry-delete");
+  await press("dialog-cancel");
+  await press("sheet-close");
+  expect(names()).toEqual(["Tea", "Rice", "Rice"]);
+});

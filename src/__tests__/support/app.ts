@@ -4,6 +4,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import * as Location from "expo-location";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { AccessibilityInfo, AppState, Dimensions } from "react-native";
+import { replaceFilter } from "@/domains/history/filter";
 import { cachedFile } from "@/services/__tests__/diskFileSystem";
 import { createRepository } from "@/services/storage/repository";
 import { actions, engine } from "@/store";
@@ -47,6 +48,8 @@ async function store(data) {
 /** Starts the app on a phone that holds this backup's data, or none. */
 export async function launch(data) {
   if (data) await store(data);
+  // A real start begins with nothing in memory.
+  replaceFilter({});
   engine.store.setState(engine.store.getInitialState(), true);
   renderRouter("./app");
   await wait();
