@@ -27,7 +27,8 @@ export function outlookAfter(item: Consumption, quantity: number, days: number):
   const rate = dailyRate(item);
   const left = Math.max(0, quantity - rate * days);
   const daysLeft = rate === 0 ? Infinity : withoutFloatError(left / rate);
-  return { estimate: daysLeft === 0 ? 0 : left, daysLeft };
+  // What subtraction leaves of a used-up stock is float error. With no days, nothing was taken.
+  return { estimate: daysLeft === 0 && days > 0 ? 0 : left, daysLeft };
 }
 
 export const outlookOn = (item: Consumption, stock: StockLevel, today: Day): Outlook =>

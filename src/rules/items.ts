@@ -1,5 +1,6 @@
 import type { Draft } from "./draft";
-import type { Documents, Item, Ledger } from "./model";
+import type { Documents, Household, Item, Ledger } from "./model";
+import { findByName } from "./names";
 import { countStock } from "./stock";
 
 export type ItemDetails = Omit<Item, "id" | "createdAt" | "updatedAt">;
@@ -22,6 +23,12 @@ export function createItem(draft: Draft, details: ItemDetails, haveNow: number):
   // Zero is also what an untouched field says, so it is no evidence of use.
   if (haveNow > 0) countStock(draft, item.id, haveNow);
   return item;
+}
+
+/** Keeping a name is never a clash, as a restored backup may hold the same one twice. */
+export function renameClashes(items: Household["items"], id: string, name: string): boolean {
+  const item = items.get(id);
+  return !!item && !findByName([item], name) && !!findByName(items.values(), name);
 }
 
 export function updateItem(draft: Draft, id: string, details: Partial<ItemDetails>): void {

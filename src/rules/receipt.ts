@@ -53,7 +53,7 @@ function reopen(draft: Draft, { check }: ReceiptLine): void {
 
 /** Turns confirmations back into open checks. Counts them, and the stocks that were left alone. */
 export function markNotBought(draft: Draft, purchaseIds: readonly string[]) {
-  const lines = purchaseIds
+  const lines = [...new Set(purchaseIds)]
     .flatMap((id) => draft.household.receipt.get(id) ?? [])
     .sort((a, b) => a.purchase.sequence - b.purchase.sequence);
   let stocksLeftAlone = 0;

@@ -5,7 +5,7 @@ import { Draft, type Rule } from "@/rules/draft";
 import { toHousehold } from "@/rules/household";
 import type { Household, Snapshot } from "@/rules/model";
 import { reversed, stepOf, takeBack } from "@/rules/undo";
-import { OutdatedError, UnreadableError } from "@/services/storage/errors";
+import { OutdatedError, UncertainError, UnreadableError } from "@/services/storage/errors";
 import type { Repository } from "@/services/storage/repository";
 import { HistoryIndex } from "./historyIndex";
 import { warmFigures } from "./selectors";
@@ -22,7 +22,8 @@ export interface EngineServices {
 }
 
 const NOT_SAVED =
-  "That could not be saved, so it was taken back. Storage may be full: free some space, or back up and delete old history.";
+  "That could not be saved, so it was taken back. Storage may be full: make a backup, then free some space.";
+const REPLACED = "All data was being replaced, so that was not saved.";
 const CHANGED_ELSEWHERE = "This data changed in another tab, so that was not saved. Try it again.";
 
 interface Unsaved {
@@ -56,6 +57,12 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
 
   const notify = (notice: Notice | undefined) => setState({ notice });
 
+  /** What the app does by itself never clears an error that the shopper has yet to dismiss. */
+  function standingError(): Notice | undefined {
+    const { notice } = getState();
+    return notice?.isError ? notice : undefined;
+  }
+
   /** Goes back to the last saved state, dropping every change made since. */
   function dropUnsaved(message: string): void {
     const [oldest] = unsaved;
@@ -63,7 +70,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     const { index } = getState().history;
     index.apply(reversed(unsaved.flatMap(({ draft }) => draft.edits)));
     const worthSaying = message === NOT_SAVED || unsaved.some(({ asked }) => asked);
-    const notice = worthSaying ? { message, isError: true } : undefined;
+    const notice = worthSaying ? { message, isError: true } : standingError();
     setState({ household: oldest.draft.original, history: { index }, undo: undefined, notice });
     for (const { settle } of unsaved.splice(0)) settle(false);
   }
@@ -98,11 +105,17 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     }
   }
 
-  function adopt(household: Household): void {
-    dropUnsaved(CHANGED_ELSEWHERE);
+  function adopt(household: Household, whyDropped = CHANGED_ELSEWHERE): void {
+    dropUnsaved(whyDropped);
     const index = new HistoryIndex();
-    const notice = getState().notice?.isError ? getState().notice : undefined;
-    setState({ status: "ready", household, history: { index }, undo: undefined, notice });
+    setState({
+      status: "ready",
+      fault: undefined,
+      household,
+      history: { index },
+      undo: undefined,
+      notice: standingError(),
+    });
     indexing = buildIndex(index);
     keepUp();
   }
@@ -140,7 +153,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     if (!draft.changed) return Promise.resolve(true);
 
     const published = extras(draft, result);
-    const asked = published.notice !== undefined;
+    const asked = published.notice !== undefined && !published.notice.isError;
     const saved = new Promise<boolean>((settle) => unsaved.push({ draft, asked, settle }));
     setState({
       household: draft.household,
@@ -156,7 +169,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
   /** Reads the clock, and rolls over if the date has moved on. */
   function keepUp(): void {
     setState({ today: dayOf(now()) });
-    void run(rollOver, () => ({ undo: undefined, notice: undefined }));
+    void run(rollOver, () => ({ undo: undefined, notice: standingError() }));
   }
 
   function keepUpIfNewDay(): void {
@@ -170,6 +183,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     keepUp,
     keepUpIfNewDay,
     notify,
+    onReadFault,
 
     /** A change that the shopper can undo. The rule says what it did. */
     act(rule: Rule<string | Notice>, { extendUndo = false } = {}): Promise<boolean> {
@@ -206,17 +220,23 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     replaceAll: (snapshot: Snapshot, onProgress?: (fraction: number) => void): Promise<void> =>
       inTurn(async () => {
         const pause = pacer();
-        await repository.save(snapshot, (fraction) => {
-          onProgress?.(fraction);
-          return pause();
-        });
-        adopt(toHousehold(snapshot));
+        try {
+          await repository.save(snapshot, (fraction) => {
+            onProgress?.(fraction);
+            return pause();
+          });
+        } catch (error) {
+          if (error instanceof UncertainError) onReadFault(error);
+          throw error;
+        }
+        adopt(toHousehold(snapshot), REPLACED);
       }),
 
-    /** Resolves when the screen's state and the stored one are the same. */
-    async whenSaved(): Promise<void> {
+    /** Resolves to the screen's state at a moment when all of it is stored. */
+    async whenSaved(): Promise<ShopperState> {
       let awaited;
       while (awaited !== turn) await (awaited = turn);
+      return getState();
     },
 
     whenIndexed: (): Promise<void> => indexing,

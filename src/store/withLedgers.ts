@@ -1,8 +1,9 @@
 import type { Day, Documents, Ledger, Records } from "@/rules/model";
+import { OutdatedError } from "@/services/storage/errors";
 import type { Engine } from "./engine";
 import { pacer } from "./slices";
 
-type Wanted = (itemId: string, date: Day) => boolean;
+type Wanted = (itemId: string, date: Day, today: Day) => boolean;
 
 async function collect<L extends Ledger>(
   engine: Engine,
@@ -18,9 +19,17 @@ async function collect<L extends Ledger>(
   return pages.reverse().flat();
 }
 
+async function readLedgers(engine: Engine, wanted: Wanted, today: Day) {
+  const [purchases, confirmedChecks] = await Promise.all([
+    collect(engine, "purchases", ({ itemId, date }) => wanted(itemId, date, today)),
+    collect(engine, "confirmedChecks", (check) => wanted(check.itemId, check.createdDate, today)),
+  ]);
+  return { purchases, confirmedChecks };
+}
+
 /**
- * Reads the wanted records of both ledgers, oldest first, and hands them to `onRead` while they still
- * agree with the household. A change made during the read starts it again.
+ * Reads the wanted records of both ledgers, oldest first, and hands them to `onRead` while they
+ * still agree with the household and the date. A change made during the read starts it again.
  */
 export async function withLedgers<T>(
   engine: Engine,
@@ -29,13 +38,16 @@ export async function withLedgers<T>(
 ): Promise<T> {
   const { getState } = engine.store;
   for (;;) {
-    await engine.whenSaved();
-    const { household } = getState();
-    const [purchases, confirmedChecks] = await Promise.all([
-      collect(engine, "purchases", ({ itemId, date }) => wanted(itemId, date)),
-      collect(engine, "confirmedChecks", ({ itemId, createdDate }) => wanted(itemId, createdDate)),
-    ]);
+    const { household, today } = await engine.whenSaved();
+    const ledgers = await readLedgers(engine, wanted, today).catch((error: unknown) => {
+      if (getState().household !== household) return undefined;
+      if (getState().status !== "ready") throw error;
+      engine.onReadFault(error);
+      if (error instanceof OutdatedError) return undefined;
+      throw error;
+    });
     engine.keepUpIfNewDay();
-    if (getState().household === household) return onRead({ purchases, confirmedChecks });
+    const unchanged = getState().household === household && getState().today === today;
+    if (ledgers && unchanged) return onRead(ledgers);
   }
 }

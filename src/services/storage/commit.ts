@@ -1,5 +1,6 @@
 import type { EditOf } from "@/rules/draft";
 import type { Collection, Preamble } from "@/rules/model";
+import { UncertainError } from "./errors";
 import { decodePage, encodeIndex, encodeRoot, keyOf, type Root, ROOT_KEY } from "./format";
 import type { KeyValueStore } from "./keyValue";
 import { COLLECTIONS, editPages, noPages, type Page, type Pages, type PageShelf } from "./pages";
@@ -31,6 +32,15 @@ export function liveKeys({ index, pages }: Stored): Set<string> {
 
 export const readPage = async <C extends Collection>(store: KeyValueStore, page: Page<C>) =>
   page.records ?? decodePage(page, await store.getItem(keyOf(page.id)));
+
+/** A write can report failure after taking effect, so the root itself decides. */
+async function isRoot(store: KeyValueStore, text: string): Promise<boolean> {
+  try {
+    return (await store.getItem(ROOT_KEY)) === text;
+  } catch {
+    throw new UncertainError();
+  }
+}
 
 /**
  * Writes new pages and their index under fresh keys, then switches the root. Until the switch
@@ -96,9 +106,7 @@ export async function commit(
     rootText = encodeRoot(root);
     await store.setItem(ROOT_KEY, rootText);
   } catch (error) {
-    // A write can report failure after taking effect, so the root itself decides.
-    const switched = rootText !== undefined && (await store.getItem(ROOT_KEY)) === rootText;
-    if (!switched) {
+    if (rootText === undefined || !(await isRoot(store, rootText))) {
       await discard(store, written);
       throw error;
     }

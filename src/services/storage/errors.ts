@@ -3,6 +3,15 @@ export class UnreadableError extends Error {
   override name = "UnreadableError";
 }
 
+/** A save failed and storage would not say whether it took effect. Only loading again can tell. */
+export class UncertainError extends UnreadableError {
+  override name = "UncertainError";
+
+  constructor() {
+    super("Storage stopped answering during a save.");
+  }
+}
+
 /** Another copy of the app has saved since this one loaded. */
 export class OutdatedError extends Error {
   override name = "OutdatedError";

@@ -8,6 +8,9 @@ export const KEY_PREFIX = "household/";
 export const ROOT_KEY = `${KEY_PREFIX}root`;
 export const keyOf = (id: string): string => KEY_PREFIX + id;
 
+/** The revision that wrote this page or index. 0 for any other key. */
+export const revisionOf = (key: string): number => parseInt(key.slice(KEY_PREFIX.length), 10) || 0;
+
 // iOS keeps a value of up to 1,024 characters in a different place from a longer one, and moving
 // between the two is not atomic.
 const MIN_ROOT_LENGTH = 1100;
@@ -22,6 +25,8 @@ export interface Root extends Preamble {
 }
 
 type IndexEntry = [id: string, first: string, count: number];
+
+const isObject = (value: unknown) => typeof value === "object" && value !== null;
 
 function parse(text: string | null, what: string): unknown {
   if (text === null) throw new UnreadableError(`${what} is missing.`);
@@ -45,7 +50,8 @@ export function decodeRoot(text: string | null): Root {
     Number.isInteger(root.revision) &&
     Number.isInteger(root.lastSequence) &&
     typeof root.settings?.lastRolloverDate === "string" &&
-    Array.isArray(root.checks);
+    Array.isArray(root.checks) &&
+    root.checks.every(isObject);
   if (!whole) throw new UnreadableError("The main record is damaged.");
   return root as Root;
 }
@@ -63,7 +69,9 @@ export function decodeIndex(text: string | null): Pages {
   const pages = noPages();
   for (const name of COLLECTIONS) {
     const entries = index?.[name];
-    if (!Array.isArray(entries)) throw new UnreadableError("The list of records is damaged.");
+    if (!Array.isArray(entries) || !entries.every(Array.isArray)) {
+      throw new UnreadableError("The list of records is damaged.");
+    }
     pages[name] = entries.map(([id, first, count]) => ({ id, first, count }));
   }
   return pages;
@@ -71,7 +79,7 @@ export function decodeIndex(text: string | null): Pages {
 
 export function decodePage<C extends Collection>(page: Page<C>, text: string | null) {
   const records = parse(text, "A page of records");
-  if (!Array.isArray(records) || records.length !== page.count) {
+  if (!Array.isArray(records) || records.length !== page.count || !records.every(isObject)) {
     throw new UnreadableError("A page of records is damaged.");
   }
   return records as NonNullable<Page<C>["records"]>;

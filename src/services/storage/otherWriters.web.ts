@@ -14,8 +14,13 @@ const acquire = () =>
   });
 
 export const writeLock: WriteLock = async (work) => {
+  // A page served over plain HTTP has no locks. The check of the root before each save remains.
+  if (!navigator.locks) return work();
   clearTimeout(linger);
-  const release = await (lease ??= acquire());
+  const release = await (lease ??= acquire()).catch((error: unknown) => {
+    lease = undefined;
+    throw error;
+  });
   try {
     return await work();
   } finally {

@@ -4,6 +4,8 @@ import type { Collection, Records } from "@/rules/model";
 
 const MAX_PAGE_RECORDS = 500;
 const MAX_PAGE_CHARACTERS = 300_000;
+/** Enough for any safe integer, so that keys sort as their numbers do. */
+const SEQUENCE_DIGITS = 16;
 
 /** A run of one collection's records, in sort order. A stored page is never changed. */
 export interface Page<C extends Collection = Collection> {
@@ -18,7 +20,7 @@ export interface Page<C extends Collection = Collection> {
 export type Pages = { [C in Collection]: readonly Page<C>[] };
 
 const inDateOrder = (day: string, sequence: number) =>
-  `${day}/${String(sequence).padStart(9, "0")}`;
+  `${day}/${String(sequence).padStart(SEQUENCE_DIGITS, "0")}`;
 
 const SORT_KEY: { [C in Collection]: (record: Records[C]) => string } = {
   ...RESIDENT_KEY,

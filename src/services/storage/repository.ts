@@ -19,7 +19,7 @@ import {
   type Stored,
 } from "./commit";
 import { OutdatedError, UnreadableError } from "./errors";
-import { decodeIndex, decodeRoot, KEY_PREFIX, keyOf, ROOT_KEY } from "./format";
+import { decodeIndex, decodeRoot, KEY_PREFIX, keyOf, revisionOf, ROOT_KEY } from "./format";
 import type { KeyValueStore, WriteLock } from "./keyValue";
 import { COLLECTIONS, noPages, type Page, type Pages } from "./pages";
 
@@ -47,6 +47,7 @@ export function createRepository(
 ): Repository {
   /** Nothing until a load succeeds, which keeps transactions away from unreadable data. */
   let stored: Stored | undefined;
+  /** False whenever a save that was cut short may have left pages behind. */
   let swept = false;
   let ledgerReaders = 0;
   let keptForReaders: string[] = [];
@@ -113,10 +114,21 @@ export function createRepository(
     return (await ownKeys()).filter((key) => !used.has(key));
   }
 
+  /** The keys themselves say which ids are taken, as the root knows nothing of leftovers. */
+  const highestRevision = async (atLeast: number) =>
+    (await ownKeys()).reduce((highest, key) => Math.max(highest, revisionOf(key)), atLeast);
+
+  /** Frees the room that leftovers take, and moves the revision past any that would not go. */
+  async function sweep(base: Stored): Promise<Stored> {
+    await discard(store, await unusedKeys(base));
+    return { ...base, revision: await highestRevision(base.revision) };
+  }
+
   return {
     load: () =>
       inTurn(async () => {
         stored = undefined;
+        swept = false;
         const rootText = await store.getItem(ROOT_KEY);
         if (rootText === null && (await ownKeys()).length === 0) {
           stored = NOTHING_STORED;
@@ -148,13 +160,13 @@ export function createRepository(
     transaction: (preamble, edits) =>
       inTurn(() =>
         lock(async () => {
-          const base = await rooted(await current());
-          // Pages left by a save that was cut short go before more room is needed.
-          if (!swept) await discard(store, await unusedKeys(base));
-          swept = true;
+          const found = await rooted(await current());
+          const base = swept ? found : await sweep(found);
+          swept = false;
           const editsBy = ((name) => edits.filter((edit) => edit.collection === name)) as EditsBy;
           const done = await commit(store, base, preamble, editsBy);
           stored = done.stored;
+          swept = true;
           await release(done.replaced);
         })
       ),
@@ -162,13 +174,12 @@ export function createRepository(
     save: (snapshot, onProgress) =>
       inTurn(() =>
         lock(async () => {
-          const keys = await ownKeys();
-          if (keys.length === 0) await rooted(NOTHING_STORED);
-          // The old root may be unreadable, so the keys themselves say which ids are taken.
-          const revision = keys.reduce(
-            (highest, key) => Math.max(highest, parseInt(key.slice(KEY_PREFIX.length), 10) || 0),
-            stored?.revision ?? 0
-          );
+          if ((await ownKeys()).length === 0) await rooted(NOTHING_STORED);
+          // Without a readable, up-to-date root there is no telling which pages are leftovers.
+          const old = await current().catch(() => undefined);
+          if (old) await discard(store, await unusedKeys(old));
+          swept = false;
+          const revision = await highestRevision(stored?.revision ?? 0);
           const total = COLLECTIONS.reduce((sum, name) => sum + snapshot[name].length, 0);
           let written = 0;
           const editsBy = <C extends Collection>(collection: C) =>

@@ -1,9 +1,10 @@
-import { createItem, deleteItem, type ItemDetails, updateItem } from "@/rules/items";
+import { createItem, deleteItem, type ItemDetails, renameClashes, updateItem } from "@/rules/items";
 import type { Settings } from "@/rules/model";
 import { findByName } from "@/rules/names";
 import { deleteShop, saveShop, type ShopDetails } from "@/rules/shops";
 import type { ImageFiles } from "@/services/imageFiles";
 import type { Engine } from "../engine";
+import { imagesInUse } from "../imagesInUse";
 import { withLedgers } from "../withLedgers";
 import { nameOf } from "./nameOf";
 
@@ -16,22 +17,34 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
    * record that names it, and whichever file ends up unused is removed afterwards.
    */
   async function swapImage(
-    old: string | undefined,
+    current: () => string | undefined,
     chosen: string | undefined,
     save: (uri: string | undefined) => Promise<boolean>
   ): Promise<boolean> {
-    if (chosen === old) return save(old);
-    const uri = chosen && (await images.keep(chosen));
+    const uri = chosen === current() ? chosen : chosen && (await images.keep(chosen));
+    const old = current();
     const saved = await save(uri);
-    const unused = saved ? old : uri;
-    // A file left behind harms nothing, and the next restore or initialise removes it.
-    if (unused) await images.remove([unused]).catch(() => undefined);
+    if (uri !== old) await removeUnused([old, uri]);
     return saved;
   }
 
+  async function removeUnused(uris: readonly (string | undefined)[]): Promise<void> {
+    const stored = await engine.whenSaved();
+    // Unreadable data may name any of them.
+    if (stored.status !== "ready") return;
+    const used = imagesInUse(stored.household);
+    const unused = uris.flatMap((uri) => (uri && !used.includes(uri) ? uri : []));
+    // A file left behind harms nothing, and the next restore or initialise removes it.
+    await images.remove(unused).catch(() => undefined);
+  }
+
+  const itemImage = (id?: string) => () => household().items.get(id ?? "")?.imageUri;
+  const shopImage = (id?: string) => () => household().shops.get(id ?? "")?.imageUri;
+  const background = () => household().settings.backgroundUri;
+
   return {
     addItem: (details: ItemDetails, haveNow: number) =>
-      swapImage(undefined, details.imageUri, (imageUri) =>
+      swapImage(itemImage(), details.imageUri, (imageUri) =>
         engine.settle((draft) => {
           if (!findByName(draft.household.items.values(), details.name)) {
             createItem(draft, { ...details, imageUri }, haveNow);
@@ -41,12 +54,16 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
       ),
 
     editItem: (id: string, details: ItemDetails) =>
-      swapImage(household().items.get(id)?.imageUri, details.imageUri, (imageUri) =>
-        engine.settle((draft) => {
+      swapImage(itemImage(id), details.imageUri, async (imageUri) => {
+        if (renameClashes(household().items, id, details.name)) {
+          engine.notify({ message: `Another item is called ${details.name}.`, isError: true });
+          return false;
+        }
+        return engine.settle((draft) => {
           updateItem(draft, id, { ...details, imageUri });
           return `${details.name} saved`;
-        })
-      ),
+        });
+      }),
 
     deactivateItem: (id: string) =>
       engine.act((draft) => {
@@ -55,7 +72,7 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
       }),
 
     deleteItem: (id: string) =>
-      swapImage(household().items.get(id)?.imageUri, undefined, () =>
+      swapImage(itemImage(id), undefined, () =>
         withLedgers(
           engine,
           (itemId) => itemId === id,
@@ -69,7 +86,7 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
       ),
 
     saveShop: (id: string | undefined, details: ShopDetails) =>
-      swapImage(household().shops.get(id ?? "")?.imageUri, details.imageUri, (imageUri) =>
+      swapImage(shopImage(id), details.imageUri, (imageUri) =>
         engine.settle((draft) => {
           saveShop(draft, id, { ...details, imageUri });
           return `${details.name} saved`;
@@ -77,7 +94,7 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
       ),
 
     deleteShop: (id: string) =>
-      swapImage(household().shops.get(id)?.imageUri, undefined, () =>
+      swapImage(shopImage(id), undefined, () =>
         engine.settle((draft) => {
           const message = `${draft.household.shops.get(id)?.name} deleted`;
           deleteShop(draft, id);
@@ -92,7 +109,7 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
       }),
 
     setBackground: (dataUri: string | undefined) =>
-      swapImage(household().settings.backgroundUri, dataUri, (backgroundUri) =>
+      swapImage(background, dataUri, (backgroundUri) =>
         engine.settle((draft) => {
           draft.configure({ backgroundUri });
           return backgroundUri ? "Background set" : "Background cleared";

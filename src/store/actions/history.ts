@@ -9,7 +9,9 @@ export const historyActions = (engine: Engine) => ({
   deletePurchases: (chosen: readonly Purchase[]) =>
     engine.act((draft) => {
       const { index } = engine.store.getState().history;
-      const purchases = chosen.filter((purchase) => index.has(purchase));
+      const purchases = [...new Map(chosen.map((entry) => [entry.id, entry])).values()].filter(
+        (entry) => index.has(entry)
+      );
       deletePurchases(draft, purchases);
       const itemId = purchases[0]?.itemId ?? "";
       const ofOneItem = purchases.every((purchase) => purchase.itemId === itemId);
@@ -19,16 +21,14 @@ export const historyActions = (engine: Engine) => ({
       };
     }),
 
-  bringDatesBack() {
-    const { today } = engine.store.getState();
-    return withLedgers(
+  bringDatesBack: () =>
+    withLedgers(
       engine,
-      (_, date) => date > today,
+      (_, date, today) => date > today,
       (future) =>
         engine.act((draft) => {
           bringDatesBack(draft, future);
           return "Dates brought back to today";
         })
-    );
-  },
+    ),
 });

@@ -8,6 +8,7 @@ import { planShopImport } from "@/rules/csv/shops";
 import { toSnapshot } from "@/rules/household";
 import type { Purchase, Snapshot } from "@/rules/model";
 import type { ImageFiles } from "@/services/imageFiles";
+import { UncertainError } from "@/services/storage/errors";
 import type { Engine, EngineServices } from "../engine";
 import { inSlices } from "../slices";
 import { withLedgers } from "../withLedgers";
@@ -28,7 +29,7 @@ export function transferActions(
       for (const { uri } of owners) files.push(await images.keep(uri));
       await engine.replaceAll(withImages(snapshot, files), onProgress);
     } catch (error) {
-      await images.remove(files);
+      if (!(error instanceof UncertainError)) await images.remove(files).catch(() => undefined);
       throw error;
     }
     engine.notify({ message });

@@ -1,0 +1,6 @@
+import { imageOwners } from "@/rules/backup/images";
+import { toSnapshot } from "@/rules/household";
+import type { Household } from "@/rules/model";
+
+export const imagesInUse = (household: Household): string[] =>
+  imageOwners(toSnapshot(household, { purchases: [], confirmedChecks: [] })).map(({ uri }) => uri);
