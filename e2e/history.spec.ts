@@ -138,7 +138,7 @@ test("scrolling opens nothing, and a recycled row never shows another's swipe", 
       );
   await expect.poll(slidRows).toBe(1);
 
-  const from = { ...(await centreOf(list)), y: 740 };
+  const from = { ...(await centreOf(list)), y: 680 };
   for (const drift of [0, -30, 30, -60, -100, 0, -45, -80]) await app.swipe(from, drift, -500, 12);
   await app.settle();
   expect(await slidRows()).toBe(0);

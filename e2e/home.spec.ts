@@ -138,7 +138,7 @@ test("a late rollover offers the likelier stock", async ({ app }) => {
       settings: { lastRolloverDate: daysAgo(21) },
     })
   );
-  await expect(app.id("receipt")).toContainText("Rice is likelier 0.0 than 6.0");
+  await expect(app.id("receipt")).toContainText("Rice is probably down to 0.0 from 6.0");
   await app.id("receipt-likelier").tap();
   await expect(app.row("low", "Rice")).toContainText("Out of stock");
 });

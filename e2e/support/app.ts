@@ -34,6 +34,8 @@ export async function shopperOn(page, origin) {
   async function restore(data) {
     const buffer = typeof data === "string" ? data : JSON.stringify(data);
     await choose({ name: "backup.json", buffer }, () => menu("restore"));
+    // No person chooses a file within a double tap's time.
+    await page.waitForTimeout(300);
     await id("dialog-confirm").tap();
     await noSheet();
   }

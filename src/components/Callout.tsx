@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { RADIUS, SPACE, tintOf, type Tone, useColors } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Label } from "./Label";
@@ -10,18 +10,19 @@ interface Props {
   icon: IconName;
   text: string;
   testID?: string;
+  style?: ViewStyle;
   /** Its buttons. */
   children?: ReactNode;
 }
 
 /** Something that the shopper should know, on a tinted ground. */
-export function Callout({ tone, icon, text, testID, children }: Props) {
+export function Callout({ tone, icon, text, testID, style, children }: Props) {
   const backgroundColor = useColors()[tintOf(tone)];
   return (
     <View
       testID={testID}
       role={tone === "danger" ? "alert" : undefined}
-      style={[styles.box, { backgroundColor }]}
+      style={[styles.box, { backgroundColor }, style]}
     >
       <Row style={styles.message}>
         <Icon name={icon} color={tone} />

@@ -52,6 +52,7 @@ export function Dialog({
             {children}
           </ScrollView>
           <Row wrap style={styles.answers}>
+            {other && <Button kind="quiet" testID="dialog-other" style={styles.other} {...other} />}
             <Button
               grow
               kind="quiet"
@@ -59,7 +60,7 @@ export function Dialog({
               testID="dialog-cancel"
               onPress={onCancel}
             />
-            {other && <Button grow kind="quiet" testID="dialog-other" {...other} />}
+
             <Button
               grow
               kind={danger ? "danger" : "primary"}
@@ -85,5 +86,6 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.card,
   },
   body: { padding: SPACE.md, paddingBottom: SPACE.xs, gap: SPACE.sm },
+  other: { width: "100%" },
   answers: { padding: SPACE.md },
 }));

@@ -15,7 +15,7 @@ export function FootBar({ children }: { children: ReactNode }) {
 const useStyles = themed((colors) => ({
   bar: {
     paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
+    paddingVertical: 6,
     borderTopWidth: 1,
     borderTopColor: colors.line,
     backgroundColor: colors.card,

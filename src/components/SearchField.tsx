@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { RADIUS, SPACE, themed, typeStyle, useColors } from "@/theme";
 import { Icon } from "./Icon";
@@ -11,8 +12,9 @@ interface Props extends TextInputProps {
 
 export function SearchField({ label, ...rest }: Props) {
   const styles = useStyles();
+  const [focused, setFocused] = useState(false);
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, focused && styles.focused]}>
       <Icon name="search-outline" size={18} />
       <TextInput
         testID="search"
@@ -22,6 +24,8 @@ export function SearchField({ label, ...rest }: Props) {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         style={styles.input}
         {...rest}
       />
@@ -54,6 +58,8 @@ const useStyles = themed((colors) => ({
     minHeight: 44,
     paddingHorizontal: SPACE.sm,
     color: colors.text,
-    outlineColor: colors.accent,
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
 }));

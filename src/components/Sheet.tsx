@@ -15,7 +15,7 @@ export interface SheetProps {
   badge?: ReactNode;
   /** Pinned at the foot, above the keyboard. */
   footer?: ReactNode;
-  /** Floats over the title, where it moves and hides no control. */
+  /** Between the body and the footer. */
   toast?: ReactNode;
   /** Full height, for a body that scrolls by itself. */
   tall?: boolean;
@@ -30,7 +30,7 @@ export function Sheet({ title, onClose, badge, footer, toast, tall, children }: 
       <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
         <Row style={styles.head}>
           <Row wrap justify="space-between" style={styles.heading}>
-            <Label type="sheetTitle" role="heading" maxScale={1.3}>
+            <Label type="sheetTitle" role="heading" maxScale={1.3} numberOfLines={3}>
               {title}
             </Label>
             {badge}
@@ -54,8 +54,8 @@ export function Sheet({ title, onClose, badge, footer, toast, tall, children }: 
             {children}
           </ScrollView>
         )}
+        {toast}
         {footer !== undefined && <FootBar>{footer}</FootBar>}
-        <View style={styles.toast}>{toast}</View>
       </View>
     </Backdrop>
   );
@@ -71,7 +71,6 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.card,
   },
   tall: { flex: 1 },
-  toast: { position: "absolute", top: SPACE.xs, left: SPACE.sm, right: SIZE.touch + SPACE.xs },
   head: { paddingLeft: SPACE.md, paddingRight: SPACE.xs, paddingVertical: SPACE.xs, gap: 0 },
   heading: { flex: 1, rowGap: 0 },
   body: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md, gap: 12 },

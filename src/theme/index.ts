@@ -27,6 +27,11 @@ export function typeStyle(name: TypeName, maxScale = Infinity): TextStyle {
   return { fontFamily: font, fontSize: size * scale, lineHeight: line * scale };
 }
 
+/** Sets a title on body-height lines, so that two of them fit where height is counted. */
+export const tightLines = (maxScale?: number): TextStyle => ({
+  lineHeight: typeStyle("body", maxScale).lineHeight,
+});
+
 /** True when text is so large for the screen that things side by side must stack. */
 export function useStacked(): boolean {
   const { width } = useWindowDimensions();

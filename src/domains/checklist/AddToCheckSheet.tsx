@@ -41,7 +41,7 @@ export function AddToCheckSheet() {
       <Toolbar>
         <SearchField
           autoFocus
-          label="Search or name a new item"
+          label="Find or create"
           testID="picker-search"
           value={query}
           onChangeText={setQuery}

@@ -7,7 +7,7 @@ import { Label } from "@/components/Label";
 import { Row } from "@/components/Row";
 import { describeTally, tallyOf } from "@/rules/money";
 import { actions, useCurrency, useShopper } from "@/store";
-import { SPACE, useStacked } from "@/theme";
+import { SPACE, tightLines, useStacked } from "@/theme";
 import { confirmChecks } from "../shared/confirmChecks";
 import { goTo } from "../shared/navigation";
 import { NoticeToast } from "../shared/NoticeToast";
@@ -22,7 +22,8 @@ export function CheckFooter() {
     useShopper(({ household }) => !household.settings.flickLearned) && tally.count > 0;
 
   const total = (
-    <Label type="title" testID="check-total" maxScale={1.3} style={styles.grow}>
+    <Label type="title" testID="check-total" maxScale={1.3} style={[styles.grow, tightLines(1.3)]}>
+      {" "}
       {describeTally(tally, currency)}
     </Label>
   );
@@ -34,9 +35,7 @@ export function CheckFooter() {
       maxScale={1.3}
       style={styles.grow}
     >
-      {teaching
-        ? "Flick a row down to add 1, up to take 1 away"
-        : "Added to stock when the date changes"}
+      {teaching ? "Flick down to add 1, up to take 1 away" : "Added to stock when the date changes"}
     </Label>
   );
 
@@ -46,7 +45,14 @@ export function CheckFooter() {
         {tally.count > 0 && (
           <Row style={[ground, styles.tools]}>
             {stacked && !teaching ? total : caption}
-            {teaching && <Button kind="link" label="Got it" onPress={actions.markFlickLearned} />}
+            {teaching && (
+              <IconButton
+                icon="close"
+                label="Dismiss hint"
+                color="secondary"
+                onPress={actions.markFlickLearned}
+              />
+            )}
             <IconButton
               icon="options-outline"
               label="Order, shop and share"
@@ -73,7 +79,7 @@ export function CheckFooter() {
 }
 
 const styles = StyleSheet.create({
-  strip: { minHeight: 50, justifyContent: "center" },
+  strip: { minHeight: 48, justifyContent: "center" },
   tools: { marginLeft: SPACE.sm, marginRight: SPACE.xs, paddingLeft: SPACE.sm, gap: 0 },
   toast: { position: "absolute", left: SPACE.md, right: SPACE.md, bottom: SPACE.xs },
   grow: { flex: 1 },

@@ -31,35 +31,40 @@ export function FlickRow({ testID, label, active, down, up, children, ...options
 
   return (
     <GestureDetector gesture={gesture}>
-      <Animated.View
-        testID={testID}
-        accessible
-        role="button"
-        aria-label={label}
-        tabIndex={active ? 0 : -1}
-        accessibilityActions={[
-          { name: "activate" },
-          { name: "down", label: down },
-          ...(up === undefined ? [] : [{ name: "up", label: up }]),
-        ]}
-        onAccessibilityAction={({ nativeEvent }) => perform[nativeEvent.actionName]?.()}
-        {...keyProps({ Enter: perform.activate, ArrowDown: perform.down, ArrowUp: perform.up })}
-        style={[surface, styles.row, armed !== 0 && styles.armed, style]}
-      >
-        {children}
-        {armed !== 0 && (
-          <View testID="flick-preview" style={styles.preview}>
-            <Label type="strong" color="onSolid" maxScale={1.5}>
-              {armed > 0 ? down : up}
-            </Label>
-          </View>
-        )}
-      </Animated.View>
+      {/* The target stays put while the card springs back, so a rapid next flick still lands. */}
+      <View collapsable={false} style={styles.target}>
+        <Animated.View
+          testID={testID}
+          accessible
+          role="button"
+          aria-label={label}
+          tabIndex={active ? 0 : -1}
+          accessibilityActions={[
+            { name: "activate", label: "Open" },
+            { name: "down", label: down },
+            ...(up === undefined ? [] : [{ name: "up", label: up }]),
+          ]}
+          onAccessibilityTap={options.onOpen}
+          onAccessibilityAction={({ nativeEvent }) => perform[nativeEvent.actionName]?.()}
+          {...keyProps({ Enter: perform.activate, ArrowDown: perform.down, ArrowUp: perform.up })}
+          style={[surface, styles.row, armed !== 0 && styles.armed, style]}
+        >
+          {children}
+          {armed !== 0 && (
+            <View testID="flick-preview" style={styles.preview}>
+              <Label type="strong" color="onSolid" maxScale={1.5}>
+                {armed > 0 ? down : up}
+              </Label>
+            </View>
+          )}
+        </Animated.View>
+      </View>
     </GestureDetector>
   );
 }
 
 const useStyles = themed((colors) => ({
+  target: { flex: 1 },
   row: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10, paddingHorizontal: 10 },
   armed: { borderColor: colors.accent, boxShadow: `0 4px 12px ${colors.shadow}` },
   // At the top edge, where the finger does not hide it.

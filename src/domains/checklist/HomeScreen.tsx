@@ -38,6 +38,7 @@ export function HomeScreen() {
   const place = (name: SectionName): Placement => ({
     rows: rows[name],
     width: area.width,
+    fills: name === (only ?? "check"),
     metrics,
     expanded: only === name,
     onResize: roomForBoth ? () => setExpanded(only === name ? undefined : name) : undefined,

@@ -1,13 +1,14 @@
+import type { ViewStyle } from "react-native";
 import { Button } from "@/components/Button";
 import { Callout } from "@/components/Callout";
 import type { ReceiptLine } from "@/rules/model";
 import { useLateOffer } from "./useLateOffer";
 
-export function LateOffer({ lines }: { lines: readonly ReceiptLine[] }) {
+export function LateOffer({ lines, style }: { lines: readonly ReceiptLine[]; style?: ViewStyle }) {
   const offer = useLateOffer(lines);
   if (!offer) return null;
   return (
-    <Callout tone="soon" icon="hourglass-outline" text={offer.text}>
+    <Callout tone="soon" icon="hourglass-outline" text={offer.text} style={style}>
       <Button kind="link" label={offer.label} testID="receipt-likelier" onPress={offer.accept} />
     </Callout>
   );

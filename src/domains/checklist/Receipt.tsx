@@ -40,18 +40,21 @@ export function Receipt({ brief }: { brief: boolean }) {
 
   if (brief) {
     return (
-      <Row testID="receipt" style={[surface, styles.receipt, styles.line]}>
-        <Touchable accessibilityHint="Review" onPress={goTo.receiptReview} style={styles.summary}>
-          <Label type="strong" maxScale={1.5}>
-            {lines.length} added{stacked && " to stock"}
-          </Label>
-          <Icon name="chevron-forward" size={16} />
-        </Touchable>
-        {!stacked && (
-          <Button kind="link" label="Not bought yet" testID="receipt-undo" onPress={notBought} />
-        )}
-        {dismiss}
-      </Row>
+      <View testID="receipt" style={[surface, styles.receipt]}>
+        <Row style={styles.line}>
+          <Touchable accessibilityHint="Review" onPress={goTo.receiptReview} style={styles.summary}>
+            <Label type="strong" maxScale={1.5}>
+              {lines.length} added{stacked && " to stock"}
+            </Label>
+            <Icon name="chevron-forward" size={16} />
+          </Touchable>
+          {!stacked && (
+            <Button kind="link" label="Not bought yet" testID="receipt-undo" onPress={notBought} />
+          )}
+          {dismiss}
+        </Row>
+        {!stacked && <LateOffer lines={lines} style={styles.late} />}
+      </View>
     );
   }
 
@@ -91,6 +94,7 @@ const useStyles = themed((colors) => ({
     paddingLeft: 12,
     borderColor: colors.good,
   },
+  late: { marginRight: 12, marginBottom: SPACE.sm },
   line: { gap: 0 },
   summary: { flex: 1, minHeight: SIZE.touch, flexDirection: "row", alignItems: "center" },
   head: { paddingVertical: SPACE.xs },

@@ -16,7 +16,7 @@ export function ReceiptRow({ line }: { line: ReceiptLine }) {
   const likelier = useShopper(({ household }) => likelierQuantity(household, line));
   const stock = dotted(
     `Stock became ${oneDecimal(after.baseQuantity)}`,
-    likelier !== undefined && `likelier ${oneDecimal(likelier)}`
+    likelier !== undefined && `probably ${oneDecimal(likelier)}`
   );
   return (
     <Row wrap testID="receipt-line" style={styles.row}>

@@ -16,6 +16,8 @@ export interface Placement {
   /** None folds the section into a bar. */
   rows: number;
   width: number;
+  /** Whether the section takes the height that is left over. */
+  fills: boolean;
   metrics: Metrics;
   /** Left out when there is no room to show both sections. */
   onResize?: () => void;
@@ -41,6 +43,8 @@ export function Section(props: Props) {
   const { ground } = useCardStyles();
   const paging = usePaging(ids, rows, props.followNew ?? false);
   const { page, count, turn } = paging;
+  const oneLine = !metrics.stacked || ids.length === 0;
+  const titleStyle = [styles.title, oneLine && styles.grow];
   const title = (
     <Label
       type="label"
@@ -67,26 +71,27 @@ export function Section(props: Props) {
   }
 
   return (
-    <View role="region" aria-label={name}>
-      <View
-        style={[
-          ground,
-          styles.bar,
-          !metrics.stacked && styles.inLine,
-          { height: metrics.headerHeight },
-        ]}
-      >
+    <View
+      role="region"
+      aria-label={name}
+      style={
+        props.fills
+          ? styles.grow
+          : { height: metrics.headerHeight + rows * (metrics.rowHeight + ROW_GAP) }
+      }
+    >
+      <View style={[ground, styles.bar, oneLine && styles.inLine]}>
         {onFilter ? (
           <Touchable
             aria-label={`${props.title}. Filter by category`}
             onPress={onFilter}
-            style={[styles.title, styles.grow]}
+            style={titleStyle}
           >
             {title}
             <Icon name="funnel-outline" color="accent" size={16} />
           </Touchable>
         ) : (
-          <View role="heading" aria-level={2} style={[styles.title, styles.grow]}>
+          <View role="heading" aria-level={2} style={titleStyle}>
             {title}
           </View>
         )}
@@ -128,7 +133,7 @@ export function Section(props: Props) {
           )}
         </Row>
       </View>
-      <View style={{ height: rows * (metrics.rowHeight + ROW_GAP) }}>
+      <View style={styles.grow}>
         {ids.length === 0 ? (
           props.empty
         ) : (

@@ -43,8 +43,9 @@ export function useAxisPan(axis: "x" | "y", { accepts, onMove, onRelease }: Axis
       .onUpdate((event) => {
         if (taken.get()) onMove(travelOf(event).along);
       })
-      .onEnd((event, finished) => {
+      .onFinalize((event, finished) => {
         if (!taken.get()) return;
+        taken.set(false);
         const { along, onAxis } = travelOf(event);
         const speed = axis === "y" ? event.velocityY : event.velocityX;
         if (finished && onAxis) onRelease(along, speed, start.get().top);

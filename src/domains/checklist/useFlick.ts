@@ -38,13 +38,16 @@ export function useFlick({ rowKey, height, canGoUp, onFlick, onOpen }: FlickOpti
   const shown = useSharedValue(0);
 
   const handlers = useMemo((): AxisHandlers => {
+    // The row is lowered only after release: on iOS a change of stacking can cancel the touch.
     function show(step: -1 | 0 | 1) {
       setArmed(step);
-      setLifted(step !== 0);
+      setLifted(true);
     }
-    function commit(step: 1 | -1) {
+    function finish(step: -1 | 0 | 1) {
+      setArmed(0);
+      setLifted(false);
+      if (step === 0) return;
       startSettling();
-      show(0);
       onFlick(step);
     }
     const allowed = (step: -1 | 0 | 1) => {
@@ -69,9 +72,8 @@ export function useFlick({ rowKey, height, canGoUp, onFlick, onOpen }: FlickOpti
         offset.set(withTiming(0, { duration: MOTION.quick }));
         shown.set(0);
         const step = allowed(stepOf(travel, speed, FLICK_TRAVEL));
-        if (step === 0) return scheduleOnRN(show, 0);
-        lastFlick.set({ rowKey, top: top - SLOP, bottom: top + height + SLOP });
-        scheduleOnRN(commit, step);
+        if (step !== 0) lastFlick.set({ rowKey, top: top - SLOP, bottom: top + height + SLOP });
+        scheduleOnRN(finish, step);
       },
     };
   }, [rowKey, height, canGoUp, onFlick, setLifted, offset, shown]);

@@ -19,7 +19,7 @@ export function useLateOffer(lines: readonly ReceiptLine[]) {
     return {
       text: second
         ? `Booked late: ${late.length} items have probably been in use since`
-        : `Booked late: ${first.purchase.itemName} is likelier ${figure} than ${oneDecimal(first.after.baseQuantity)}`,
+        : `Booked late: ${first.purchase.itemName} is probably down to ${figure} from ${oneDecimal(first.after.baseQuantity)}`,
       label: second ? "Lower stock" : `Use ${figure}`,
       accept: () => actions.adoptLikelierQuantities(late.map((line) => line.purchase.id)),
     };

@@ -3,23 +3,20 @@ import { counted } from "@/rules/wording";
 import { actions, usePurchasesOf, useShopper } from "@/store";
 import { attempt } from "../shared/attempt";
 import { DangerDialog } from "../shared/DangerDialog";
-import { useLeave } from "../shared/useLeave";
 
 interface Props {
   item: Item;
   onClose: () => void;
-  onDecided: () => void;
+  onSaved: () => void;
 }
 
-export function DeleteItemDialog({ item, onClose, onDecided }: Props) {
-  const { leaveOnceSaved } = useLeave();
+export function DeleteItemDialog({ item, onClose, onSaved }: Props) {
   const known = useShopper((state) => state.history.index.complete);
   const purchases = counted(usePurchasesOf(item.id).length, "purchase");
 
-  const decide = (save: (id: string) => Promise<boolean>) => () => {
+  const decide = (save: (id: string) => Promise<boolean>) => async () => {
     onClose();
-    onDecided();
-    return leaveOnceSaved(attempt("The item could not be changed.", () => save(item.id)));
+    if (await attempt("The item could not be changed.", () => save(item.id))) onSaved();
   };
   const loss = `Its stock, any open check and ${purchases} in history go with it. This cannot be undone.`;
   return (

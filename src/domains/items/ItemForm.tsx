@@ -131,7 +131,14 @@ export function ItemForm({ line }: { line: StockLine | undefined }) {
       )}
       {prompt}
       {item && asking === "delete" && (
-        <DeleteItemDialog item={item} onClose={() => setAsking(undefined)} onDecided={allowExit} />
+        <DeleteItemDialog
+          item={item}
+          onClose={() => setAsking(undefined)}
+          onSaved={() => {
+            allowExit();
+            leave();
+          }}
+        />
       )}
       {line && asking === "count" && (
         <Dialog

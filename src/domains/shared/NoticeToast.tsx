@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { Toast } from "@/components/Toast";
@@ -7,7 +7,13 @@ import { actions, useShopper } from "@/store";
 import { goTo } from "./navigation";
 
 /** The store's notice. Every screen has a place for it, and the one in front shows it. */
-export function NoticeToast({ style }: { style?: StyleProp<ViewStyle> }) {
+export function NoticeToast({
+  style,
+  errorStyle = style,
+}: {
+  style: ViewStyle;
+  errorStyle?: ViewStyle;
+}) {
   const notice = useShopper((state) => state.notice);
   const inFront = useIsFocused();
   if (!notice || !inFront) return null;
@@ -21,7 +27,7 @@ export function NoticeToast({ style }: { style?: StyleProp<ViewStyle> }) {
   }
 
   return (
-    <View style={style}>
+    <View style={isError ? errorStyle : style}>
       <Toast message={message} isError={isError}>
         {correctItemId !== undefined && (
           <Button kind="link" label="Correct stock" onPress={correctStock} />

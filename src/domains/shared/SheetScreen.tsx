@@ -1,7 +1,9 @@
 import { useLayoutEffect } from "react";
+import { StyleSheet } from "react-native";
 import { RouteOverlay } from "@/components/RouteOverlay";
 import { Sheet, type SheetProps } from "@/components/Sheet";
 import { actions } from "@/store";
+import { SIZE, SPACE } from "@/theme";
 import { NoticeToast } from "./NoticeToast";
 import { useLeave } from "./useLeave";
 
@@ -12,7 +14,17 @@ export function SheetScreen(props: Omit<SheetProps, "onClose" | "toast">) {
   useLayoutEffect(actions.dismissToast, []);
   return (
     <RouteOverlay label={props.title} onClose={leave}>
-      <Sheet {...props} onClose={leave} toast={<NoticeToast />} />
+      <Sheet
+        {...props}
+        onClose={leave}
+        toast={<NoticeToast style={styles.toast} errorStyle={styles.error} />}
+      />
     </RouteOverlay>
   );
 }
+
+const styles = StyleSheet.create({
+  // Over the title, so that its coming and going moves and hides no control.
+  toast: { position: "absolute", top: SPACE.xs, left: SPACE.sm, right: SIZE.touch + SPACE.xs },
+  error: { marginHorizontal: SPACE.md, marginVertical: SPACE.sm },
+});

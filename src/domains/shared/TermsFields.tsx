@@ -10,6 +10,7 @@ import { formatCents, formatPrice, lineCents } from "@/rules/money";
 import { cheapestRecent, lastPriced, usualQuantity } from "@/rules/prices";
 import { dotted, shortDay } from "@/rules/wording";
 import { useCurrency, usePurchasesOf, useShopper, useToday } from "@/store";
+import { useStacked } from "@/theme";
 import { asTyped, priceAsTyped, typedNumber } from "./formValues";
 import { NumberEntry } from "./NumberEntry";
 import { ShopPicker } from "./ShopPicker";
@@ -30,6 +31,7 @@ interface Props {
 
 /** Quantity, price and shop, for a check or a replenishment. */
 export function TermsFields({ item, form, shop }: Props) {
+  const stacked = useStacked();
   const today = useToday();
   const currency = useCurrency();
   const stock = useShopper((state) => state.household.stocks.get(item.id));
@@ -52,6 +54,11 @@ export function TermsFields({ item, form, shop }: Props) {
       baseDate: today,
     });
 
+  const total = cents !== undefined && (
+    <Label type="title" testID="line-total">
+      Total {formatCents(cents, currency)}
+    </Label>
+  );
   const fillUsual = () => fill(form, "quantity", asTyped(usual));
   const fillPrice = (price: number) => fill(form, "unitPrice", priceAsTyped(price));
 
@@ -78,14 +85,9 @@ export function TermsFields({ item, form, shop }: Props) {
         subject="Price"
         placeholder="Unknown"
         rule={FIELD.typedPrice}
-        after={
-          cents !== undefined && (
-            <Label type="title" testID="line-total" maxScale={1.3}>
-              Total {formatCents(cents, currency)}
-            </Label>
-          )
-        }
+        after={!stacked && total}
       />
+      {stacked && total}
       {last && (
         <Row wrap>
           <Chip

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import { RADIUS, SIZE, themed } from "@/theme";
 import { StoredImage } from "./StoredImage";
@@ -16,7 +17,7 @@ export function Thumb({ name, imageUri, size = SIZE.tile }: Props) {
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size }]}>
       <Label type="title" color="accent" maxScale={1.2}>
-        {initial.toUpperCase()}
+        {initial.toUpperCase() || <Icon name="image-outline" color="accent" />}
       </Label>
       {imageUri !== undefined && <StoredImage uri={imageUri} style={StyleSheet.absoluteFill} />}
     </View>

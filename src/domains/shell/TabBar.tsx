@@ -44,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = themed((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.card },
   tabs: { flexDirection: "row", width: "100%", maxWidth: SIZE.column, alignSelf: "center" },
-  tab: { flex: 1, height: 56, alignItems: "center", justifyContent: "center", gap: 1 },
-  icon: { paddingHorizontal: 11, paddingVertical: 3, borderRadius: RADIUS.round },
+  tab: { flex: 1, height: 50, alignItems: "center", justifyContent: "center", gap: 1 },
+  icon: { paddingHorizontal: 11, paddingVertical: 2, borderRadius: RADIUS.round },
   chosen: { backgroundColor: colors.accentTint },
 }));

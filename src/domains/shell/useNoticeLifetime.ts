@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { counted } from "@/rules/wording";
 import { announce, isAssistiveInUse } from "@/services/assistive";
 import { engine } from "@/store";
 import type { Notice } from "@/store/state";
@@ -19,7 +20,11 @@ export function useNoticeLifetime(): void {
       if (hold && isShown(notice)) engine.notify({ ...notice, held: true });
     }
 
-    const unsubscribe = engine.store.subscribe(({ notice }, earlier) => {
+    const unsubscribe = engine.store.subscribe(({ notice, household }, earlier) => {
+      // A rollover shows a receipt and no toast, so it is spoken here.
+      const booked = household.receipt.size - earlier.household.receipt.size;
+      if (booked > 0 && !notice && earlier.status === "ready")
+        announce(`${counted(booked, "item")} added to stock`);
       if (notice === earlier.notice) return;
       clearTimeout(timer);
       if (notice && !notice.held) void present(notice);

@@ -39,7 +39,7 @@ export const StockRow = memo(function StockRow(line: StockLine) {
           { label: "Estimated", value: oneDecimal(estimate) },
           {
             label: "Days left",
-            value: estimate === 0 ? "Out" : days,
+            value: estimate === 0 ? "Out" : daysLeft < 1 ? "Under 1" : days,
             color: item.active ? tone : "secondary",
           },
           { label: "Purchase cycle", value: describeCycle(cycle) },

@@ -1,0 +1,74 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, test } from "./support/test";
+import { tour } from "./support/tour";
+
+/** Runs in the page. Lists text that leaves the screen or its row, and targets under 44 points. */
+function layoutFaults() {
+  const front = [...document.querySelectorAll('[role="dialog"]')].at(-1) ?? document.body;
+  const shown = (selector) =>
+    [...front.querySelectorAll(selector)].filter(
+      (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]')
+    );
+  const within = (inner, outer, sides) =>
+    sides.every((side) =>
+      /left|top/.test(side) ? inner[side] >= outer[side] - 1 : inner[side] <= outer[side] + 1
+    );
+  const box = (element) => element.getBoundingClientRect();
+  const named = (fault) => (element) => `${fault}: ${element.ariaLabel ?? element.textContent}`;
+  const ALL = ["left", "right", "top", "bottom"];
+  const ROWS = '[data-testid="low-row"], [data-testid="check-row"]';
+  const sections = document.querySelector('[data-testid="home-sections"]');
+
+  return [
+    ...shown('[dir="auto"]')
+      .filter((text) => !text.closest('[data-testid="shop-map"]'))
+      .filter((text) => !within(box(text), box(document.body), ["left", "right"]))
+      .map(named("Off the screen")),
+    ...shown(ROWS)
+      .filter((row) => !within(box(row), box(sections), ALL))
+      .map(named("Row cut off")),
+    ...shown(`:is(${ROWS}) [dir="auto"]`)
+      .filter((text) => !within(box(text), box(text.closest(ROWS)), ALL))
+      .map(named("Outside its row")),
+    // Twelve month bars cannot each be 44 wide. The date filter does the same with full targets.
+    ...shown('button, input, [role="radio"], [role="checkbox"], [role="tab"]')
+      .filter((target) => target.dataset.testid !== "month-bar")
+      .filter((target) => Math.min(target.offsetWidth, target.offsetHeight) < 44)
+      .map(named("Small target")),
+  ];
+}
+
+const SETTINGS = [
+  { name: "light", width: 390, height: 844, colorScheme: "light", text: 1, audit: true },
+  {
+    name: "dark on a small phone",
+    width: 320,
+    height: 568,
+    colorScheme: "dark",
+    text: 1,
+    audit: true,
+  },
+  { name: "200% text on a small phone", width: 320, height: 568, colorScheme: "light", text: 2 },
+];
+
+for (const { name, width, height, colorScheme, text, audit } of SETTINGS) {
+  test(`every screen fits and is accessible: ${name}`, async ({ app, page }) => {
+    test.slow();
+    await page.setViewportSize({ width, height });
+    await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
+    await app.enlargeText(text);
+    const faults = [];
+    await tour(app, async (screen) => {
+      await page.waitForTimeout(350);
+      const found = await page.evaluate(layoutFaults);
+      const { violations = [] } = audit
+        ? await new AxeBuilder({ page }).setLegacyMode().analyze()
+        : {};
+      for (const { id, impact, nodes } of violations) {
+        if (/serious|critical/.test(impact)) found.push(`${id}: ${nodes[0].html.slice(0, 200)}`);
+      }
+      faults.push(...found.map((fault) => `${screen}: ${fault}`));
+    });
+    expect(faults).toEqual([]);
+  });
+}
