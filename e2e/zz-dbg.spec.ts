@@ -1,69 +1,54 @@
-import { backup, check, item, numbered, purchase } from "./support/backups";
+import { readFileSync } from "node:fs";
 import { expect, test } from "./support/test";
-import { centreOf } from "./support/touch";
-const NAMES = numbered(60);
-test("dbg", async ({ app, page }) => {
-  await app.open(
-    backup({ items: NAMES.map((name) => item(name)), checks: NAMES.map((name) => check(name)) })
-  );
-  await page.evaluate(() => {
-    window.L = [];
-    for (const t of [
-      "pointerdown",
-      "pointermove",
-      "pointerup",
-      "pointercancel",
-      "lostpointercapture",
-    ])
-      addEventListener(
-        t,
-        (e) => L.push(t.slice(7, 9) + Math.round(e.clientY) + (e.isTrusted ? "" : "*")),
-        true
-      );
-  });
-  const spot = await centreOf(app.row("check", "Item 02"));
-  for (let flick = 0; flick < 20; flick += 1) {
-    await app.swipe(spot, 0, 30 + flick * 10, 1 + (flick % 5));
-    console.log(
-      flick,
-      await page.evaluate(
-        () =>
-          L.splice(0).join(" ") +
-          " => " +
-          document.querySelectorAll("[data-testid=check-quantity]")[1].textContent
-      )
-    );
-  }
-});
-test("dbg2", async ({ app, page }) => {
-  const names = numbered(50);
-  await app.open(
-    backup({
-      items: names.map((name) => item(name)),
-      purchases: Array.from({ length: 3000 }, (_, at) =>
-        purchase(names[at % 50], Math.floor(at / 10), { unitPrice: 1 })
-      ),
-    })
-  );
-  await app.tab("history");
-  await app.settle();
-  await app.swipeLeft(app.id("history-row").nth(1));
-  for (const drift of [0, -30, 30, -60, -100, 0, -45, -80]) {
-    await app.swipe({ x: 195, y: 740 }, drift, -500, 12);
+test("receipts", async ({ app, page }) => {
+  await page.clock.setSystemTime("2024-04-27T10:00:00-07:00");
+  await app.open(readFileSync("/work/shared/data/public/receipts-backup.json", "utf8"));
+  console.log(await app.id("low-count").innerText());
+  await page.screenshot({ path: "/tmp/shots/r0.png" });
+  for (let i = 0; i < 3; i++) {
+    await app.flickDown(app.id("low-row").first());
     await app.settle();
-    console.log(
-      drift,
-      await app.id("history-delete").count(),
-      await app
-        .id("history-row")
-        .evaluateAll((rows) =>
-          rows
-            .filter((row) => row.lastChild.querySelector("button").getBoundingClientRect().x < 0)
-            .map(
-              (r) =>
-                r.textContent + r.getBoundingClientRect().y + r.lastChild.innerHTML.slice(0, 200)
-            )
-        )
-    );
   }
+  await app.id("check-row").first().tap();
+  await app.id("field-unitPrice").fill("1.25");
+  await app.id("field-quantity").fill("2");
+  await app.save();
+  await page.screenshot({ path: "/tmp/shots/r1.png" });
+  await app.tab("history");
+  await expect(app.id("history-summary")).toContainText("entries");
+  console.log(await app.id("history-summary").innerText());
+  console.log(
+    (
+      await app
+        .id("month-bar")
+        .evaluateAll((b) =>
+          b.map((x) => Math.round(100 * +x.ariaLabel.split("$")[1].replace(",", "")))
+        )
+    ).reduce((a, b) => a + b)
+  );
+  await app.menu("confirm");
+  await app.noSheet();
+  await page.reload();
+  await expect(app.id("history-summary")).toContainText("entries");
+  console.log(
+    await app.id("history-summary").innerText(),
+    (await app.id("history-row").allInnerTexts()).slice(0, 3)
+  );
+  await page.screenshot({ path: "/tmp/shots/r2.png" });
+  const b = await app.backUp();
+  console.log(
+    b.stocks.filter((s) => s.baseDate === "2024-04-27"),
+    b.purchases.slice(-3).map((p) => [p.itemId, p.quantity, p.total])
+  );
+  await app.menu("background");
+  await app.choose("/tmp/bg.jpg", () => app.button("Gallery").tap());
+  await app.noSheet();
+  await app.settle();
+  await page.screenshot({ path: "/tmp/shots/r3.png" });
+  await app.tab("home");
+  await app.settle();
+  await page.screenshot({ path: "/tmp/shots/r4.png" });
+  await app.drag({ x: 200, y: 345 }, 0, 35);
+  await app.settle();
+  await page.screenshot({ path: "/tmp/shots/r5.png" });
 });

@@ -4,7 +4,7 @@ import { livedIn } from "./household";
 const WIDE_NAME = "Ｗ".repeat(60);
 
 /** Names that are hard to lay out. */
-export const awkward = () => {
+const awkward = () => {
   const names = [WIDE_NAME, "🍚🥛🧻 Crème brûlée", "أرز بسمتي 5 كيلو", "<b>Soap</b> & <img src=x>"];
   return backup({
     items: [...names, `${WIDE_NAME.slice(1)}!`].map((name) => item(name, { category: name })),
@@ -13,7 +13,7 @@ export const awkward = () => {
 };
 
 /** Home shows one section at a time when there is no room for both. */
-export async function unfold(app, section) {
+async function unfold(app, section) {
   const bar = app.page.getByRole("button", { expanded: false }).filter({ hasText: section });
   if (await bar.count()) await bar.tap();
 }

@@ -11,7 +11,7 @@ export interface EditOf<C extends Collection> {
 export type Edit = { [C in Collection]: EditOf<C> }[Collection];
 
 /** What a rule may know of the world. */
-export interface Moment {
+interface Moment {
   today: Day;
   /** An ISO instant. */
   now: string;

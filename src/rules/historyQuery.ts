@@ -20,7 +20,7 @@ export interface HistoryDay extends Tally {
   entries: Purchase[];
 }
 
-export interface HistoryView {
+interface HistoryView {
   /** Newest first. */
   days: HistoryDay[];
   total: Tally;

@@ -9,7 +9,7 @@ export type PricedPurchase = Purchase & { unitPrice: number };
 const RECENT_DAYS = 180;
 const USUAL_OF_LAST = 5;
 
-export const isPriced = (purchase: Purchase): purchase is PricedPurchase =>
+const isPriced = (purchase: Purchase): purchase is PricedPurchase =>
   purchase.unitPrice !== undefined;
 
 export const lastPriced = (purchases: readonly Purchase[]) => purchases.find(isPriced);

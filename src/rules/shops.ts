@@ -19,7 +19,7 @@ export function metersBetween(a: Position, b: Position): number {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-export interface RankedShop {
+interface RankedShop {
   shop: Shop;
   /** Infinite when the shop's place or the phone's is unknown. */
   meters: number;

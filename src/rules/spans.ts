@@ -19,7 +19,7 @@ export interface SuggestionBasis {
 /** How finely use was measured. */
 export type Grain = "fractions" | "wholeUnits" | "purchases";
 
-export interface UseEvidence {
+interface UseEvidence {
   spans: Span[];
   basis: SuggestionBasis;
   grain: Grain;

@@ -29,7 +29,7 @@ export function replenish(draft: Draft, itemId: string, terms: Terms, replacesCh
 
 export const lastCountDay = (stock: Stock): Day => stock.counts?.at(-1)?.date ?? stock.baseDate;
 
-export interface AbsenceEffect {
+interface AbsenceEffect {
   days: number;
   before: number;
   after: number;

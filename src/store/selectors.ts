@@ -37,7 +37,7 @@ export const allLowLines = (state: ShopperState) =>
 
 export const receiptByDay = ({ household }: ShopperState) => days(household.receipt);
 
-export interface ItemFigures {
+interface ItemFigures {
   cycle?: PurchaseCycle;
   suggestion?: RateSuggestion;
 }

@@ -11,7 +11,7 @@ import { stockActions } from "./actions/stock";
 import { transferActions } from "./actions/transfer";
 import { createEngine, type EngineServices } from "./engine";
 
-export interface ShopperServices extends Omit<EngineServices, "repository" | "blank"> {
+interface ShopperServices extends Omit<EngineServices, "repository" | "blank"> {
   keyValues: KeyValueStore;
   lock: WriteLock;
   images: ImageFiles;

@@ -11,7 +11,7 @@ export const SIZE = {
   column: 640,
 } as const;
 
-export const FONT = { regular: "Inter_400Regular", strong: "Inter_600SemiBold" } as const;
+const FONT = { regular: "Inter_400Regular", strong: "Inter_600SemiBold" } as const;
 
 export const TYPE = {
   tab: { size: 11, line: 14, font: FONT.strong },

@@ -1,7 +1,7 @@
 import type { HistoryDay } from "@/rules/historyQuery";
 import type { Purchase } from "@/rules/model";
 
-export type HistoryListRow = HistoryDay | { entry: Purchase; first: boolean; last: boolean };
+type HistoryListRow = HistoryDay | { entry: Purchase; first: boolean; last: boolean };
 
 /** Headings and entries in one list, cut at `limit` rows so that its cost follows the scrolling. */
 export function listRows(days: readonly HistoryDay[], limit: number): HistoryListRow[] {

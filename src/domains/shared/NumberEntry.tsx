@@ -3,7 +3,7 @@ import type { FieldRule } from "@/rules/fields";
 import { numberProblem } from "./formValues";
 import { type EntryProps, TextEntry } from "./TextEntry";
 
-export interface NumberEntryProps<Values extends FieldValues> extends EntryProps<Values> {
+interface NumberEntryProps<Values extends FieldValues> extends EntryProps<Values> {
   rule: FieldRule;
   optional?: boolean;
 }

@@ -5,7 +5,7 @@ import { localDecimalMark } from "@/services/locale";
 
 // A form holds what was typed, as text. These turn it into numbers and back.
 
-export const readTyped = (text: string): Reading => readNumber(text, localDecimalMark());
+const readTyped = (text: string): Reading => readNumber(text, localDecimalMark());
 
 export const asTyped = (value: number | undefined): string =>
   value === undefined ? "" : writeNumber(value, localDecimalMark());
