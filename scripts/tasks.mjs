@@ -6,6 +6,15 @@ import { run } from "./run.mjs";
 const [task, ...args] = process.argv.slice(2);
 
 const buildWeb = () => run("expo", ["export", "--platform", "web", "--output-dir", "dist"]);
+const bundle = (name, entries) =>
+  run("esbuild", [
+    ...entries,
+    "--bundle",
+    "--platform=node",
+    "--external:@playwright/test",
+    `--outdir=.build/${name}`,
+    "--log-level=warning",
+  ]);
 const withChromium = async () => ({ CHROMIUM_PATH: await ensureChromium() });
 
 const TASKS = {
@@ -19,17 +28,15 @@ const TASKS = {
   async bench() {
     const named = args.filter((arg) => !/^\d+$/.test(arg));
     const needsBrowser = named.length === 0 || named.includes("screen");
-    await run("esbuild", [
-      "bench/index.ts",
-      "bench/store/launch.ts",
-      "--bundle",
-      "--platform=node",
-      "--external:@playwright/test",
-      "--outdir=.build/bench",
-      "--log-level=warning",
-    ]);
+    await bundle("bench", ["bench/index.ts", "bench/store/launch.ts"]);
     if (needsBrowser) await buildWeb();
     await run("node", [".build/bench/index.js", ...args], needsBrowser ? await withChromium() : {});
+  },
+
+  async screenshots() {
+    await bundle("screenshots", ["e2e/screenshots.ts"]);
+    await buildWeb();
+    await run("node", [".build/screenshots/screenshots.js"], await withChromium());
   },
 
   async test() {

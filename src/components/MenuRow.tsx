@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE, tintOf, useColors } from "@/theme";
+import { Captioned } from "./Captioned";
 import { Icon, type IconName } from "./Icon";
 import { Label } from "./Label";
 import { Row } from "./Row";
@@ -21,7 +22,7 @@ export function MenuRow({ icon, label, hint, value, danger, ...rest }: Props) {
       <View style={[styles.tile, { backgroundColor }]}>
         <Icon name={icon} color={tone} size={20} />
       </View>
-      <View style={styles.text}>
+      <Captioned caption={hint}>
         <Row wrap justify="space-between" style={styles.line}>
           <Label type="title" color={danger ? "danger" : "text"}>
             {label}
@@ -32,12 +33,7 @@ export function MenuRow({ icon, label, hint, value, danger, ...rest }: Props) {
             </Label>
           )}
         </Row>
-        {hint !== undefined && (
-          <Label type="meta" color="secondary">
-            {hint}
-          </Label>
-        )}
-      </View>
+      </Captioned>
     </Touchable>
   );
 }
@@ -57,6 +53,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  text: { flex: 1 },
   line: { rowGap: 0 },
 });

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SIZE } from "@/theme";
+import { Captioned } from "./Captioned";
 import { Icon } from "./Icon";
 import { Label } from "./Label";
 import { Touchable } from "./Touchable";
@@ -27,19 +28,13 @@ export function Toggle({ label, hint, value, onChange, testID }: Props) {
         color={value ? "accent" : "secondary"}
         size={26}
       />
-      <View style={styles.text}>
+      <Captioned caption={hint}>
         <Label type="strong">{label}</Label>
-        {hint !== undefined && (
-          <Label type="meta" color="secondary">
-            {hint}
-          </Label>
-        )}
-      </View>
+      </Captioned>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZE.touch + 4, flexDirection: "row", alignItems: "center", gap: 12 },
-  text: { flex: 1 },
 });

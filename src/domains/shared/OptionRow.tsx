@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Captioned } from "@/components/Captioned";
 import { Icon, type IconName } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import { Touchable, type TouchableProps } from "@/components/Touchable";
@@ -14,14 +14,9 @@ export function OptionRow({ name, meta, icon, ...rest }: Props) {
   const styles = useStyles();
   return (
     <Touchable testID="option-row" style={styles.row} {...rest}>
-      <View style={styles.text}>
+      <Captioned caption={meta}>
         <Label type="title">{name}</Label>
-        {meta !== undefined && (
-          <Label type="meta" color="secondary">
-            {meta}
-          </Label>
-        )}
-      </View>
+      </Captioned>
       {icon && <Icon name={icon} color="accent" />}
     </Touchable>
   );
@@ -37,5 +32,4 @@ const useStyles = themed((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
-  text: { flex: 1 },
 }));
