@@ -1,4 +1,4 @@
-import { backup, check, item, purchase, shop } from "./support/backups";
+import { backup, check, purchase, shop } from "./support/backups";
 import { expect, test } from "./support/test";
 import { centreOf } from "./support/touch";
 

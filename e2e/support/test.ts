@@ -7,6 +7,7 @@ export { expect };
 
 export const test = base.extend({
   origin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads this pattern to find fixtures.
     async ({}, provide) => {
       const server = await serve();
       await provide(server.origin);

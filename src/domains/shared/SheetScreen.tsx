@@ -11,7 +11,7 @@ import { useLeave } from "./useLeave";
 export function SheetScreen(props: Omit<SheetProps, "onClose" | "toast">) {
   const { leave } = useLeave();
   // An Undo for something done behind the sheet would read as being about the sheet.
-  useLayoutEffect(actions.dismissToast, []);
+  useLayoutEffect(() => actions.dismissToast(), []);
   return (
     <RouteOverlay label={props.title} onClose={leave}>
       <Sheet
