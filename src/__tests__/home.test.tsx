@@ -113,9 +113,7 @@ describe("without gestures", () => {
   /** Picks an action as a screen reader does, from those that the row offers. */
   async function perform(testID, wanted) {
     const row = screen.getByTestId(testID);
-    const action = row.props.accessibilityActions.find(
-      ({ name, label = name }) => label === wanted
-    );
+    const action = row.props.accessibilityActions.find(({ label }) => label === wanted);
     fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: action.name } });
     await wait();
   }
@@ -132,7 +130,7 @@ describe("without gestures", () => {
     await perform("check-row", "Make it 1");
     await perform("check-row", "Remove");
     await press(screen.getByRole("button", { name: "Undo" }));
-    await perform("check-row", "activate");
+    await perform("check-row", "Open");
     await type("unitPrice", "2.50");
     await press(screen.getByRole("button", { name: "Save" }));
     expect(
