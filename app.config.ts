@@ -63,7 +63,8 @@ const config: ExpoConfig = {
           "Your location picks the nearest shop for a purchase and places a shop on the map.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never asked for, but the library links Core Motion and the App Store then wants a text.
+        motionUsagePermission: "This app does not read motion data.",
       },
     ],
     [

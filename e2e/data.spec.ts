@@ -35,7 +35,8 @@ test("images survive a backup, and their files go when nothing uses them", async
   await app.open(backup());
   await app.menu("background");
   await app.choose(PICTURE, () => app.button("Gallery").tap());
-  await app.noSheet();
+  await expect(app.id("toast")).toHaveText("Background set");
+  await app.save();
   await app.tab("items");
   await app.id("item-row").tap();
   await app.choose(PICTURE, () => app.button("Gallery").tap());
@@ -151,6 +152,7 @@ test("two tabs see each other's changes and book a purchase once", async ({
   await other.open();
   await app.flickDown(app.row("low", "Rice"));
   await expect(other.row("check", "Rice")).toBeVisible();
+  await other.settle();
   await other.flickDown(other.row("low", "Tea"));
   await expect(app.id("check-row")).toHaveCount(2);
   await context.clock.fastForward("06:00:30");

@@ -9,7 +9,12 @@ const SETTLED_MS = 500;
 export async function shopperOn(page, origin) {
   const id = (testID) => page.getByTestId(testID);
   const button = (name) => page.getByRole("button", { name, exact: true });
-  const noSheet = () => expect(page.getByRole("dialog")).toHaveCount(0);
+
+  async function noSheet() {
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+    // The address follows a moment later, and a reload goes by the address.
+    await expect(page).toHaveURL(/\/(items|shops|stock|history|system)?(\?.*)?$/);
+  }
 
   async function menu(action) {
     await id("action-menu").tap();

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useLayoutEffect } from "react";
 import {
   type GestureResponderEvent,
   Keyboard,
@@ -20,6 +20,10 @@ interface Props {
 export function Backdrop({ place, onPress, children }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  // The view below avoids only a keyboard that opens after it has mounted.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
 
   function press({ nativeEvent }: GestureResponderEvent) {
     if (isStrayTap(onPress, nativeEvent)) return;

@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { RADIUS, SPACE, themed, typeStyle, useColors } from "@/theme";
 import { Label } from "./Label";
+import { LiveLabel } from "./LiveLabel";
 import { Row } from "./Row";
 
 export interface FieldProps extends TextInputProps {
@@ -54,13 +55,14 @@ export function Field({
         />
         {after}
       </Row>
-      {(error ?? hint) !== undefined && (
-        <Label
-          type="meta"
-          color={error ? "danger" : "secondary"}
-          role={error ? "alert" : undefined}
-        >
-          {error ?? hint}
+      {error !== undefined && (
+        <LiveLabel type="meta" color="danger" role="alert">
+          {error}
+        </LiveLabel>
+      )}
+      {error === undefined && hint !== undefined && (
+        <Label type="meta" color="secondary">
+          {hint}
         </Label>
       )}
     </View>

@@ -1,7 +1,7 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { type ColorName, type TypeName, typeStyle, useColors } from "@/theme";
 
-interface Props extends TextProps {
+export interface LabelProps extends TextProps {
   type?: TypeName;
   color?: ColorName;
   center?: boolean;
@@ -9,7 +9,14 @@ interface Props extends TextProps {
   maxScale?: number;
 }
 
-export function Label({ type = "body", color = "text", center, maxScale, style, ...rest }: Props) {
+export function Label({
+  type = "body",
+  color = "text",
+  center,
+  maxScale,
+  style,
+  ...rest
+}: LabelProps) {
   const colors = useColors();
   return (
     <Text

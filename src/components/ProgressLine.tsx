@@ -7,6 +7,7 @@ export function ProgressLine({ label, fraction }: { label: string; fraction: num
   const percent = Math.round(fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

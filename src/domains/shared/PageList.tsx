@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
+import { Platform } from "react-native";
 import { PAGE_PADDING } from "./TabPage";
 
 const NO_ANCHORING = { disabled: true };
@@ -18,6 +19,8 @@ export function PageList<T>({ topKey, ...rest }: Props<T>) {
       ref={list}
       contentContainerStyle={PAGE_PADDING}
       keyboardShouldPersistTaps="handled"
+      // A browser takes any scroll for a drag, even the jump to the top while typing.
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       // Rows arrive at the top, where they should be seen and not scrolled past.
       maintainVisibleContentPosition={NO_ANCHORING}
       {...rest}

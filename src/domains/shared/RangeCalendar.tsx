@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Label } from "@/components/Label";
+import { LiveLabel } from "@/components/LiveLabel";
 import { Row } from "@/components/Row";
 import { Touchable } from "@/components/Touchable";
 import {
@@ -46,9 +47,9 @@ export function RangeCalendar({ range, onChange }: Props) {
       <Row style={styles.head}>
         <IconButton icon="play-back-outline" label="Previous year" onPress={turn(-12)} />
         <IconButton icon="chevron-back" label="Previous month" onPress={turn(-1)} />
-        <Label type="strong" center maxScale={1.4} style={styles.month} aria-live="polite">
+        <LiveLabel type="strong" center maxScale={1.4} style={styles.month}>
           {formatDay(month, "MMM yyyy")}
-        </Label>
+        </LiveLabel>
         <IconButton
           icon="chevron-forward"
           label="Next month"

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { type UseFormReturn, useWatch } from "react-hook-form";
 import { Button } from "@/components/Button";
-import { Label } from "@/components/Label";
+import { LiveLabel } from "@/components/LiveLabel";
 import { FIELD } from "@/rules/fields";
 import type { Position } from "@/rules/model";
 import { readCoordinate } from "@/rules/numbers";
@@ -45,9 +45,9 @@ export function PlaceFields({ form }: { form: UseFormReturn<ShopValues> }) {
         onPress={locate}
       />
       {search === "failed" && (
-        <Label type="meta" color="secondary" aria-live="polite">
+        <LiveLabel type="meta" color="secondary" role="alert">
           No position was found. Type it below, or leave it blank.
-        </Label>
+        </LiveLabel>
       )}
       {AXES.map(({ name, label }) => (
         <TextEntry

@@ -1,5 +1,5 @@
 import { Button } from "@/components/Button";
-import { Label } from "@/components/Label";
+import { LiveLabel } from "@/components/LiveLabel";
 import { ProgressLine } from "@/components/ProgressLine";
 import { Row } from "@/components/Row";
 import type { StockLine } from "@/rules/overview";
@@ -38,9 +38,9 @@ export function CountStep({ line, position, total, onSkip }: Props) {
       <ProgressLine label={`${position} of ${total}`} fraction={(position - 1) / total} />
       <Row>
         <Thumb name={item.name} imageUri={item.imageUri} />
-        <Label type="header" testID="count-name" aria-live="polite">
+        <LiveLabel type="header" testID="count-name">
           {item.name}
-        </Label>
+        </LiveLabel>
       </Row>
       <Working line={line} />
       <CountFields form={count.form} />

@@ -1,3 +1,4 @@
+import { Button } from "@/components/Button";
 import { Label } from "@/components/Label";
 import { actions, useShopper } from "@/store";
 import { attempt } from "../shared/attempt";
@@ -8,14 +9,16 @@ import { useLeave } from "../shared/useLeave";
 const BACKGROUND_SIDE = 1600;
 
 export function BackgroundSheet() {
-  const { leaveOnceSaved } = useLeave();
+  const { leave } = useLeave();
   const uri = useShopper((state) => state.household.settings.backgroundUri);
+  // The sheet stays, because iOS may still be closing the picker that covers it.
   const set = (chosen: string | undefined) =>
-    leaveOnceSaved(
-      attempt("The background could not be saved.", () => actions.setBackground(chosen))
-    );
+    attempt("The background could not be saved.", () => actions.setBackground(chosen));
   return (
-    <SheetScreen title="Background">
+    <SheetScreen
+      title="Background"
+      footer={<Button grow label="Done" testID="sheet-save" onPress={leave} />}
+    >
       <Label color="secondary">Shown behind every tab.</Label>
       <ImagePicker
         name=""

@@ -26,7 +26,7 @@ export function RecoveryScreen() {
   return (
     <SafeAreaView role="main" style={styles.screen}>
       <TabPage>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Label type="sheetTitle" role="heading">
             Your data cannot be read
           </Label>

@@ -48,13 +48,14 @@ test("Android gets only the permissions that the app uses", () => {
   ]);
 });
 
-test("iOS explains only the permissions that the app uses", () => {
+test("iOS explains only the permissions that the app uses or links", () => {
   const keys = Object.keys(resolved.ios.infoPlist).filter((key) => /UsageDescription/.test(key));
   expect(keys.sort()).toEqual([
     "NSCameraUsageDescription",
     // The development launcher's. Its build step strips this from a release build.
     "NSLocalNetworkUsageDescription",
     "NSLocationWhenInUseUsageDescription",
+    "NSMotionUsageDescription",
     "NSPhotoLibraryUsageDescription",
   ]);
 });

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, useState } from "react";
 import { Pressable, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
+import { LiveLabel } from "@/components/LiveLabel";
 import { useOwnedSwipes } from "@/components/useOwnedSwipes";
 import type { Position } from "@/rules/model";
 import { watchOnline } from "@/services/connectivity";
@@ -67,9 +68,9 @@ export function ShopMap({ pins, zoom, onPressPin, onMovePin }: ShopMapProps) {
         )}
       </View>
       {"missing" in available && (
-        <Label type="meta" color="secondary" style={styles.caption} aria-live="polite">
+        <LiveLabel type="meta" color="secondary" style={styles.caption}>
           {available.missing}
-        </Label>
+        </LiveLabel>
       )}
     </View>
   );

@@ -35,9 +35,10 @@ export function StreetMap({ pins, zoom, focus, extent, onPressPin, onMovePin }: 
       rotateEnabled={false}
       pitchEnabled={false}
     >
-      {pins.map(({ id, name, lat, lng }) => (
+      {pins.map(({ id, name, lat, lng }, at) => (
         <Marker
-          key={id}
+          // By position: Android's map loses track of a marker inserted before another.
+          key={at}
           coordinate={{ latitude: lat, longitude: lng }}
           title={name}
           accessibilityLabel={name}
