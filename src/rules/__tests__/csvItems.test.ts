@@ -7,7 +7,8 @@ import { aHousehold, anItem, aStock, finish, run, TODAY } from "./support";
 const HEADER = "name,category,mode,value,unit,quantity";
 const empty = aHousehold({ items: [], stocks: [] });
 
-const planOf = (file, household = empty) => finish(planItemImport(Buffer.from(file), household));
+const planOf = (file, household = empty) =>
+  finish(planItemImport(Buffer.from(file), household, TODAY));
 const applied = (plan, household, keepCounts = false) =>
   run(household, (draft) => plan.apply(draft, keepCounts));
 
@@ -59,6 +60,9 @@ describe("a file as people save it", () => {
     ["a mode in words", clean.replace("daysPerUnit", "Days per unit")],
     ["extra columns", clean.replace(/^/gm, "Name (German),").replace(/$/gm, ",x,")],
     ["decomposed accents", clean.normalize("NFD")],
+    ["padding of NULs", clean.replace(/Müsli|1500/g, "$& \0\0")],
+    ["a soft hyphen and a zero-width space", clean.replace("litter", "lit\u00adter\u200b")],
+    ["terminal colour codes", clean.replace("Müsli", "\x1b[1;32m$&\x1b[0m")],
     ["a units row", `${HEADER}\n,,,days,,packs\n${muesli}\n${litter}`],
     ["a totals row", `${clean}\nTotal,,,72.5,,1502`],
     [
@@ -68,6 +72,11 @@ describe("a file as people save it", () => {
   ])("reads the same with %s", (_, file) => {
     expect(imported(file)).toEqual({ rows: imported(clean).rows, skipped: [] });
     expect(imported(file).rows.map((row) => row.quantity)).toEqual([2, 1500]);
+  });
+
+  test("keeps the joiner inside an emoji", () => {
+    const name = "Spices 👩\u200d🍳";
+    expect(imported(`${HEADER}\n${name},,daysPerUnit,3,,1`).rows).toMatchObject([{ name }]);
   });
 
   test("keeps items that only look like totals or comments", () => {
@@ -99,6 +108,7 @@ test.each([
 test.each([
   ['save it as "CSV UTF-8"', Buffer.from(`${HEADER}\nMüsli,,daysPerUnit,7,box,2`, "latin1")],
   ['save it as "CSV UTF-8"', "PK\u0003\u0004\u0014\u0000[Content_Types].xml"],
+  ['save it as "CSV UTF-8"', Buffer.from(`${HEADER}\nРис,,daysPerUnit,7,box,2`, "utf16le")],
   ["no header row", ""],
   ['no "value" column', "name,mode\nRice,daysPerUnit"],
   ['two "value" columns', "name,mode,value,Value\nRice,daysPerUnit,1,2"],

@@ -1,13 +1,13 @@
 import { readFileSync } from "node:fs";
 import fc from "fast-check";
 import { planShopImport } from "../csv/shops";
-import { aHousehold, aShop, finish, run } from "./support";
+import { aHousehold, aShop, finish, run, TODAY } from "./support";
 
 const HEADER = "name,lat,lng,note\n";
 
 function imported(file, existing = []) {
   const household = aHousehold({ shops: existing });
-  const plan = finish(planShopImport(Buffer.from(file), household));
+  const plan = finish(planShopImport(Buffer.from(file), household, TODAY));
   const draft = run(household, (draft) => plan.apply(draft, false));
   return { ...plan, shops: [...draft.household.shops.values()], edits: draft.edits };
 }

@@ -87,5 +87,9 @@ function* matchItems(_entries: readonly ItemEntry[], { items, stocks }: Househol
   };
 }
 
-export const planItemImport = (bytes: Uint8Array, household: Household): Work<ImportPlan> =>
-  planImport(readEntries(bytes, ITEM_LAYOUT, readItemRow), matchItems, household);
+export const planItemImport = (
+  bytes: Uint8Array,
+  household: Household,
+  today: Day
+): Work<ImportPlan> =>
+  planImport(readEntries(bytes, ITEM_LAYOUT, readItemRow), matchItems, household, today);

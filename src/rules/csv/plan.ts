@@ -70,7 +70,8 @@ function withoutPausing<Result>(work: Work<Result>): Result {
 export function* planImport<Entry>(
   reading: Work<{ entries: Entry[]; skipped: Skipped[] }>,
   matcher: Matcher<Entry>,
-  household: Household
+  household: Household,
+  today: Day
 ): Work<ImportPlan> {
   const { entries, skipped } = yield* stretch(0, 0.8, reading);
   const plan: ImportPlan = {
@@ -87,8 +88,6 @@ export function* planImport<Entry>(
     },
   };
 
-  // Rollover runs on opening and at midnight, so its date is today's.
-  const today = household.settings.lastRolloverDate;
   const outcomeOf = yield* stretch(0.8, 0.8, matcher(entries, household, today));
   const tally = visitEach(entries, (entry) => {
     const outcome = outcomeOf(entry);

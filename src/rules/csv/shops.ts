@@ -1,5 +1,5 @@
 import { FIELD } from "../fields";
-import type { Household, Shop } from "../model";
+import type { Day, Household, Shop } from "../model";
 import { nameKey } from "../names";
 import { readCoordinate } from "../numbers";
 import { visitEach } from "../progress";
@@ -79,5 +79,9 @@ function* matchShops(entries: readonly ShopEntry[], { shops }: Household) {
   };
 }
 
-export const planShopImport = (bytes: Uint8Array, household: Household): Work<ImportPlan> =>
-  planImport(readEntries(bytes, SHOP_LAYOUT, readShopRow), matchShops, household);
+export const planShopImport = (
+  bytes: Uint8Array,
+  household: Household,
+  today: Day
+): Work<ImportPlan> =>
+  planImport(readEntries(bytes, SHOP_LAYOUT, readShopRow), matchShops, household, today);

@@ -29,10 +29,16 @@ function flawOf({ cells, hasUnclosedQuote }: CsvRow, width: number): string | un
     : undefined;
 }
 
+/**
+ * Colour codes, control characters and zero-width spaces would make a second "Rice" that looks
+ * like the first. Joiners stay, since emoji and some scripts are spelled with them.
+ */
+const INVISIBLE = /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\ufeff]/g;
+
 function underHeader<Column extends string>(row: CsvRow, { positions, width }: Header<Column>) {
   const named: TableRow<Column> = { line: row.line, cells: {}, flaw: flawOf(row, width) };
   positions.forEach((position, column) => {
-    const cell = row.cells[position]?.trim();
+    const cell = row.cells[position]?.replace(INVISIBLE, "").trim();
     if (cell) named.cells[column] = cell;
   });
   return named;

@@ -1,4 +1,4 @@
-import { aCheck, aSnapshot, TODAY } from "@/rules/__tests__/support";
+import { aCheck, aSnapshot, aStock, TODAY } from "@/rules/__tests__/support";
 import { hasFutureDates } from "@/rules/clock";
 import { phoneWith } from "./support/phone";
 
@@ -55,6 +55,22 @@ describe("a clock that goes back", () => {
     expect(phone.device.writes).toEqual([]);
     expect(hasFutureDates(phone.household.settings, YESTERDAY)).toBe(false);
     expect(hasFutureDates(phone.household.settings, "2027-01-04")).toBe(true);
+  });
+
+  it.each([
+    [TODAY, 0],
+    [NEXT_YEAR, 1],
+  ])("previews an import over a stock dated %s as it will apply it", async (baseDate, counts) => {
+    const phone = await phoneWith({
+      stocks: [aStock({ baseDate })],
+      settings: { lastRolloverDate: NEXT_YEAR },
+    });
+    const file = Buffer.from("name,mode,value,quantity\nRice,,,1");
+    const plan = await phone.actions.planImport("items", file);
+    expect(plan).toMatchObject({ updated: counts, overwrittenCounts: counts });
+    await phone.actions.applyImport(plan, false);
+    expect(phone.stock().baseDate).toBe(TODAY);
+    expect(phone.stock().counts ?? []).toHaveLength(counts);
   });
 
   it.each([

@@ -37,11 +37,10 @@ export function transferActions(
   }
 
   return {
-    planImport: (kind: "items" | "shops", bytes: Uint8Array, onProgress?: OnProgress) =>
-      inSlices(
-        (kind === "items" ? planItemImport : planShopImport)(bytes, household()),
-        onProgress
-      ),
+    planImport(kind: "items" | "shops", bytes: Uint8Array, onProgress?: OnProgress) {
+      const plan = kind === "items" ? planItemImport : planShopImport;
+      return inSlices(plan(bytes, household(), engine.store.getState().today), onProgress);
+    },
 
     applyImport: (plan: ImportPlan, keepCounts: boolean) =>
       engine.settle((draft) => {
