@@ -1,8 +1,6 @@
 import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
-import { Refusal } from "@/rules/work";
+import { refuseOversize } from "@/rules/fileText";
 import { discardTempFile } from "./tempFiles";
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 type Contents = Pick<Blob, "size" | "arrayBuffer">;
 
@@ -16,9 +14,7 @@ export const filePicker = (open: (asset: DocumentPickerAsset) => Contents | unde
     const contents = asset && open(asset);
     if (!asset || !contents) return undefined;
     try {
-      if (contents.size > maxBytes) {
-        throw new Refusal(`This file is over the limit of ${maxBytes / BYTES_PER_MEGABYTE} MB.`);
-      }
+      refuseOversize(contents.size, maxBytes);
       return { name: asset.name, bytes: new Uint8Array(await contents.arrayBuffer()) };
     } finally {
       discardTempFile(asset.uri);

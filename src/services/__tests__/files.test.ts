@@ -29,7 +29,7 @@ test("a file over the limit is refused unread, and its copy is deleted", async (
   const read = jest.spyOn(File.prototype, "arrayBuffer");
   const refusal = await pickFile(MEGABYTE).catch((error) => error);
   expect(refusal).toBeInstanceOf(Refusal);
-  expect(refusal.message).toContain("1 MB");
+  expect(refusal.message).toBe("This file is larger than the limit of 1 MB.");
   expect(read).not.toHaveBeenCalled();
   expect(Paths.cache.list()).toEqual([]);
 });
