@@ -1,4 +1,4 @@
-import type * as z from "zod/mini";
+import * as z from "zod/mini";
 import { fileText } from "../fileText";
 import { MAX_BACKUP_BYTES } from "../limits";
 import type { PurchaseCheck, Settings, Snapshot, Stock } from "../model";
@@ -51,8 +51,10 @@ function* readLists(unchecked: Record<BackupList, unknown[]>): Work<BackupLists>
 
   function* read<T>(list: BackupList, schema: z.ZodMiniType<T>): Work<T[]> {
     const records: T[] = [];
+    // Several times faster on a long list. Where code cannot be generated, zod returns the schema.
+    const compiled = z.compile(schema);
     const work = visitEach(unchecked[list], (record, index) =>
-      records.push(validated(schema, record, (cause) => badRecord(list, index, record, cause)))
+      records.push(validated(compiled, record, (cause) => badRecord(list, index, record, cause)))
     );
     yield* stretch(done / total, (done + unchecked[list].length) / total, work);
     done += records.length;
