@@ -1,7 +1,7 @@
 import { expect, test } from "./support/test";
 
 // Bytes, minified and not compressed. Each budget is 5% above what the app loads.
-const BUDGET = { script: 3_400_000, font: 1_130_000 };
+const BUDGET = { script: 3_000_000, font: 1_130_000 };
 
 test("what loads before Home is usable stays within its budget", async ({ app, page }) => {
   const responses = [];
@@ -12,7 +12,6 @@ test("what loads before Home is usable stays within its budget", async ({ app, p
       .filter((response) => response.request().resourceType() === type)
       .map((response) => response.body());
     const bytes = (await Promise.all(bodies)).reduce((sum, body) => sum + body.length, 0);
-    console.log(`${type}: ${bytes} bytes`);
     expect(bytes).toBeGreaterThan(0);
     expect(bytes).toBeLessThanOrEqual(budget);
   }
