@@ -24,6 +24,8 @@ const inDateOrder = (day: string, sequence: number) =>
 
 const SORT_KEY: { [C in Collection]: (record: Records[C]) => string } = {
   ...RESIDENT_KEY,
+  // By date, so that a confirm rewrites one page of a receipt that is never dismissed.
+  receipt: ({ purchase }) => inDateOrder(purchase.date, purchase.sequence),
   purchases: (purchase) => inDateOrder(purchase.date, purchase.sequence),
   confirmedChecks: (check) => inDateOrder(check.createdDate, check.sequence),
 };
