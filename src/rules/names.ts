@@ -1,11 +1,11 @@
 /** Two names with the same key are the same name. */
 export const nameKey = (name: string): string => name.trim().normalize("NFKC").toLowerCase();
 
-/** Looser than `nameKey`: a search also ignores accents. */
+/** Looser than `nameKey`: a search also ignores accents and apostrophes. */
 export const searchKey = (text: string): string =>
   nameKey(text)
     .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "");
+    .replace(/[\u0300-\u036f'’]/g, "");
 
 let collator: Intl.Collator | undefined;
 

@@ -5,9 +5,26 @@ import type { Consumption, Day, DayRange } from "./model";
 type Rated = Consumption & { unitLabel: string };
 
 // A unit is the shopper's own text, so only words known to be English nouns are inflected.
-const TAKES_S =
-  /^(unit|bag|bar|bottle|bulb|can|capsule|carton|case|egg|jar|jug|lit(re|er)|pack|packet|piece|pod|pot|roll|sachet|sack|sheet|stick|tablet|tin|tray|tub|tube)$/i;
-const TAKES_ES = /^(box|bunch|pouch)$/i;
+const TAKE_S =
+  "unit bag bar bottle bulb can capsule carton case egg jar jug litre liter pack packet piece pod pot roll sachet sack sheet stick tablet tin tray tub tube";
+const PLURALS = new Map([
+  ...TAKE_S.split(" ").map((noun) => [noun, `${noun}s`] as const),
+  ...Object.entries({
+    battery: "batteries",
+    box: "boxes",
+    bunch: "bunches",
+    loaf: "loaves",
+    nappy: "nappies",
+    pouch: "pouches",
+  }),
+]);
+const SINGULARS = new Map([...PLURALS].map(([one, many]) => [many, one]));
+
+/** The singular of a known noun, however it was typed. */
+function nounOf(unitLabel: string): string | undefined {
+  const word = unitLabel.toLowerCase() || "unit";
+  return PLURALS.has(word) ? word : SINGULARS.get(word);
+}
 
 const grouped = (whole: number) => String(whole).replace(/\B(?=(\d{3})+$)/g, ",");
 
@@ -22,10 +39,8 @@ export const roundTo = (value: number, decimals: number): number =>
 export const oneDecimal = (value: number): string => roundTo(value, 1).toFixed(1);
 
 function unitFor(quantity: number, unitLabel: string): string {
-  const unit = unitLabel || "unit";
-  if (quantity <= 1) return unit;
-  if (TAKES_S.test(unit)) return `${unit}s`;
-  return TAKES_ES.test(unit) ? `${unit}es` : unit;
+  const noun = nounOf(unitLabel);
+  return (noun && quantity > 1 ? PLURALS.get(noun) : noun) ?? unitLabel;
 }
 
 /** "3 packs", "0.25 bag" */
@@ -46,9 +61,8 @@ export function describeDaysLeft({ estimate, daysLeft }: Outlook): string {
 }
 
 function perUnit(unitLabel: string): string {
-  const unit = unitLabel || "unit";
-  if (!TAKES_S.test(unit) && !TAKES_ES.test(unit)) return `per ${unit}`;
-  return `${/^e/i.test(unit) ? "an" : "a"} ${unit}`;
+  const noun = nounOf(unitLabel);
+  return noun ? `${noun.startsWith("e") ? "an" : "a"} ${noun}` : `per ${unitLabel}`;
 }
 
 /** "10 days a bag", "2 uses a day" */
