@@ -1,7 +1,8 @@
+import { absencesOf, daysAtHome } from "./absences";
 import { addCheck, editCheck } from "./checks";
 import { daysBetween } from "./days";
 import type { Draft } from "./draft";
-import { outlookOn } from "./estimate";
+import { outlookAfter } from "./estimate";
 import { MAX_BOUGHT } from "./limits";
 import type { Day, Household, Purchase, ReceiptLine } from "./model";
 import { oneDecimal } from "./wording";
@@ -51,23 +52,23 @@ function reopen(draft: Draft, { check }: ReceiptLine): void {
   });
 }
 
-/** Turns confirmations back into open checks. Counts them, and the stocks that were left alone. */
+/** Turns confirmations back into open checks. Counts them, and names the stocks left alone. */
 export function markNotBought(draft: Draft, purchaseIds: readonly string[]) {
   const lines = [...new Set(purchaseIds)]
     .flatMap((id) => draft.household.receipt.get(id) ?? [])
     .sort((a, b) => a.purchase.sequence - b.purchase.sequence);
-  let stocksLeftAlone = 0;
+  const leftAlone = new Set<string>();
   // Newest first, so that two purchases of one item come off its stock in turn.
   for (const line of [...lines].reverse()) {
     const stock = draft.household.stocks.get(line.purchase.itemId);
     if (stock && !stockChangedSince(draft.household.stocks, line)) {
       draft.put("stocks", { ...stock, lastPurchaseDate: undefined, ...line.before });
-    } else stocksLeftAlone += 1;
+    } else leftAlone.add(line.purchase.itemId);
     deletePurchases(draft, [line.purchase]);
     draft.log({ collection: "confirmedChecks", before: line.check });
   }
   for (const line of lines) reopen(draft, line);
-  return { reopened: lines.length, stocksLeftAlone };
+  return { reopened: lines.length, leftAlone: [...leftAlone] };
 }
 
 /** Never touches stock. */
@@ -88,13 +89,13 @@ export function likelierQuantity(
 ): number | undefined {
   const { purchase, before, after } = line;
   const item = items.get(purchase.itemId);
+  const stock = stocks.get(purchase.itemId);
   const late = daysBetween(purchase.date, after.baseDate) > 1 && before.baseDate <= purchase.date;
-  if (!item || !late || stockChangedSince(stocks, line)) return undefined;
-  const bought = {
-    baseQuantity: outlookOn(item, before, purchase.date).estimate + purchase.quantity,
-    baseDate: purchase.date,
-  };
-  const { estimate } = outlookOn(item, bought, after.baseDate);
+  if (!item || !stock || !late || stockChangedSince(stocks, line)) return undefined;
+  const leftOf = (quantity: number, from: Day, to: Day) =>
+    outlookAfter(item, quantity, daysAtHome(from, to, absencesOf(stock))).estimate;
+  const bought = leftOf(before.baseQuantity, before.baseDate, purchase.date) + purchase.quantity;
+  const estimate = leftOf(bought, purchase.date, after.baseDate);
   return oneDecimal(estimate) === oneDecimal(after.baseQuantity) ? undefined : estimate;
 }
 

@@ -1,6 +1,7 @@
+import { absencesOf, daysAtHome } from "./absences";
 import { daysBetween, earlierDay, laterDay } from "./days";
 import { withoutFloatError } from "./estimate";
-import type { Count, Day, DayRange, Purchase, Stock } from "./model";
+import type { Count, DayRange, Purchase, Stock } from "./model";
 
 /** A stretch of days at home over which a known amount was used. */
 export interface Span {
@@ -47,19 +48,6 @@ export function totalOf(spans: readonly Span[]): Span {
     total.ranOut &&= span.ranOut;
   }
   return total;
-}
-
-/** The days after `from`, up to `to`, outside every absence. `absences` are in order of start. */
-function daysAtHome(from: Day, to: Day, absences: readonly DayRange[]): number {
-  let days = daysBetween(from, to);
-  let passed = from;
-  for (const away of absences) {
-    const last = earlierDay(away.to, to);
-    if (last <= passed || last < away.from) continue;
-    days -= Math.min(daysBetween(passed, last), daysBetween(away.from, last) + 1);
-    passed = last;
-  }
-  return days;
 }
 
 /** One span for each pair of neighbouring counts, newest first. A miscount can make one negative. */
@@ -152,7 +140,7 @@ function stillCounted(counts: readonly Count[], purchases: readonly Purchase[]):
 /** Spans of use, newest first: from counts while they are enough and current, else purchases. */
 export function gatherEvidence(stock: Stock, history: readonly Purchase[]): UseEvidence {
   const purchases = history.slice(0, PURCHASES_READ);
-  const absences = [...(stock.absences ?? [])].sort((a, b) => daysBetween(b.from, a.from));
+  const absences = absencesOf(stock);
   // A count from before the purchases that were read would start a span with some missing.
   const firstUnread = history[PURCHASES_READ]?.sequence ?? -Infinity;
   const counts = (stock.counts ?? []).filter((count) => count.sequence > firstUnread);

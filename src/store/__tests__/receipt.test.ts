@@ -87,9 +87,10 @@ describe('"Not bought yet"', () => {
     const stock = phone.stock();
     await notBought(phone);
     expect(phone.stock()).toEqual(stock);
-    expect(phone.state.notice.message).toBe(
-      "1 item back on the check. Stock left alone for 1: it has changed since"
-    );
+    expect(phone.state.notice).toMatchObject({
+      message: "1 item back on the check. Stock left alone for Rice: it has changed since",
+      correctItemId: "rice",
+    });
   });
 });
 
@@ -112,6 +113,12 @@ describe("the likelier figure", () => {
   ])("after %i days the stock is %d, and the offer %s", async (days, stock, offered) => {
     const phone = await reopenedAfter(days);
     expect([phone.stock().baseQuantity, offer(phone)]).toEqual([stock, offered]);
+  });
+
+  it("leaves out the days away", async () => {
+    const phone = await reopenedAfter(21);
+    await phone.actions.giveBackAbsence(["rice"], { from: TOMORROW, to: dayAfter(TODAY, 11) });
+    expect(offer(phone)).toBe(3);
   });
 
   it("is taken in one tap, and the line can still be taken back", async () => {

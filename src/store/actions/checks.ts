@@ -9,6 +9,7 @@ import { hasPlace, nearbyShop, nearestFirst } from "@/rules/shops";
 import { counted } from "@/rules/wording";
 import type { Locator } from "@/services/location";
 import type { Engine } from "../engine";
+import { nextTask } from "../slices";
 import { nameOf } from "./nameOf";
 
 export function checkActions(engine: Engine, locator: Locator) {
@@ -24,6 +25,8 @@ export function checkActions(engine: Engine, locator: Locator) {
 
   async function fillNearestShop(checks: readonly PurchaseCheck[]) {
     for (const { id } of checks) awaitingFix.add(id);
+    // Even asking waits until the row has been painted.
+    await nextTask();
     const here = await locate();
     const undecided = checks.filter(({ id }) => awaitingFix.delete(id));
     if (!here) return;
@@ -124,17 +127,21 @@ export function checkActions(engine: Engine, locator: Locator) {
 
     markNotBought: (purchaseIds: readonly string[]) =>
       engine.act((draft) => {
-        const { reopened, stocksLeftAlone } = markNotBought(draft, purchaseIds);
+        const { reopened, leftAlone } = markNotBought(draft, purchaseIds);
         const back = `${counted(reopened, "item")} back on the check`;
-        return stocksLeftAlone === 0
-          ? back
-          : `${back}. Stock left alone for ${stocksLeftAlone}: it has changed since`;
+        const [first, second] = leftAlone;
+        if (first === undefined) return back;
+        const which = second ? counted(leftAlone.length, "item") : nameOf(draft, first);
+        return {
+          message: `${back}. Stock left alone for ${which}: it has changed since`,
+          correctItemId: second ? "" : first,
+        };
       }),
 
     adoptLikelierQuantities: (purchaseIds: readonly string[]) =>
       engine.act((draft) => {
         adoptLikelierQuantities(draft, purchaseIds);
-        return "Stock lowered for the days since";
+        return "Stock corrected for the days since";
       }),
 
     dismissReceipt: () =>
