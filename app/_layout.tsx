@@ -1,5 +1,5 @@
 export { AppFrame as default } from "@/domains/shell/AppFrame";
 export { CrashScreen as ErrorBoundary } from "@/domains/shell/CrashScreen";
 
-/** A sheet opened by a link or a reload still has the tabs behind it. */
+/** The tabs lie behind every sheet, even one that a reload's address names. */
 export const unstable_settings = { anchor: "(tabs)" };

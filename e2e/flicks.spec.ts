@@ -151,3 +151,15 @@ test("the keyboard can flick, page and open, and its undo waits", async ({ app, 
   await page.keyboard.press("Escape");
   await app.noSheet();
 });
+
+test("a flick and a tap on a later page reach that page's row", async ({ app, page }) => {
+  await app.open(sixtyChecked(1));
+  const spot = await centreOf(app.row("check", "Item 01"));
+  await app.swipe(spot, -120, 0);
+  await app.settle();
+  await app.swipe(spot, 0, 60);
+  await expect(quantityOf(app, "Item 08")).toHaveText("2");
+  await expect(app.row("check", "Item 08")).toBeInViewport({ ratio: 1 });
+  await app.tapAt(spot);
+  await expect(page.getByRole("dialog")).toHaveAccessibleName("Item 08");
+});

@@ -138,7 +138,7 @@ test("a late rollover offers the likelier stock", async ({ app }) => {
       settings: { lastRolloverDate: daysAgo(21) },
     })
   );
-  await expect(app.id("receipt")).toContainText("Rice is probably down to 0.0 from 6.0");
+  await expect(app.id("receipt")).toContainText("Rice is probably at 0.0, not 6.0");
   await app.id("receipt-likelier").tap();
   await expect(app.row("low", "Rice")).toContainText("Out of stock");
 });
@@ -153,4 +153,40 @@ test("dates from a wrong clock can be brought back", async ({ app }) => {
     stocks: [{ baseDate: daysAgo(0) }],
     purchases: [{ date: daysAgo(0) }],
   });
+});
+
+test("a stray tap outside the editor does not lose a typed price", async ({ app }) => {
+  await app.open(backup({ checks: [check("Rice")] }));
+  await app.id("check-row").tap();
+  await app.id("field-unitPrice").fill("2.50");
+  await app.tapAt({ x: 195, y: 80 });
+  await app.button("Keep editing").tap();
+  await app.save();
+  await expect(app.id("check-total")).toHaveText("$2.50");
+});
+
+test("a restart lands on Home, and never on a sheet", async ({ app, page, origin }) => {
+  await app.open(backup());
+  await app.id("action-menu").tap();
+  await expect(page).toHaveURL(/action-menu/);
+  await page.reload();
+  await expect(app.row("low", "Rice")).toBeVisible();
+  await app.noSheet();
+  await app.flickDown(app.id("low-row"));
+  await expect(app.id("check-row")).toHaveCount(1);
+  await page.goto(`${origin}/nowhere`);
+  await expect(page).toHaveURL(`${origin}/`);
+  await expect(app.id("check-row")).toBeVisible();
+});
+
+test("an older receipt that takes an undone day's place is a dated line", async ({ app, page }) => {
+  await app.open(backup({ items: [item("Rice"), item("Tea")], checks: [check("Rice")] }));
+  await app.id("check-confirm").tap();
+  await page.clock.fastForward("24:00:00");
+  await app.settle();
+  await app.flickDown(app.row("low", "Tea"));
+  await page.clock.fastForward("24:00:00");
+  await expect(app.id("receipt")).toContainText("Checked yesterday");
+  await app.id("receipt-undo").tap();
+  await expect(app.id("receipt")).toContainText("1 added6 Jan");
 });

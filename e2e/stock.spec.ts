@@ -1,4 +1,4 @@
-import { backup, check, item, purchase } from "./support/backups";
+import { backup, check, item, purchase, shop } from "./support/backups";
 import { expect, test } from "./support/test";
 
 const fortnightly = () =>
@@ -111,4 +111,29 @@ test("days away are given back to the ticked items, as one undo", async ({ app, 
   await expect(app.row("stock", "Cat food")).toContainText("0.2Estimated");
   await app.id("toast-undo").tap();
   await expect(app.row("stock", "Tea")).toContainText("0.7Estimated");
+});
+
+test("a replenishment that replaces a check keeps its quantity, price and shop", async ({
+  app,
+  page,
+}) => {
+  const terms = { quantity: 6, unitPrice: 1.2, shopId: "Corner" };
+  await app.open(backup({ shops: [shop("Corner")], checks: [check("Rice", terms)] }));
+  await app.tab("stock");
+  await app.id("stock-row").tap();
+  await page.getByRole("radio", { name: "Replenish" }).tap();
+  await app.id("sheet-save").tap();
+  await app.button("Yes, included").tap();
+  await app.noSheet();
+  expect(await app.backUp()).toMatchObject({ checks: [], purchases: [terms] });
+});
+
+test("agreeing with the estimate leaves the open check still to come", async ({ app }) => {
+  await app.open(backup({ checks: [check("Rice", { quantity: 6 })] }));
+  await app.tab("stock");
+  await app.id("stock-row").tap();
+  await app.button("That's right").tap();
+  await app.noSheet();
+  await app.menu("confirm");
+  await expect(app.id("stock-row")).toContainText("6.2Estimated");
 });

@@ -19,7 +19,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync, notificationAsync } from "expo-haptics";
 import { AccessibilityInfo } from "react-native";
-import * as rowName from "@/domains/checklist/RowName";
+import * as flickRow from "@/domains/checklist/FlickRow";
 
 const names = (testID) =>
   screen.queryAllByTestId(testID).map((row) => row.props["aria-label"].split(",")[0]);
@@ -55,7 +55,7 @@ describe("flicks", () => {
   test("a flick gives a light tap, and a confirm gives success", async () => {
     await launch(backup());
     await flickDown("low-Rice");
-    await flickDown("check-Rice", 500);
+    await flickDown("check-Rice");
     expect(impactAsync.mock.calls).toEqual([["light"], ["light"]]);
     expect(notificationAsync).not.toHaveBeenCalled();
 
@@ -77,11 +77,11 @@ describe("flicks", () => {
   });
 
   test("among 60 rows, a flick renders only the rows that it changes", async () => {
-    const rendered = jest.spyOn(rowName, "RowName");
+    const rendered = jest.spyOn(flickRow, "FlickRow");
     async function renderedBy(gesture) {
       rendered.mockClear();
       await gesture();
-      return rendered.mock.calls.map(([{ name }]) => name).sort();
+      return [...new Set(rendered.mock.calls.map(([{ itemId }]) => itemId))].sort();
     }
     const checked = numbered(30, "Checked");
     await launch(
@@ -92,7 +92,7 @@ describe("flicks", () => {
     );
     expect(names("low-row")).toEqual(["Low 01", "Low 02", "Low 03"]);
 
-    expect(await renderedBy(() => flickDown("check-Checked 02", 500))).toEqual(["Checked 02"]);
+    expect(await renderedBy(() => flickDown("check-Checked 02"))).toEqual(["Checked 02"]);
 
     // Low 04 comes into view and Low 07 starts to peek in. The check turns to its last page.
     const byAdding = await renderedBy(() => flickDown("low-Low 01"));

@@ -1,7 +1,7 @@
 import { backup, launch, openTab, press, shown, type, wait } from "./support/app";
 import { act, screen } from "@testing-library/react-native";
 import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker";
-import { BackHandler, Linking } from "react-native";
+import { AccessibilityInfo, BackHandler, Keyboard, Linking } from "react-native";
 
 const backListeners = new Set();
 
@@ -55,4 +55,20 @@ test("a denied camera says so and links to the settings", async () => {
 
   await press(screen.getByText("Open settings"));
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test("a field's error is spoken", async () => {
+  await type("name", "");
+  await press("sheet-save");
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([["Name is required"]]);
+});
+
+test("a question that opens over a raised keyboard lowers it", async () => {
+  await type("name", "Brown rice");
+  const raised = jest.spyOn(Keyboard, "isVisible").mockReturnValue(true);
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+  await press("sheet-close");
+  expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
+  expect(dismiss).toHaveBeenCalledTimes(1);
+  raised.mockRestore();
 });

@@ -39,7 +39,7 @@ export function Backdrop({ place, onPress, children }: Props) {
         onStartShouldSetResponder={() => true}
         onResponderRelease={press}
       />
-      <View style={[styles.stage, { justifyContent: place, marginTop: top + SPACE.lg }]}>
+      <View style={[styles.stage, { justifyContent: place, marginTop: top + SPACE.xl }]}>
         {children}
       </View>
     </KeyboardAvoidingView>

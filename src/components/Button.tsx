@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { type ColorName, RADIUS, SIZE, SPACE, themed } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Label } from "./Label";
@@ -21,7 +22,14 @@ interface Props extends Omit<TouchableProps, "children"> {
   grow?: boolean;
 }
 
-export function Button({ label, kind = "primary", icon, grow, style, ...rest }: Props) {
+export const Button = memo(function Button({
+  label,
+  kind = "primary",
+  icon,
+  grow,
+  style,
+  ...rest
+}: Props) {
   const styles = useStyles();
   return (
     <Touchable style={[styles.base, styles[kind], grow && styles.grow, style]} {...rest}>
@@ -31,7 +39,7 @@ export function Button({ label, kind = "primary", icon, grow, style, ...rest }: 
       </Label>
     </Touchable>
   );
-}
+});
 
 const useStyles = themed((colors) => ({
   base: {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
-import { RADIUS, SPACE, tintOf, type Tone, useColors } from "@/theme";
+import { RADIUS, SPACE, tintOf, type Tone, useFills } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Label } from "./Label";
 import { Row } from "./Row";
@@ -17,12 +17,12 @@ interface Props {
 
 /** Something that the shopper should know, on a tinted ground. */
 export function Callout({ tone, icon, text, testID, style, children }: Props) {
-  const backgroundColor = useColors()[tintOf(tone)];
+  const fill = useFills()[tintOf(tone)];
   return (
     <View
       testID={testID}
       role={tone === "danger" ? "alert" : undefined}
-      style={[styles.box, { backgroundColor }, style]}
+      style={[styles.box, fill, style]}
     >
       <Row style={styles.message}>
         <Icon name={icon} color={tone} />

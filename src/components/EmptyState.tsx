@@ -31,7 +31,7 @@ export function EmptyState({ icon, title, hint, action }: Props) {
             {hint}
           </Label>
         )}
-        {action && <Button {...action} style={styles.action} />}
+        {action && <Button {...action} style={icon ? styles.roomyAction : styles.action} />}
       </View>
     </ScrollView>
   );
@@ -44,7 +44,14 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingHorizontal: SPACE.md,
   },
-  box: { maxWidth: "100%", alignItems: "center", gap: SPACE.xs, paddingHorizontal: SPACE.sm },
-  roomy: { paddingVertical: SPACE.sm },
+  box: {
+    maxWidth: "100%",
+    alignItems: "center",
+    gap: SPACE.xs,
+    paddingHorizontal: 12,
+    paddingVertical: SPACE.xs,
+  },
+  roomy: { width: 320, paddingVertical: SPACE.sm },
+  roomyAction: { marginTop: 12 },
   action: { marginTop: SPACE.xs },
 });

@@ -1,4 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { type ColorName, SIZE, useColors } from "@/theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -9,6 +10,6 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ name, color = "secondary", size = SIZE.icon }: Props) {
+export const Icon = memo(function Icon({ name, color = "secondary", size = SIZE.icon }: Props) {
   return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
-}
+});

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
-import { type ColorName, type TypeName, typeStyle, useColors } from "@/theme";
+import { type ColorName, type TypeName, typeStyle, useInks } from "@/theme";
 
 export interface LabelProps extends TextProps {
   type?: TypeName;
@@ -17,14 +17,14 @@ export function Label({
   style,
   ...rest
 }: LabelProps) {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <Text
       maxFontSizeMultiplier={maxScale}
       style={[
         styles.base,
         typeStyle(type, maxScale),
-        { color: colors[color] },
+        inks[color],
         type === "label" && styles.capitals,
         center && styles.center,
         style,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SPACE, tintOf, useColors } from "@/theme";
+import { RADIUS, SPACE, tintOf, useFills } from "@/theme";
 import { Captioned } from "./Captioned";
 import { Icon, type IconName } from "./Icon";
 import { Label } from "./Label";
@@ -16,10 +16,10 @@ interface Props extends Omit<TouchableProps, "children"> {
 
 export function MenuRow({ icon, label, hint, value, danger, ...rest }: Props) {
   const tone = danger ? "danger" : "accent";
-  const backgroundColor = useColors()[tintOf(tone)];
+  const fill = useFills()[tintOf(tone)];
   return (
     <Touchable style={styles.row} {...rest}>
-      <View style={[styles.tile, { backgroundColor }]}>
+      <View style={[styles.tile, fill]}>
         <Icon name={icon} color={tone} size={20} />
       </View>
       <Captioned caption={hint}>

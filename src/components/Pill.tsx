@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SPACE, tintOf, type Tone, useColors } from "@/theme";
+import { RADIUS, SPACE, tintOf, type Tone, useFills } from "@/theme";
 import { Label } from "./Label";
 
 interface Props {
@@ -9,9 +9,9 @@ interface Props {
 }
 
 export function Pill({ label, tone }: Props) {
-  const backgroundColor = useColors()[tone ? tintOf(tone) : "fill"];
+  const fill = useFills()[tone ? tintOf(tone) : "fill"];
   return (
-    <View style={[styles.pill, { backgroundColor }]}>
+    <View style={[styles.pill, fill]}>
       <Label type="label" color={tone ?? "secondary"} style={styles.text}>
         {label}
       </Label>

@@ -9,11 +9,14 @@ interface Props extends ViewProps {
 
 export function Row({ wrap, justify, style, ...rest }: Props) {
   return (
-    <View style={[styles.row, wrap && styles.wrap, { justifyContent: justify }, style]} {...rest} />
+    <View style={[styles.row, wrap && styles.wrap, justify && styles[justify], style]} {...rest} />
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
   wrap: { flexWrap: "wrap" },
+  center: { justifyContent: "center" },
+  "space-between": { justifyContent: "space-between" },
+  "flex-end": { justifyContent: "flex-end" },
 });

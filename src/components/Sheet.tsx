@@ -11,6 +11,8 @@ import { Row } from "./Row";
 export interface SheetProps {
   title: string;
   onClose: () => void;
+  /** A tap outside the sheet. It closes the sheet when left out. */
+  onPressOutside?: () => void;
   /** Beside the title. */
   badge?: ReactNode;
   /** Pinned at the foot, above the keyboard. */
@@ -22,11 +24,20 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ title, onClose, badge, footer, toast, tall, children }: SheetProps) {
+export function Sheet({
+  title,
+  onClose,
+  onPressOutside = onClose,
+  badge,
+  footer,
+  toast,
+  tall,
+  children,
+}: SheetProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Backdrop place="flex-end" onPress={onClose}>
+    <Backdrop place="flex-end" onPress={onPressOutside}>
       <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
         <Row style={styles.head}>
           <Row wrap justify="space-between" style={styles.heading}>

@@ -1,6 +1,12 @@
 import { type PurchaseCycle, purchaseCycle } from "@/rules/cycle";
 import type { Household, Item, Purchase, Stock } from "@/rules/model";
-import { inNameOrder, lowLines, soonestOutFirst, stockLines } from "@/rules/overview";
+import {
+  inNameOrder,
+  lowLines,
+  soonestOutFirst,
+  type StockLine,
+  stockLines,
+} from "@/rules/overview";
 import { receiptDays } from "@/rules/receipt";
 import { type RateSuggestion, suggestRate } from "@/rules/suggestion";
 import type { Work } from "@/rules/work";
@@ -22,6 +28,14 @@ const soonest = rememberLast(soonestOutFirst);
 const low = rememberLast(lowLines);
 const days = rememberLast(receiptDays);
 
+let lastUnchecked: readonly StockLine[] = [];
+const unchecked = rememberLast((all: readonly StockLine[], checks: Household["checks"]) => {
+  const left = all.filter(({ item }) => !checks.has(item.id));
+  const same =
+    left.length === lastUnchecked.length && left.every((line, at) => line === lastUnchecked[at]);
+  return same ? lastUnchecked : (lastUnchecked = left);
+});
+
 export const itemsByName = ({ household }: ShopperState) => sortedItems(household.items);
 
 export const shopsByName = ({ household }: ShopperState) => sortedShops(household.shops);
@@ -34,6 +48,10 @@ export const linesSoonestOut = (state: ShopperState) => soonest(linesByName(stat
 /** Every low item, on the check or not. */
 export const allLowLines = (state: ShopperState) =>
   low(linesSoonestOut(state), state.household.settings.termDays);
+
+/** Home's low list. It stays the same array while only the checks' terms change. */
+export const lowLinesToCheck = (state: ShopperState) =>
+  unchecked(allLowLines(state), state.household.checks);
 
 export const receiptByDay = ({ household }: ShopperState) => days(household.receipt);
 

@@ -21,16 +21,33 @@ export function themed<T extends StyleSheet.NamedStyles<T>>(define: (colors: Col
   };
 }
 
-export function typeStyle(name: TypeName, maxScale = Infinity): TextStyle {
+// A browser caches the work for a style that is made once, and repeats it for one made in a render.
+
+function styleForEach<Name extends string, Style>(
+  tokens: Record<Name, unknown>,
+  styleOf: (name: Name) => Style
+) {
+  const names = Object.keys(tokens) as Name[];
+  return Object.fromEntries(names.map((name) => [name, styleOf(name)])) as Record<Name, Style>;
+}
+
+export const useInks = themed((colors) =>
+  styleForEach(colors, (name) => ({ color: colors[name] }))
+);
+
+export const useFills = themed((colors) =>
+  styleForEach(colors, (name) => ({ backgroundColor: colors[name] }))
+);
+
+function typeAt(name: TypeName, scale: number): TextStyle {
   const { size, line, font } = TYPE[name];
-  const scale = Math.min(STYLE_SCALE, maxScale);
   return { fontFamily: font, fontSize: size * scale, lineHeight: line * scale };
 }
 
-/** Sets a title on body-height lines, so that two of them fit where height is counted. */
-export const tightLines = (maxScale?: number): TextStyle => ({
-  lineHeight: typeStyle("body", maxScale).lineHeight,
-});
+const TYPE_STYLES = StyleSheet.create(styleForEach(TYPE, (name) => typeAt(name, STYLE_SCALE)));
+
+export const typeStyle = (name: TypeName, maxScale = Infinity): TextStyle =>
+  maxScale < STYLE_SCALE ? typeAt(name, maxScale) : TYPE_STYLES[name];
 
 /** True when text is so large for the screen that things side by side must stack. */
 export function useStacked(): boolean {

@@ -21,6 +21,8 @@ export const TYPE = {
   strong: { size: 14, line: 20, font: FONT.strong },
   input: { size: 16, line: 24, font: FONT.regular },
   title: { size: 16, line: 24, font: FONT.strong },
+  /** Two lines of it fit where height is counted. */
+  tightTitle: { size: 16, line: 20, font: FONT.strong },
   header: { size: 18, line: 24, font: FONT.strong },
   sheetTitle: { size: 20, line: 28, font: FONT.strong },
   figure: { size: 30, line: 38, font: FONT.strong },
@@ -30,6 +32,8 @@ export type TypeName = keyof typeof TYPE;
 
 export const MOTION = {
   pressScale: 0.97,
+  pressOpacity: 0.8,
+  landOpacity: 0.35,
   spring: { damping: 15, stiffness: 300, mass: 1 },
   quick: 150,
   slow: 300,

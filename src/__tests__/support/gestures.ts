@@ -1,7 +1,10 @@
-import { act } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { wait } from "./app";
+
+const PITCH = 66;
+const SECTION_TOP = { low: 110, check: 420 };
 
 async function fire(gestureId, events) {
   act(() => {
@@ -11,17 +14,33 @@ async function fire(gestureId, events) {
   await wait();
 }
 
-/** A finger that lands on a row at screen height `from`, and lifts `dx` and `dy` away. */
-export function drag(rowKey, { dx = 0, dy = 0, from = 200 }) {
+/** The middle of the row in view that is named as "low-Rice" or "check-Rice". */
+function findRow(rowKey) {
+  const [section, name] = rowKey.split("-");
+  const place = screen
+    .getAllByTestId(`${section}-row`)
+    .findIndex((row) => row.props["aria-label"].startsWith(`${name},`));
+  expect(place).toBeGreaterThanOrEqual(0);
+  const y = (place + 0.5) * PITCH;
+  const pointAt = (dx, dy) => ({
+    x: 180 + dx,
+    y: y + dy,
+    absoluteX: 180 + dx,
+    absoluteY: SECTION_TOP[section] + y + dy,
+  });
+  return { section, pointAt };
+}
+
+/** A finger that lands on a row, and lifts `dx` and `dy` away. */
+export function drag(rowKey, { dx = 0, dy = 0 }) {
+  const { section, pointAt } = findRow(rowKey);
   const at = (state, part) => ({
     state,
-    absoluteX: 180 + dx * part,
-    absoluteY: from + dy * part,
-    y: 28 + dy * part,
+    ...pointAt(dx * part, dy * part),
     velocityX: 0,
     velocityY: 0,
   });
-  return fire(`flick-${rowKey}`, [
+  return fire(`swipe-${section}`, [
     at(State.BEGAN, 0),
     at(State.ACTIVE, 0.3),
     at(State.ACTIVE, 0.8),
@@ -29,8 +48,11 @@ export function drag(rowKey, { dx = 0, dy = 0, from = 200 }) {
   ]);
 }
 
-export const flickDown = (rowKey, from) => drag(rowKey, { dy: 40, from });
+export const flickDown = (rowKey) => drag(rowKey, { dy: 40 });
 
-export const flickUp = (rowKey, from) => drag(rowKey, { dy: -40, from });
+export const flickUp = (rowKey) => drag(rowKey, { dy: -40 });
 
-export const tap = (rowKey) => fire(`tap-${rowKey}`, []);
+export function tap(rowKey) {
+  const { section, pointAt } = findRow(rowKey);
+  return fire(`tap-${section}`, [pointAt(0, 0)]);
+}

@@ -1,20 +1,16 @@
-import { useForm } from "react-hook-form";
 import { Button } from "@/components/Button";
 import type { Item, PurchaseCheck } from "@/rules/model";
 import { actions } from "@/store";
-import { asTyped, priceAsTyped, submit } from "../shared/formValues";
+import { submit } from "../shared/formValues";
 import { SheetScreen } from "../shared/SheetScreen";
-import { TermsFields, typedTerms } from "../shared/TermsFields";
+import { TermsFields, typedTerms, useTermsForm } from "../shared/TermsFields";
 import { useLeave } from "../shared/useLeave";
 import { useShopChoice } from "../shared/useShopChoice";
 
 export function CheckEditor({ item, check }: { item: Item; check: PurchaseCheck }) {
   const { leaveOnceSaved } = useLeave();
   const shop = useShopChoice(check.shopId);
-  const form = useForm({
-    mode: "onTouched",
-    defaultValues: { quantity: asTyped(check.quantity), unitPrice: priceAsTyped(check.unitPrice) },
-  });
+  const form = useTermsForm(check);
 
   const save = () =>
     submit(form, (values) => {
@@ -25,6 +21,7 @@ export function CheckEditor({ item, check }: { item: Item; check: PurchaseCheck 
   return (
     <SheetScreen
       title={item.name}
+      unsaved={form.formState.isDirty}
       footer={
         <>
           <Button

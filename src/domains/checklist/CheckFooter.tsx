@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { useCardStyles } from "@/components/Card";
@@ -5,28 +6,20 @@ import { FootBar } from "@/components/FootBar";
 import { IconButton } from "@/components/IconButton";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/Row";
-import { describeTally, tallyOf } from "@/rules/money";
-import { actions, useCurrency, useShopper } from "@/store";
-import { SPACE, tightLines, useStacked } from "@/theme";
+import { actions, useShopper } from "@/store";
+import { SPACE, useStacked } from "@/theme";
 import { confirmChecks } from "../shared/confirmChecks";
 import { goTo } from "../shared/navigation";
 import { NoticeToast } from "../shared/NoticeToast";
+import { CheckTotal } from "./CheckTotal";
 
-/** The toast has a strip of its own, so that it never covers a row or Check confirm. */
-export function CheckFooter() {
+/** The toast has a strip of its own, so that it never covers a row or a button of the bar. */
+export const CheckFooter = memo(function CheckFooter() {
   const { ground } = useCardStyles();
   const stacked = useStacked();
-  const currency = useCurrency();
-  const tally = tallyOf(useShopper((state) => state.household.checks).values());
-  const teaching =
-    useShopper(({ household }) => !household.settings.flickLearned) && tally.count > 0;
+  const anyOpen = useShopper(({ household }) => household.checks.size > 0);
+  const teaching = useShopper(({ household }) => !household.settings.flickLearned);
 
-  const total = (
-    <Label type="title" testID="check-total" maxScale={1.3} style={[styles.grow, tightLines(1.3)]}>
-      {" "}
-      {describeTally(tally, currency)}
-    </Label>
-  );
   const caption = (
     <Label
       type="meta"
@@ -42,9 +35,9 @@ export function CheckFooter() {
   return (
     <>
       <View style={styles.strip}>
-        {tally.count > 0 && (
-          <Row style={[ground, styles.tools]}>
-            {stacked && !teaching ? total : caption}
+        {anyOpen && (
+          <Row style={[ground, styles.note]}>
+            {stacked && !teaching ? <CheckTotal /> : caption}
             {teaching && (
               <IconButton
                 icon="close"
@@ -53,34 +46,37 @@ export function CheckFooter() {
                 onPress={actions.markFlickLearned}
               />
             )}
-            <IconButton
-              icon="options-outline"
-              label="Order, shop and share"
-              testID="check-options"
-              onPress={goTo.checkOptions}
-            />
           </Row>
         )}
         <NoticeToast style={styles.toast} />
       </View>
       <FootBar>
-        {!stacked && total}
+        <IconButton
+          icon="options-outline"
+          label="Order, shop and share"
+          testID="check-options"
+          disabled={!anyOpen}
+          onPress={goTo.checkOptions}
+          style={styles.options}
+        />
+        {!stacked && <CheckTotal />}
         <Button
-          grow={stacked}
-          icon="checkmark-circle"
           label="Check confirm"
           testID="check-confirm"
-          disabled={tally.count === 0}
+          disabled={!anyOpen}
           onPress={confirmChecks}
+          style={stacked && styles.grow}
         />
       </FootBar>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { minHeight: 48, justifyContent: "center" },
-  tools: { marginLeft: SPACE.sm, marginRight: SPACE.xs, paddingLeft: SPACE.sm, gap: 0 },
+  note: { marginLeft: SPACE.sm, marginRight: SPACE.xs, paddingLeft: SPACE.sm, gap: 0 },
   toast: { position: "absolute", left: SPACE.md, right: SPACE.md, bottom: SPACE.xs },
+  // Its glyph, not its target, lines up with the rows.
+  options: { marginLeft: -11, marginRight: -SPACE.sm },
   grow: { flex: 1 },
 });

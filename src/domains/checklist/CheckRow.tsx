@@ -1,4 +1,4 @@
-import { memo, useCallback } from "react";
+import { memo } from "react";
 import { View } from "react-native";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/Row";
@@ -6,21 +6,13 @@ import { MAX_BOUGHT } from "@/rules/limits";
 import { formatCents, formatPrice, lineCents } from "@/rules/money";
 import { lastPriced } from "@/rules/prices";
 import { dotted } from "@/rules/wording";
-import { haptics } from "@/services/haptics";
-import { actions, useCurrency, useItem, useOpenCheck, useShop, useShopper } from "@/store";
+import { useCurrency, useItem, useOpenCheck, useShop, useShopper } from "@/store";
 import { RADIUS, SIZE, SPACE, themed } from "@/theme";
-import { goTo } from "../shared/navigation";
 import { Thumb } from "../shared/Thumb";
 import { FlickRow } from "./FlickRow";
-import type { RowProps } from "./Pages";
-import { RowName } from "./RowName";
+import type { RowProps } from "./rowKind";
 
-export const CheckRow = memo(function CheckRow({
-  itemId,
-  active,
-  narrow,
-  metrics,
-}: RowProps & { itemId: string }) {
+export const CheckRow = memo(function CheckRow({ itemId, narrow, metrics }: RowProps) {
   const styles = useStyles();
   const currency = useCurrency();
   const item = useItem(itemId);
@@ -28,15 +20,6 @@ export const CheckRow = memo(function CheckRow({
   const shop = useShop(check?.shopId);
   const lastPrice = useShopper(
     (state) => lastPriced(state.history.index.ofItem(itemId))?.unitPrice
-  );
-  const open = useCallback(() => goTo.checkEditor(itemId), [itemId]);
-  const flick = useCallback(
-    (step: 1 | -1) => {
-      haptics.flick();
-      void actions.stepCheck(itemId, step);
-      void actions.markFlickLearned();
-    },
-    [itemId]
   );
   if (!item || !check) return null;
 
@@ -50,22 +33,19 @@ export const CheckRow = memo(function CheckRow({
 
   return (
     <FlickRow
-      testID="check-row"
-      rowKey={`check-${itemId}`}
+      itemId={itemId}
       label={[item.name, `quantity ${quantity}`, price, total && `total ${total}`, where]
         .filter(Boolean)
         .join(", ")}
       down={quantity < MAX_BOUGHT ? `Make it ${quantity + 1}` : `Stays ${MAX_BOUGHT}`}
       up={quantity > 1 ? `Make it ${quantity - 1}` : "Remove"}
-      active={active}
-      height={metrics.rowHeight}
-      onFlick={flick}
-      onOpen={open}
     >
       {!narrow && <Thumb name={item.name} imageUri={item.imageUri} />}
       <View style={styles.text}>
         <Row justify="space-between">
-          <RowName name={item.name} lines={metrics.nameLines} />
+          <Label type="tightTitle" numberOfLines={metrics.nameLines}>
+            {item.name}
+          </Label>
           {!metrics.stacked && total !== undefined && (
             <Label type="strong" style={styles.total}>
               {total}

@@ -1,20 +1,36 @@
+import { memo } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { dotted } from "@/rules/wording";
+import { haptics } from "@/services/haptics";
+import { actions } from "@/store";
 import { goTo } from "../shared/navigation";
 import { CheckRow } from "./CheckRow";
+import type { RowKind } from "./rowKind";
 import { type Placement, Section } from "./Section";
 import { useSteadyOrder } from "./useSteadyOrder";
 
-export function CheckSection(placement: Placement) {
+const CHECK: RowKind = {
+  name: "check",
+  title: "Purchase check",
+  Row: CheckRow,
+  canGoUp: true,
+  flick(itemId, step) {
+    haptics.flick();
+    void actions.stepCheck(itemId, step);
+    void actions.markFlickLearned();
+  },
+  open: goTo.checkEditor,
+};
+
+export const CheckSection = memo(function CheckSection(placement: Placement) {
   const ids = useSteadyOrder();
   return (
     <Section
       {...placement}
       followNew
-      name="Purchase check"
-      title={dotted("Purchase check", ids.length > 0 && String(ids.length))}
-      titleID="check-count"
+      kind={CHECK}
+      title={dotted(CHECK.title, ids.length > 0 && String(ids.length))}
       action={
         <IconButton
           icon="add-circle-outline"
@@ -24,7 +40,6 @@ export function CheckSection(placement: Placement) {
         />
       }
       ids={ids}
-      renderRow={(index, row) => <CheckRow itemId={ids[index] ?? ""} {...row} />}
       empty={
         <EmptyState
           icon={placement.rows > 1 && !placement.metrics.stacked ? "basket-outline" : undefined}
@@ -34,4 +49,4 @@ export function CheckSection(placement: Placement) {
       }
     />
   );
-}
+});

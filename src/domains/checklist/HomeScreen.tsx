@@ -31,9 +31,9 @@ export function HomeScreen() {
   const checkCount = useShopper((state) => state.household.checks.size);
 
   const roomForBoth = holdsBoth(area.height, metrics);
-  const likelier = low.lines.length === 0 && checkCount > 0 ? "check" : "low";
+  const likelier = low.ids.length === 0 && checkCount > 0 ? "check" : "low";
   const only = expanded ?? (roomForBoth ? undefined : likelier);
-  const rows = shareRows(area.height, metrics, { low: low.lines.length, check: checkCount }, only);
+  const rows = shareRows(area.height, metrics, { low: low.ids.length, check: checkCount }, only);
 
   const place = (name: SectionName): Placement => ({
     rows: rows[name],
@@ -41,8 +41,8 @@ export function HomeScreen() {
     fills: name === (only ?? "check"),
     metrics,
     expanded: only === name,
-    onResize: roomForBoth ? () => setExpanded(only === name ? undefined : name) : undefined,
-    onUnfold: () => setExpanded(roomForBoth ? undefined : name),
+    roomForBoth,
+    onExpand: setExpanded,
   });
 
   return (

@@ -1,56 +1,33 @@
-import { memo, useCallback } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import { Pill } from "@/components/Pill";
-import type { Item } from "@/rules/model";
 import { describeDaysLeft, describeEstimate } from "@/rules/wording";
-import { haptics } from "@/services/haptics";
-import { actions } from "@/store";
-import { goTo } from "../shared/navigation";
+import { useShopper, useTermDays } from "@/store";
 import { Thumb } from "../shared/Thumb";
-import { useUrgencyTone } from "../shared/UrgencyPill";
+import { urgencyTone } from "../shared/UrgencyPill";
+import { useStockLine } from "../shared/useStockLine";
 import { FlickRow } from "./FlickRow";
-import type { RowProps } from "./Pages";
-import { RowName } from "./RowName";
+import type { RowProps } from "./rowKind";
 
-interface Props extends RowProps {
-  item: Item;
-  estimate: number;
-  daysLeft: number;
-}
-
-export const LowRow = memo(function LowRow({
-  item,
-  estimate,
-  daysLeft,
-  active,
-  narrow,
-  metrics,
-}: Props) {
-  const tone = useUrgencyTone({ estimate, daysLeft });
-  const status = describeDaysLeft({ estimate, daysLeft });
-  const amount = describeEstimate(estimate, item.unitLabel);
-  const open = useCallback(() => goTo.stockSheet(item.id), [item.id]);
-  const add = useCallback(() => {
-    haptics.flick();
-    void actions.addToCheck([item.id]);
-  }, [item.id]);
+export const LowRow = memo(function LowRow({ itemId, narrow, metrics }: RowProps) {
+  const line = useStockLine(itemId);
+  const termDays = useTermDays();
+  const checked = useShopper(({ household }) => household.checks.has(itemId));
+  if (!line || checked) return null;
+  const { name, imageUri, unitLabel } = line.item;
+  const tone = urgencyTone(line, termDays);
+  const status = describeDaysLeft(line);
+  const amount = describeEstimate(line.estimate, unitLabel);
 
   return (
-    <FlickRow
-      testID="low-row"
-      rowKey={`low-${item.id}`}
-      label={`${item.name}, ${amount}, ${status}`}
-      down="Add to check"
-      active={active}
-      height={metrics.rowHeight}
-      onFlick={add}
-      onOpen={open}
-    >
-      {(!metrics.stacked || item.imageUri) && <Thumb name={item.name} imageUri={item.imageUri} />}
+    <FlickRow itemId={itemId} label={`${name}, ${amount}, ${status}`} down="Add to check">
+      {(!metrics.stacked || imageUri) && <Thumb name={name} imageUri={imageUri} />}
       <View style={styles.text}>
-        <RowName name={item.name} lines={metrics.nameLines} />
+        <Label type="tightTitle" numberOfLines={metrics.nameLines}>
+          {name}
+        </Label>
         <Label type="meta" color="secondary" numberOfLines={1}>
           {amount}
         </Label>

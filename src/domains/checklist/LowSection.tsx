@@ -1,47 +1,51 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { Button } from "@/components/Button";
 import { ChoiceSheet } from "@/components/ChoiceSheet";
 import { dotted } from "@/rules/wording";
 import { haptics } from "@/services/haptics";
 import { actions } from "@/store";
+import { goTo } from "../shared/navigation";
 import { LowRow } from "./LowRow";
 import { NothingLow } from "./NothingLow";
+import type { RowKind } from "./rowKind";
 import { type Placement, Section } from "./Section";
 import type { LowList } from "./useLowList";
 
-export function LowSection({ list, ...placement }: Placement & { list: LowList }) {
-  const { lines, category, categories } = list;
-  const [filtering, setFiltering] = useState(false);
-  const ids = lines.map((line) => line.item.id);
+function add(itemIds: readonly string[]) {
+  haptics.flick();
+  return actions.addToCheck(itemIds);
+}
 
-  function addAll() {
-    haptics.flick();
-    return actions.addToCheck(ids);
-  }
+const LOW: RowKind = {
+  name: "low",
+  title: "Low stock",
+  Row: LowRow,
+  canGoUp: false,
+  flick: (itemId) => void add([itemId]),
+  open: goTo.stockSheet,
+};
+
+export const LowSection = memo(function LowSection({
+  list,
+  ...placement
+}: Placement & { list: LowList }) {
+  const { ids, category, categories } = list;
+  const [filtering, setFiltering] = useState(false);
 
   return (
     <>
       <Section
         {...placement}
-        name="Low stock"
-        title={dotted(category ? `Low: ${category}` : "Low stock", String(lines.length))}
-        titleID="low-count"
+        kind={LOW}
+        title={dotted(category ? `Low: ${category}` : LOW.title, String(ids.length))}
         onFilter={categories.length > 1 || category ? () => setFiltering(true) : undefined}
         action={
-          lines.length > 1 && (
-            <Button kind="link" label="Add all" testID="add-all" onPress={addAll} />
+          ids.length > 1 && (
+            <Button kind="link" label="Add all" testID="add-all" onPress={() => add(ids)} />
           )
         }
         ids={ids}
-        renderRow={(index, row) => {
-          const line = lines[index];
-          return (
-            line && (
-              <LowRow item={line.item} estimate={line.estimate} daysLeft={line.daysLeft} {...row} />
-            )
-          );
-        }}
-        empty={<NothingLow checkedCount={list.lowCount} roomy={placement.rows > 2} />}
+        empty={<NothingLow roomy={placement.rows > 2} />}
       />
       {filtering && (
         <ChoiceSheet
@@ -54,4 +58,4 @@ export function LowSection({ list, ...placement }: Placement & { list: LowList }
       )}
     </>
   );
-}
+});

@@ -2,23 +2,19 @@ import { EmptyState } from "@/components/EmptyState";
 import { nextToRunLow } from "@/rules/overview";
 import { whenPhrase } from "@/rules/wording";
 import { useShopper, useTermDays, useToday } from "@/store";
-import { linesSoonestOut } from "@/store/selectors";
-import { ADD_FIRST_ITEM } from "../shared/NoItems";
+import { allLowLines, linesSoonestOut } from "@/store/selectors";
+import { ADD_FIRST_ITEM, HOW_ITEMS_WORK } from "../shared/NoItems";
 
-interface Props {
-  /** Low items, all of which are on the check. */
-  checkedCount: number;
-  roomy: boolean;
-}
-
-export function NothingLow({ checkedCount, roomy }: Props) {
+export function NothingLow({ roomy }: { roomy: boolean }) {
   const today = useToday();
   const lines = useShopper(linesSoonestOut);
+  const onCheck = useShopper(allLowLines).length;
   const next = nextToRunLow(lines, useTermDays(), today);
 
   let hint = next && `Next: ${next.item.name} runs low ${whenPhrase(next.day, today)}`;
-  if (checkedCount === 1) hint = "The one low item is on the check";
-  if (checkedCount > 1) hint = `All ${checkedCount} low items are on the check`;
+  if (onCheck === 1) hint = "The one low item is on the check";
+  if (onCheck > 1) hint = `All ${onCheck} low items are on the check`;
+  if (lines.length === 0 && roomy) hint = HOW_ITEMS_WORK;
   return (
     <EmptyState
       icon={roomy ? "checkmark-circle-outline" : undefined}

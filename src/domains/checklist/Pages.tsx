@@ -1,108 +1,104 @@
-import { type ReactNode, useEffect, useMemo, useRef } from "react";
+import { useDeferredValue, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useOwnedSwipes } from "@/components/useOwnedSwipes";
-import { MOTION, SPACE } from "@/theme";
+import { SPACE } from "@/theme";
 import { keyProps, usePassFocusOn } from "./browserInput";
-import { type Metrics, ROW_GAP } from "./layout";
+import { Glide } from "./Glide";
+import { type Metrics, NARROW_WIDTH, ROW_GAP } from "./layout";
+import type { RowKind } from "./rowKind";
 import { Slot } from "./Slot";
-import { type AxisHandlers, stepOf, useAxisPan } from "./useAxisPan";
+import type { Board } from "./swipes";
 import type { Paging } from "./usePaging";
+import { useSectionGesture } from "./useSectionGesture";
 
-const PAGE_TRAVEL = 48;
 const PEEK = 12;
-const NARROW = 350;
-
-export interface RowProps {
-  active: boolean;
-  narrow: boolean;
-  metrics: Metrics;
-}
+const NOWHERE: never[] = [];
 
 interface Props {
+  kind: RowKind;
   ids: readonly string[];
   perPage: number;
   width: number;
   metrics: Metrics;
   paging: Paging;
-  renderRow: (index: number, props: RowProps) => ReactNode;
 }
 
 /** Rows on pages that turn sideways. Only the page in view and its neighbours are mounted. */
-export function Pages({ ids, perPage, width, metrics, paging, renderRow }: Props) {
-  const { page, count, turn, showRow, newId } = paging;
+export function Pages({ kind, ids, perPage, width, metrics, paging }: Props) {
+  const { page, count, showPage, newId } = paging;
   const rowWidth = width - 2 * SPACE.md - (count > 1 ? PEEK : 0);
   const stride = rowWidth + ROW_GAP;
   const pitch = metrics.rowHeight + ROW_GAP;
-  const narrow = metrics.stacked || width < NARROW;
 
-  const shift = useSharedValue(-page * stride);
-  // The gesture reads these as shared values so that it never changes, and rows never re-render.
-  const geometry = useSharedValue({ page, count, stride, perPage });
-  useEffect(() => {
-    geometry.set({ page, count, stride, perPage });
-    shift.set(withTiming(-page * stride, { duration: MOTION.quick }));
-  }, [page, count, stride, perPage, geometry, shift]);
-
-  const handlers = useMemo(
-    (): AxisHandlers => ({
-      onMove: (travel) => {
-        "worklet";
-        const now = geometry.get();
-        const atEnd = now.page === (travel > 0 ? 0 : now.count - 1);
-        shift.set(-now.page * now.stride + (atEnd ? travel / 5 : travel));
-      },
-      onRelease: (travel, speed) => {
-        "worklet";
-        const now = geometry.get();
-        const to = Math.min(
-          now.count - 1,
-          Math.max(0, now.page - stepOf(travel, speed, PAGE_TRAVEL))
-        );
-        shift.set(withTiming(-to * now.stride, { duration: MOTION.quick }));
-        if (to !== now.page) scheduleOnRN(showRow, to * now.perPage);
-      },
+  const inView = useMemo(
+    (): Board => ({
+      ids: ids.slice(page * perPage, (page + 1) * perPage),
+      pitch,
+      left: SPACE.md,
+      right: SPACE.md + rowWidth,
+      page,
+      pageCount: count,
     }),
-    [geometry, shift, showRow]
+    [ids, page, perPage, pitch, rowWidth, count]
   );
-  const pagePan = useAxisPan("x", handlers);
-  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
+  const { gesture, held, pull, pageOffset } = useSectionGesture(kind, inView, showPage);
+  const dragged = useAnimatedStyle(() => ({ transform: [{ translateX: pageOffset.get() }] }));
 
   const area = useRef<View>(null);
   useOwnedSwipes(area, "all");
   usePassFocusOn(area);
 
-  const first = Math.max(0, page - 1) * perPage;
+  const places = useMemo(() => {
+    const first = Math.max(0, page - 1) * perPage;
+    return ids.slice(first, (page + 2) * perPage).map((id, offset) => {
+      const itsPage = Math.floor((first + offset) / perPage);
+      const top = (offset % perPage) * pitch;
+      return { id, active: itsPage === page, left: SPACE.md + itsPage * stride, top };
+    });
+  }, [ids, page, perPage, pitch, stride]);
+  // The rows in view never wait for those beside them to mount or move.
+  const beside = useDeferredValue<typeof places>(places, NOWHERE);
+
   return (
     <View
       ref={area}
       style={styles.fill}
-      {...keyProps({ ArrowLeft: () => turn(-1), ArrowRight: () => turn(1) })}
+      {...keyProps({ ArrowLeft: () => showPage(page - 1), ArrowRight: () => showPage(page + 1) })}
     >
-      <GestureDetector gesture={pagePan}>
+      <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.fill}>
-          <Animated.View style={[styles.fill, { width: count * stride + width }, sliding]}>
-            {ids.slice(first, (page + 2) * perPage).map((id, offset) => {
-              const index = first + offset;
-              const itsPage = Math.floor(index / perPage);
-              const active = itsPage === page;
-              return (
-                <Slot
-                  key={id}
-                  x={SPACE.md + itsPage * stride}
-                  y={(index % perPage) * pitch}
-                  width={rowWidth}
-                  height={metrics.rowHeight}
-                  active={active}
-                  landing={id === newId}
-                  pagePan={pagePan}
-                >
-                  {renderRow(index, { active, narrow, metrics })}
-                </Slot>
-              );
-            })}
+          <Animated.View style={[styles.fill, dragged]}>
+            {/* React holds the page's place: Reanimated can forget one while the app is paused. */}
+            <Glide
+              style={[
+                styles.fill,
+                { width: count * stride + width, transform: [{ translateX: -page * stride }] },
+              ]}
+            >
+              {places.map((now) => {
+                const place = now.active ? now : beside.find(({ id }) => id === now.id);
+                return (
+                  place && (
+                    <Slot
+                      key={now.id}
+                      kind={kind}
+                      itemId={now.id}
+                      left={now.left}
+                      top={place.top}
+                      width={rowWidth}
+                      narrow={metrics.stacked || width < NARROW_WIDTH}
+                      metrics={metrics}
+                      active={now.active}
+                      armed={held?.id === now.id ? held.step : undefined}
+                      landing={now.id === newId}
+                      pull={pull}
+                    />
+                  )
+                );
+              })}
+            </Glide>
           </Animated.View>
         </View>
       </GestureDetector>

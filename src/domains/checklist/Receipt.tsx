@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { useCardStyles } from "@/components/Card";
@@ -8,7 +9,7 @@ import { Label } from "@/components/Label";
 import { Row } from "@/components/Row";
 import { Touchable } from "@/components/Touchable";
 import { describeTally, tallyOf } from "@/rules/money";
-import { counted, dotted, whenPhrase } from "@/rules/wording";
+import { counted, dotted, shortDay, whenPhrase } from "@/rules/wording";
 import { actions, useCurrency, useShopper, useToday } from "@/store";
 import { receiptByDay } from "@/store/selectors";
 import { SIZE, SPACE, themed, useStacked } from "@/theme";
@@ -16,7 +17,7 @@ import { goTo } from "../shared/navigation";
 import { LateOffer } from "./LateOffer";
 
 /** The latest day's confirmations. `brief` fits them on one line. */
-export function Receipt({ brief }: { brief: boolean }) {
+export const Receipt = memo(function Receipt({ brief }: { brief: boolean }) {
   const styles = useStyles();
   const { surface } = useCardStyles();
   const stacked = useStacked();
@@ -38,14 +39,20 @@ export function Receipt({ brief }: { brief: boolean }) {
     />
   );
 
-  if (brief) {
+  // An old day looks different, so that one which takes a newer day's place is not undone with it.
+  if (brief || lines.every(({ after }) => after.baseDate < today)) {
     return (
       <View testID="receipt" style={[surface, styles.receipt]}>
         <Row style={styles.line}>
           <Touchable accessibilityHint="Review" onPress={goTo.receiptReview} style={styles.summary}>
-            <Label type="strong" maxScale={1.5}>
-              {lines.length} added{stacked && " to stock"}
-            </Label>
+            <View style={styles.shrinking}>
+              <Label type="strong" maxScale={1.3}>
+                {lines.length} added{stacked && " to stock"}
+              </Label>
+              <Label type="meta" color="secondary" maxScale={1.3}>
+                {date === today ? "Today" : shortDay(date, today)}
+              </Label>
+            </View>
             <Icon name="chevron-forward" size={16} />
           </Touchable>
           {!stacked && (
@@ -85,7 +92,7 @@ export function Receipt({ brief }: { brief: boolean }) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = themed((colors) => ({
   receipt: {
@@ -99,5 +106,6 @@ const useStyles = themed((colors) => ({
   summary: { flex: 1, minHeight: SIZE.touch, flexDirection: "row", alignItems: "center" },
   head: { paddingVertical: SPACE.xs },
   text: { flex: 1 },
+  shrinking: { flexShrink: 1, marginRight: SPACE.xs },
   offers: { gap: SPACE.sm, paddingRight: 12, paddingBottom: 12 },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { useCardStyles } from "@/components/Card";
 import { Icon } from "@/components/Icon";
@@ -7,8 +7,10 @@ import { Label } from "@/components/Label";
 import { Row } from "@/components/Row";
 import { Touchable } from "@/components/Touchable";
 import { SPACE } from "@/theme";
-import { BAR_HEIGHT, type Metrics, ROW_GAP } from "./layout";
-import { Pages, type RowProps } from "./Pages";
+import { BAR_HEIGHT, type Metrics, NARROW_WIDTH, ROW_GAP, type SectionName } from "./layout";
+import { Pages } from "./Pages";
+import { PageTurner } from "./PageTurner";
+import type { RowKind } from "./rowKind";
 import { usePaging } from "./usePaging";
 
 /** What Home decides for a section. */
@@ -19,41 +21,44 @@ export interface Placement {
   /** Whether the section takes the height that is left over. */
   fills: boolean;
   metrics: Metrics;
-  /** Left out when there is no room to show both sections. */
-  onResize?: () => void;
+  roomForBoth: boolean;
   expanded: boolean;
-  onUnfold: () => void;
+  /** Gives the whole height to one section, or with no name shares it again. */
+  onExpand: (name: SectionName | undefined) => void;
 }
 
 interface Props extends Placement {
-  name: string;
+  kind: RowKind;
   title: string;
-  titleID: string;
   /** Makes the title a button that filters the rows. */
   onFilter?: () => void;
   action: ReactNode;
   ids: readonly string[];
   followNew?: boolean;
-  renderRow: (index: number, props: RowProps) => ReactNode;
   empty: ReactNode;
 }
 
 export function Section(props: Props) {
-  const { name, ids, rows, width, metrics, expanded, onResize, onFilter } = props;
+  const { kind, ids, rows, width, metrics, roomForBoth, expanded, onExpand, onFilter } = props;
   const { ground } = useCardStyles();
   const paging = usePaging(ids, rows, props.followNew ?? false);
-  const { page, count, turn } = paging;
+  const { page, count, showPage } = paging;
+  const resize = useCallback(
+    () => onExpand(expanded ? undefined : kind.name),
+    [onExpand, expanded, kind]
+  );
   const oneLine = !metrics.stacked || ids.length === 0;
   const titleStyle = [styles.title, oneLine && styles.grow];
   const title = (
     <Label
       type="label"
       color="secondary"
-      testID={props.titleID}
+      testID={`${kind.name}-count`}
       numberOfLines={metrics.stacked ? 1 : 2}
       maxScale={1.8}
     >
-      {props.title}
+      {/* A title that wraps keeps its count beside its last word. */}
+      {width >= NARROW_WIDTH ? props.title : props.title.replace(/ · (?=\d+$)/, "\u00a0·\u00a0")}
     </Label>
   );
 
@@ -61,7 +66,7 @@ export function Section(props: Props) {
     return (
       <Touchable
         aria-expanded={false}
-        onPress={props.onUnfold}
+        onPress={() => onExpand(roomForBoth ? undefined : kind.name)}
         style={[ground, styles.bar, styles.title, styles.folded]}
       >
         {title}
@@ -73,11 +78,11 @@ export function Section(props: Props) {
   return (
     <View
       role="region"
-      aria-label={name}
+      aria-label={kind.title}
       style={
         props.fills
           ? styles.grow
-          : { height: metrics.headerHeight + rows * (metrics.rowHeight + ROW_GAP) }
+          : [styles.upper, { height: metrics.headerHeight + rows * (metrics.rowHeight + ROW_GAP) }]
       }
     >
       <View style={[ground, styles.bar, oneLine && styles.inLine]}>
@@ -91,61 +96,34 @@ export function Section(props: Props) {
             <Icon name="funnel-outline" color="accent" size={16} />
           </Touchable>
         ) : (
-          <View role="heading" aria-level={2} style={titleStyle}>
+          <View accessible role="heading" aria-level={2} style={titleStyle}>
             {title}
           </View>
         )}
         <Row justify="flex-end" style={styles.controls}>
           {props.action}
           {count > 1 && (
-            <>
-              <IconButton
-                icon="chevron-back"
-                label={`Previous page of ${name}`}
-                disabled={page === 0}
-                onPress={() => turn(-1)}
-              />
-              <Label
-                type="meta"
-                color="secondary"
-                testID="page-count"
-                maxScale={1.3}
-                aria-live="polite"
-                aria-label={`Page ${page + 1} of ${count}`}
-                style={styles.count}
-              >
-                {page + 1}/{count}
-              </Label>
-              <IconButton
-                icon="chevron-forward"
-                label={`Next page of ${name}`}
-                disabled={page === count - 1}
-                onPress={() => turn(1)}
-              />
-            </>
+            <PageTurner subject={kind.title} page={page} count={count} showPage={showPage} />
           )}
-          {onResize && (count > 1 || expanded) && (
+          {roomForBoth && (count > 1 || expanded) && (
             <IconButton
               icon={expanded ? "contract" : "expand"}
-              label={`${expanded ? "Shrink" : "Expand"} ${name}`}
-              onPress={onResize}
+              label={`${expanded ? "Shrink" : "Expand"} ${kind.title}`}
+              onPress={resize}
             />
           )}
         </Row>
       </View>
       <View style={styles.grow}>
-        {ids.length === 0 ? (
-          props.empty
-        ) : (
-          <Pages
-            ids={ids}
-            perPage={rows}
-            width={width}
-            metrics={metrics}
-            paging={paging}
-            renderRow={props.renderRow}
-          />
-        )}
+        <Pages
+          kind={kind}
+          ids={ids}
+          perPage={rows}
+          width={width}
+          metrics={metrics}
+          paging={paging}
+        />
+        {ids.length === 0 && <View style={StyleSheet.absoluteFill}>{props.empty}</View>}
       </View>
     </View>
   );
@@ -156,8 +134,8 @@ const styles = StyleSheet.create({
   inLine: { flexDirection: "row" },
   title: { height: BAR_HEIGHT, flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   grow: { flex: 1 },
+  // A row that is pulled down passes over the next section's bar.
+  upper: { zIndex: 1 },
   folded: { justifyContent: "space-between", paddingRight: 11 },
   controls: { gap: 0, height: BAR_HEIGHT },
-  // The arrows' targets are wider than their glyphs, so the count may lean into them.
-  count: { marginHorizontal: -10, flexShrink: 0, pointerEvents: "none" },
 });

@@ -1,58 +1,64 @@
-import { createContext, type ReactNode, useMemo, useState } from "react";
+import { createContext, memo, useMemo } from "react";
 import { StyleSheet } from "react-native";
-import { Gesture, type PanGesture } from "react-native-gesture-handler";
-import Animated, { css, useReducedMotion } from "react-native-reanimated";
-import { MOTION } from "@/theme";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { Glide } from "./Glide";
+import type { RowKind, RowProps } from "./rowKind";
+import type { Step } from "./swipes";
+import type { Pull } from "./useSectionGesture";
 
-export const SlotContext = createContext({
-  pagePan: Gesture.Pan(),
-  /** Raises the row above its neighbours while it is dragged. */
-  setLifted: (_lifted: boolean): void => undefined,
-});
-
-interface Props {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
+interface SlotState {
+  kind: RowKind;
   /** On the page in view. Rows of other pages only peek in. */
   active: boolean;
-  /** Has just been added, and fades into place. */
-  landing: boolean;
-  pagePan: PanGesture;
-  children: ReactNode;
+  /** While the row is held, the step that letting go would take. */
+  armed: Step | undefined;
 }
+
+export const SlotContext = createContext<SlotState | undefined>(undefined);
+
+interface Props extends SlotState, RowProps {
+  left: number;
+  top: number;
+  width: number;
+  landing: boolean;
+  pull: Pull;
+}
+
+/** Always the same array, so that the rows at rest are not updated while another moves. */
+const AT_REST = [{ translateY: 0 }];
 
 /** A row's place. Moving a row re-renders only this, not the row inside it. */
-export function Slot({ x, y, width, height, active, landing, pagePan, children }: Props) {
-  const [lifted, setLifted] = useState(false);
-  const context = useMemo(() => ({ pagePan, setLifted }), [pagePan]);
-  const still = useReducedMotion();
+export const Slot = memo(function Slot(props: Props) {
+  const { kind, active, armed, left, top, width, landing, pull, itemId, narrow, metrics } = props;
+  const state = useMemo(() => ({ kind, active, armed }), [kind, active, armed]);
+  const pulled = useAnimatedStyle(() => ({
+    transform: pull.id.get() === itemId ? [{ translateY: pull.offset.get() }] : AT_REST,
+  }));
+  const row = useMemo(
+    () => (
+      <Animated.View style={[styles.fill, pulled]}>
+        <kind.Row itemId={itemId} narrow={narrow} metrics={metrics} />
+      </Animated.View>
+    ),
+    [kind, itemId, narrow, metrics, pulled]
+  );
   return (
-    <Animated.View
+    <Glide
       aria-hidden={!active}
+      landing={landing}
       style={[
         styles.slot,
-        !active && styles.idle,
-        !still && motion.slide,
-        !still && landing && motion.land,
-        { width, height, left: x, zIndex: lifted ? 1 : 0, transform: [{ translateY: y }] },
+        armed !== undefined && styles.lifted,
+        { left, width, height: metrics.rowHeight, transform: [{ translateY: top }] },
       ]}
     >
-      <SlotContext value={context}>{children}</SlotContext>
-    </Animated.View>
+      <SlotContext value={state}>{row}</SlotContext>
+    </Glide>
   );
-}
-
-const motion = css.create({
-  slide: { transitionProperty: "transform", transitionDuration: MOTION.quick },
-  land: {
-    animationName: css.keyframes({ from: { opacity: 0.35 } }),
-    animationDuration: MOTION.slow,
-  },
 });
 
 const styles = StyleSheet.create({
   slot: { position: "absolute", top: 0 },
-  idle: { pointerEvents: "none" },
+  lifted: { zIndex: 1 },
+  fill: { flex: 1 },
 });

@@ -10,6 +10,7 @@ export interface Metrics {
 
 export const ROW_GAP = 6;
 export const BAR_HEIGHT = 44;
+export const NARROW_WIDTH = 350;
 /** An empty section shows a title, a hint and perhaps a button. */
 const ROWS_FOR_EMPTY = 2;
 
@@ -44,11 +45,11 @@ export function shareRows(
     return { low: 0, check: 0, [only]: rows };
   }
   const total = rowsIn(height - 2 * metrics.headerHeight, metrics);
+  // The check keeps the room that it had when empty, so that its first row moves nothing.
+  const checkNeeds = Math.max(counts.check, total > 3 ? ROWS_FOR_EMPTY : 1);
+  const half = Math.floor(total / 2);
+  const lowNeeds = counts.low || (counts.check === 0 ? Math.max(ROWS_FOR_EMPTY, half) : 1);
   // Each may have half, and whatever the other does not need.
-  const checkNeeds = counts.check || (total > 3 ? ROWS_FOR_EMPTY : 1);
-  const low = Math.min(
-    counts.low || ROWS_FOR_EMPTY,
-    Math.max(Math.floor(total / 2), total - checkNeeds)
-  );
+  const low = Math.min(lowNeeds, Math.max(half, total - checkNeeds));
   return { low, check: total - low };
 }

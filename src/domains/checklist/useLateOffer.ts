@@ -4,7 +4,7 @@ import { likelierQuantity } from "@/rules/receipt";
 import { oneDecimal } from "@/rules/wording";
 import { actions, useShopper } from "@/store";
 
-/** The offer to lower stock that was booked days after it was bought, if any of these lines was. */
+/** The offer to correct stock that was booked days after it was bought, if any of these lines was. */
 export function useLateOffer(lines: readonly ReceiptLine[]) {
   const items = useShopper((state) => state.household.items);
   const stocks = useShopper((state) => state.household.stocks);
@@ -19,8 +19,8 @@ export function useLateOffer(lines: readonly ReceiptLine[]) {
     return {
       text: second
         ? `Booked late: ${late.length} items have probably been in use since`
-        : `Booked late: ${first.purchase.itemName} is probably down to ${figure} from ${oneDecimal(first.after.baseQuantity)}`,
-      label: second ? "Lower stock" : `Use ${figure}`,
+        : `Booked late: ${first.purchase.itemName} is probably at ${figure}, not ${oneDecimal(first.after.baseQuantity)}`,
+      label: second ? "Adjust stock" : `Use ${figure}`,
       accept: () => actions.adoptLikelierQuantities(late.map((line) => line.purchase.id)),
     };
   }, [lines, items, stocks]);

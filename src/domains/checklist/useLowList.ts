@@ -1,24 +1,27 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { categoriesOf, inCategory } from "@/rules/overview";
 import { useShopper } from "@/store";
-import { allLowLines } from "@/store/selectors";
+import { lowLinesToCheck } from "@/store/selectors";
 
 /** The low items that are not on the check yet, soonest out first. */
 export function useLowList() {
-  const low = useShopper(allLowLines);
-  const checks = useShopper((state) => state.household.checks);
+  // A flicked row hides itself at once. The rest close up after it has landed on the check.
+  const lines = useDeferredValue(useShopper(lowLinesToCheck));
   const [category, setCategory] = useState<string>();
-
-  const unchecked = useMemo(() => low.filter((line) => !checks.has(line.item.id)), [low, checks]);
-  const categories = useMemo(() => categoriesOf(unchecked.map((line) => line.item)), [unchecked]);
-  const lines =
-    category === undefined
-      ? unchecked
-      : unchecked.filter((line) => inCategory(line.item, category));
+  const list = useMemo(() => {
+    const items = lines.map((line) => line.item);
+    const shown =
+      category === undefined ? items : items.filter((item) => inCategory(item, category));
+    return {
+      ids: shown.map((item) => item.id),
+      categories: categoriesOf(items),
+      category,
+      setCategory,
+    };
+  }, [lines, category]);
   // A filter that has run dry must not pass for "nothing is low".
-  if (category !== undefined && lines.length === 0) setCategory(undefined);
-
-  return { lines, category, setCategory, categories, lowCount: low.length };
+  if (category !== undefined && list.ids.length === 0) setCategory(undefined);
+  return list;
 }
 
 export type LowList = ReturnType<typeof useLowList>;

@@ -1,29 +1,40 @@
 import { useState } from "react";
 import { orderedChecks } from "@/rules/checkList";
 import { useShopper } from "@/store";
+import type { ShopperState, Undo } from "@/store/state";
+
+const choosesShop = (action: Undo | undefined) =>
+  action?.steps.some(({ edits }) =>
+    edits.some((edit) => edit.collection === "checks" && edit.before?.shopId !== edit.after?.shopId)
+  );
+
+function keepsOrder(ids: readonly string[], then: ShopperState, now: ShopperState): boolean {
+  const { checks, items, settings } = now.household;
+  return (
+    ids.length === checks.size &&
+    ids.every((id) => checks.has(id)) &&
+    items === then.household.items &&
+    settings.checkOrder === then.household.settings.checkOrder &&
+    (now.undo === then.undo || !choosesShop(now.undo))
+  );
+}
+
+function steadyOrder() {
+  let sorted: { ids: readonly string[]; at: ShopperState } | undefined;
+  return (state: ShopperState) => {
+    if (!sorted || !keepsOrder(sorted.ids, sorted.at, state)) {
+      const checks = orderedChecks(state.household, state.household.settings.checkOrder);
+      sorted = { ids: checks.map((check) => check.itemId), at: state };
+    }
+    return sorted.ids;
+  };
+}
 
 /**
  * The checks' item ids in the chosen order. A shop found by location can arrive in mid-flick, so
  * rows are re-sorted only when the shopper has done something other than change a quantity.
  */
 export function useSteadyOrder(): readonly string[] {
-  const household = useShopper((state) => state.household);
-  const lastAction = useShopper((state) => state.undo);
-  const { checks, items, settings } = household;
-  const order = settings.checkOrder;
-  const sorted = () => orderedChecks(household, order).map((check) => check.itemId);
-  const [held, hold] = useState(() => ({ ids: sorted(), order, items, lastAction }));
-
-  const sameRows = held.ids.length === checks.size && held.ids.every((id) => checks.has(id));
-  const shopChosen =
-    lastAction !== held.lastAction &&
-    lastAction?.steps.some(({ edits }) =>
-      edits.some(
-        (edit) => edit.collection === "checks" && edit.before?.shopId !== edit.after?.shopId
-      )
-    );
-  if (sameRows && !shopChosen && held.order === order && held.items === items) return held.ids;
-  const ids = sorted();
-  hold({ ids, order, items, lastAction });
-  return ids;
+  const [select] = useState(steadyOrder);
+  return useShopper(select);
 }

@@ -68,6 +68,6 @@ export function HistoryOverview({ filter, view, onSelect }: Props) {
 
 const styles = StyleSheet.create({
   overview: { gap: SPACE.sm },
-  summary: { gap: 0, paddingLeft: SPACE.xs },
+  summary: { gap: 0, paddingLeft: SPACE.sm },
   total: { flexGrow: 1, flexBasis: 150 },
 });

@@ -27,6 +27,7 @@ export function SettingForm({ name }: { name: ParameterName }) {
   return (
     <SheetScreen
       title={label}
+      unsaved={form.formState.isDirty}
       footer={
         <>
           <Button

@@ -43,7 +43,7 @@ export function ImagePicker({
   return (
     <>
       <Row wrap testID="field-imageUri">
-        <Thumb name={name} imageUri={uri} size={56} />
+        <Thumb large name={name} imageUri={uri} />
         <Chip label="Camera" icon="camera-outline" onPress={() => pick("camera")} />
         <Chip label="Gallery" icon="images-outline" onPress={() => pick("gallery")} />
         {recovered !== undefined && (

@@ -6,6 +6,9 @@ import { Toast } from "@/components/Toast";
 import { actions, useShopper } from "@/store";
 import { goTo } from "./navigation";
 
+const undo = () => void actions.undo();
+const dismiss = () => actions.notify(undefined);
+
 /** The store's notice. Every screen has a place for it, and the one in front shows it. */
 export function NoticeToast({
   style,
@@ -19,7 +22,6 @@ export function NoticeToast({
   if (!notice || !inFront) return null;
 
   const { message, isError, undoable, correctItemId, held } = notice;
-  const dismiss = () => actions.notify(undefined);
   function correctStock() {
     dismiss();
     if (correctItemId) goTo.stockSheet(correctItemId);
@@ -32,14 +34,7 @@ export function NoticeToast({
         {correctItemId !== undefined && (
           <Button kind="link" label="Correct stock" onPress={correctStock} />
         )}
-        {undoable && (
-          <Button
-            kind="link"
-            label="Undo"
-            testID="toast-undo"
-            onPress={() => void actions.undo()}
-          />
-        )}
+        {undoable && <Button kind="link" label="Undo" testID="toast-undo" onPress={undo} />}
         {(isError || held) && (
           <IconButton icon="close" label="Dismiss" color="secondary" onPress={dismiss} />
         )}

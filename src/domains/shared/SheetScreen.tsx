@@ -1,15 +1,22 @@
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { RouteOverlay } from "@/components/RouteOverlay";
 import { Sheet, type SheetProps } from "@/components/Sheet";
 import { actions } from "@/store";
 import { SIZE, SPACE } from "@/theme";
+import { DiscardDialog } from "./DiscardDialog";
 import { NoticeToast } from "./NoticeToast";
 import { useLeave } from "./useLeave";
 
+interface Props extends Omit<SheetProps, "onClose" | "onPressOutside" | "toast"> {
+  /** A figure has been entered, which a stray tap outside the sheet must not lose. */
+  unsaved?: boolean;
+}
+
 /** A sheet that is a route of its own. */
-export function SheetScreen(props: Omit<SheetProps, "onClose" | "toast">) {
+export function SheetScreen({ unsaved, ...props }: Props) {
   const { leave } = useLeave();
+  const [asking, setAsking] = useState(false);
   // An Undo for something done behind the sheet would read as being about the sheet.
   useLayoutEffect(() => actions.dismissToast(), []);
   return (
@@ -17,8 +24,10 @@ export function SheetScreen(props: Omit<SheetProps, "onClose" | "toast">) {
       <Sheet
         {...props}
         onClose={leave}
+        onPressOutside={unsaved ? () => setAsking(true) : leave}
         toast={<NoticeToast style={styles.toast} errorStyle={styles.error} />}
       />
+      {asking && <DiscardDialog onDiscard={leave} onKeep={() => setAsking(false)} />}
     </RouteOverlay>
   );
 }

@@ -1,4 +1,4 @@
-import { useWatch } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { Chip } from "@/components/Chip";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/Row";
@@ -16,6 +16,14 @@ import { NumberEntry } from "./NumberEntry";
 import { ShopPicker } from "./ShopPicker";
 import { fill, type QuantityForm, StepperEntry } from "./StepperEntry";
 import type { ShopChoice } from "./useShopChoice";
+
+/** Starts from the item's open check, if it has one, so that its price is not typed twice. */
+export const useTermsForm = (check: Terms | undefined): QuantityForm =>
+  useForm({
+    mode: "onTouched",
+    resetOptions: { keepDirtyValues: true },
+    values: { quantity: asTyped(check?.quantity ?? 1), unitPrice: priceAsTyped(check?.unitPrice) },
+  });
 
 export function typedTerms(values: { quantity: string; unitPrice: string }): Terms | undefined {
   const quantity = typedNumber(values.quantity, FIELD.boughtQuantity);

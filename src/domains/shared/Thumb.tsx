@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
@@ -7,25 +8,28 @@ import { StoredImage } from "./StoredImage";
 interface Props {
   name: string;
   imageUri?: string;
-  size?: number;
+  large?: boolean;
 }
 
 /** The image, or a tinted tile with the name's first letter. */
-export function Thumb({ name, imageUri, size = SIZE.tile }: Props) {
+export const Thumb = memo(function Thumb({ name, imageUri, large }: Props) {
   const styles = useStyles();
   const [initial = ""] = name.trim();
   return (
-    <View aria-hidden style={[styles.tile, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.tile, large && styles.large]}>
       <Label type="title" color="accent" maxScale={1.2}>
         {initial.toUpperCase() || <Icon name="image-outline" color="accent" />}
       </Label>
       {imageUri !== undefined && <StoredImage uri={imageUri} style={StyleSheet.absoluteFill} />}
     </View>
   );
-}
+});
 
 const useStyles = themed((colors) => ({
+  large: { width: 56, height: 56 },
   tile: {
+    width: SIZE.tile,
+    height: SIZE.tile,
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",

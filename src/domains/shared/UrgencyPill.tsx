@@ -6,8 +6,9 @@ import type { Tone } from "@/theme";
 
 const TONES: Record<Urgency, Tone> = { out: "danger", today: "danger", soon: "soon", fine: "good" };
 
-export const useUrgencyTone = (outlook: Outlook): Tone => TONES[urgencyOf(outlook, useTermDays())];
+export const urgencyTone = (outlook: Outlook, termDays: number): Tone =>
+  TONES[urgencyOf(outlook, termDays)];
 
 export function UrgencyPill({ outlook }: { outlook: Outlook }) {
-  return <Pill label={describeDaysLeft(outlook)} tone={useUrgencyTone(outlook)} />;
+  return <Pill label={describeDaysLeft(outlook)} tone={urgencyTone(outlook, useTermDays())} />;
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
-import { Dialog } from "@/components/Dialog";
+import { DiscardDialog } from "./DiscardDialog";
 
 /** Asks before any way of leaving a changed form. Render `prompt`, and `allowExit` once saved. */
 export function useDiscardPrompt(changed: boolean) {
@@ -24,15 +24,6 @@ export function useDiscardPrompt(changed: boolean) {
     allowed.current = true;
   }
 
-  const prompt = resume && (
-    <Dialog
-      danger
-      title="Discard changes?"
-      message="What you entered has not been saved."
-      cancelLabel="Keep editing"
-      confirm={{ label: "Discard", onPress: resume }}
-      onCancel={() => setResume(undefined)}
-    />
-  );
+  const prompt = resume && <DiscardDialog onDiscard={resume} onKeep={() => setResume(undefined)} />;
   return { prompt, allowExit };
 }

@@ -11,8 +11,10 @@ import { useReducedMotion } from "react-native-reanimated";
 import { startCrashReports } from "@/services/crashReports";
 import { useShopper } from "@/store";
 import { MOTION, themed } from "@/theme";
+import { StartOnTab } from "./StartOnTab";
 import { useNoticeLifetime } from "./useNoticeLifetime";
 import { useStoreLifecycle } from "./useStoreLifecycle";
+import { warmLibraries } from "./warmLibraries";
 
 void SplashScreen.preventAutoHideAsync();
 startCrashReports();
@@ -38,7 +40,9 @@ export function AppFrame() {
 
   const ready = opened && (fontsLoaded || fontError !== null);
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    void warmLibraries();
   }, [ready]);
 
   return (
@@ -57,6 +61,7 @@ export function AppFrame() {
           >
             <Stack.Screen name="(tabs)" options={{ presentation: "card" }} />
           </Stack>
+          <StartOnTab />
         </ThemeProvider>
       )}
     </GestureHandlerRootView>

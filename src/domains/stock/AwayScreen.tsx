@@ -95,7 +95,7 @@ export function AwayScreen() {
             label={item.name}
             hint={
               days === 0
-                ? "No change: counted or bought since"
+                ? "No change: its stock was set after these days"
                 : `${oneDecimal(before)} becomes ${oneDecimal(after)}, ${counted(days, "day")} back`
             }
             value={!leftOut.has(item.id)}

@@ -23,6 +23,7 @@ export function CountStep({ line, position, total, onSkip }: Props) {
   return (
     <SheetScreen
       title="Count all"
+      unsaved={count.edited}
       footer={
         <>
           <Button kind="quiet" label="Skip" onPress={onSkip} />

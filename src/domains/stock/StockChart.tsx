@@ -28,6 +28,11 @@ export function StockChart({ line: { item, stock, estimate } }: { line: StockLin
   const y = (quantity: number) =>
     HEIGHT - EDGE - (quantity / stock.baseQuantity) * (HEIGHT - 2 * EDGE);
   const now = { x: x(daysElapsed(stock, today)), y: y(estimate) };
+  // The line falls to the right, so there is room under its first half and over its second.
+  const besideRing =
+    now.x < width / 2
+      ? { left: Math.max(0, now.x - 3 * EDGE), top: now.y + EDGE }
+      : { right: Math.max(0, width - now.x - 3 * EDGE), bottom: HEIGHT - now.y + EDGE };
   const [start, lowFrom, end] = [
     stock.baseDate,
     shiftDay(stock.baseDate, Math.ceil(lowAfter)),
@@ -80,12 +85,17 @@ export function StockChart({ line: { item, stock, estimate } }: { line: StockLin
             />
           </Svg>
         )}
+        {width > 0 && estimate > 0 && (
+          <Label type="meta" color="accent" maxScale={1.3} style={[styles.today, besideRing]}>
+            Today
+          </Label>
+        )}
       </View>
-      <Row wrap justify="space-between" style={styles.axis}>
+      <Row justify="space-between">
         <Label type="meta" color="secondary">
           {start}
         </Label>
-        <Label type="meta" color="soon">
+        <Label type="meta" color="soon" center>
           Low from {lowFrom}
         </Label>
         <Label type="meta" color="secondary">
@@ -96,4 +106,7 @@ export function StockChart({ line: { item, stock, estimate } }: { line: StockLin
   );
 }
 
-const styles = StyleSheet.create({ plot: { height: HEIGHT }, axis: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  plot: { height: HEIGHT },
+  today: { position: "absolute" },
+});

@@ -5,16 +5,16 @@ import { describeCycle } from "@/rules/cycle";
 import { HORIZON_DAYS } from "@/rules/estimate";
 import type { StockLine } from "@/rules/overview";
 import { describeAmount, describeDaysLeft, dotted, oneDecimal, shortDay } from "@/rules/wording";
-import { useShopper, useToday } from "@/store";
+import { useShopper, useTermDays, useToday } from "@/store";
 import { figuresOf } from "@/store/selectors";
 import { ListCard } from "../shared/ListCard";
 import { goTo } from "../shared/navigation";
-import { useUrgencyTone } from "../shared/UrgencyPill";
+import { urgencyTone } from "../shared/UrgencyPill";
 
 export const StockRow = memo(function StockRow(line: StockLine) {
   const { item, stock, estimate, daysLeft } = line;
   const today = useToday();
-  const tone = useUrgencyTone(line);
+  const tone = urgencyTone(line, useTermDays());
   const { cycle, suggestion } = useShopper((state) => figuresOf(state, item.id));
   const base = `${describeAmount(stock.baseQuantity, item.unitLabel)} on ${shortDay(stock.baseDate, today)}`;
   const days = daysLeft > HORIZON_DAYS ? `${HORIZON_DAYS}+` : String(Math.floor(daysLeft));
@@ -39,7 +39,7 @@ export const StockRow = memo(function StockRow(line: StockLine) {
           { label: "Estimated", value: oneDecimal(estimate) },
           {
             label: "Days left",
-            value: estimate === 0 ? "Out" : daysLeft < 1 ? "Under 1" : days,
+            value: estimate > 0 && daysLeft < 1 ? "Under 1" : days,
             color: item.active ? tone : "secondary",
           },
           { label: "Purchase cycle", value: describeCycle(cycle) },

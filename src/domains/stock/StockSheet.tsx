@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useForm } from "react-hook-form";
 import { useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
@@ -11,7 +10,7 @@ import { useTextScale } from "@/theme";
 import { submit } from "../shared/formValues";
 import { goTo } from "../shared/navigation";
 import { SheetScreen } from "../shared/SheetScreen";
-import { TermsFields, typedTerms } from "../shared/TermsFields";
+import { TermsFields, typedTerms, useTermsForm } from "../shared/TermsFields";
 import { UrgencyPill } from "../shared/UrgencyPill";
 import { useLeave } from "../shared/useLeave";
 import { useShopChoice } from "../shared/useShopChoice";
@@ -40,11 +39,8 @@ export function StockSheet({ line }: { line: StockLine }) {
   const check = useOpenCheck(item.id);
   const count = useCountForm(line, leaveOnceSaved);
 
-  const purchaseForm = useForm({
-    mode: "onTouched",
-    defaultValues: { quantity: "1", unitPrice: "" },
-  });
-  const shop = useShopChoice(undefined, !counting);
+  const purchaseForm = useTermsForm(check);
+  const shop = useShopChoice(check?.shopId, !counting);
   const { saveAsking, question } = useIncludedQuestion(item);
   const replenish = () =>
     submit(purchaseForm, (values) => {
@@ -68,6 +64,7 @@ export function StockSheet({ line }: { line: StockLine }) {
   return (
     <SheetScreen
       title={item.name}
+      unsaved={purchaseForm.formState.isDirty || count.edited}
       badge={item.active ? <UrgencyPill outlook={line} /> : <Pill label="Inactive" />}
       footer={
         <Button

@@ -31,8 +31,8 @@ export function useCountForm(
     form,
     edited,
     question,
-    /** Keeps the estimate unrounded, so that agreeing with it changes nothing but the date. */
-    agree: () => count(estimate),
+    /** Changes nothing but the date. The estimate holds no open check, so nothing is asked. */
+    agree: () => onSaving(actions.countStock(item.id, estimate)),
     save: () =>
       submit(form, ({ quantity }) =>
         count(typedNumber(quantity, FIELD.countedQuantity) ?? estimate)

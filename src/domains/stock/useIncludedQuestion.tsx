@@ -24,7 +24,7 @@ export function useIncludedQuestion(item: Item) {
   const question = waiting && check && (
     <Dialog
       title="Is the checked purchase included?"
-      message={`The purchase check has ${describeAmount(check.quantity, item.unitLabel)} of ${item.name}. If that is part of what you entered, it will not be added again.`}
+      message={`${item.name} is on the purchase check: ${describeAmount(check.quantity, item.unitLabel)}. If that is part of what you entered, it will not be added again.`}
       confirm={{ label: "Yes, included", onPress: answer(true) }}
       other={{ label: "No, still to buy", onPress: answer(false) }}
       onCancel={() => setWaiting(undefined)}

@@ -1,0 +1,51 @@
+/** How far a finger moves before it is a swipe and not a tap. */
+export const SLOP = 8;
+const FLICK_TRAVEL = 16;
+const PAGE_TRAVEL = 48;
+const FLING_SPEED = 300;
+
+export type Step = -1 | 0 | 1;
+
+/** What a section has in view, as its gesture needs to know it. */
+export interface Board {
+  /** The rows of the page, top first. */
+  ids: readonly string[];
+  /** From one row to the next. */
+  pitch: number;
+  /** Where the rows start and end, across. */
+  left: number;
+  right: number;
+  page: number;
+  pageCount: number;
+}
+
+/** 1 or -1 when a release has gone far enough, or fast enough in the same direction. */
+function stepOf(travel: number, speed: number, enough: number): Step {
+  "worklet";
+  const direction = travel > 0 ? 1 : -1;
+  const fast = travel !== 0 && speed * direction >= FLING_SPEED;
+  return Math.abs(travel) >= enough || fast ? direction : 0;
+}
+
+/** Down is 1. One gesture is one step, however long or fast. */
+export function flickStep(travel: number, speed: number, canGoUp: boolean): Step {
+  "worklet";
+  return travel < 0 && !canGoUp ? 0 : stepOf(travel, speed, FLICK_TRAVEL);
+}
+
+export function hasPageToward({ page, pageCount }: Board, travel: number): boolean {
+  "worklet";
+  return travel > 0 ? page > 0 : page < pageCount - 1;
+}
+
+/** The page that a sideways release turns to. */
+export function pageAfter(board: Board, travel: number, speed: number): number {
+  "worklet";
+  return board.page - (hasPageToward(board, travel) ? stepOf(travel, speed, PAGE_TRAVEL) : 0);
+}
+
+/** The gap under a row counts as part of it. */
+export function rowAt({ ids, pitch, left, right }: Board, x: number, y: number) {
+  "worklet";
+  return x >= left && x <= right ? ids[Math.floor(y / pitch)] : undefined;
+}

@@ -1,0 +1,142 @@
+import { useLayoutEffect, useMemo, useState } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import { Easing, type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { isStrayTap } from "@/components/doubleTap";
+import { MOTION } from "@/theme";
+import type { RowKind } from "./rowKind";
+import { isSettling, noteFlick } from "./settling";
+import { type Board, flickStep, hasPageToward, pageAfter, rowAt, SLOP, type Step } from "./swipes";
+
+/** How far a row can be pulled from its place. */
+const REACH = 44;
+/** The share of a pull that shows when there is nowhere to go. */
+const RESISTED = 0.2;
+const RETURN = { duration: MOTION.quick, easing: Easing.out(Easing.quad) };
+
+/** The row under the finger, and the step that letting go would take. */
+interface Held {
+  id: string;
+  step: Step;
+}
+
+/** Which row is being pulled, and how far. */
+export interface Pull {
+  id: SharedValue<string | undefined>;
+  offset: SharedValue<number>;
+}
+
+/**
+ * One pan serves a whole section. The way that a swipe sets out gives it to a row or to the pages,
+ * and it counts only if it ends along that axis too, so it can never do both.
+ */
+export function useSectionGesture(
+  { name, canGoUp, flick, open }: RowKind,
+  inView: Board,
+  showPage: (page: number) => void
+) {
+  const [held, setHeld] = useState<Held>();
+  const start = useSharedValue({ x: 0, y: 0, rowTop: 0, id: "" });
+  const owner = useSharedValue<"row" | "pages" | undefined>(undefined);
+  const shownStep = useSharedValue<Step>(0);
+  const pulledId = useSharedValue<string | undefined>(undefined);
+  const offset = useSharedValue(0);
+  const pageOffset = useSharedValue(0);
+  // A shared value, so that the gesture itself never changes.
+  const board = useSharedValue(inView);
+  useLayoutEffect(() => board.set(inView), [board, inView]);
+  // Dragged pages wait for the turn to render, and then both move as one.
+  useLayoutEffect(
+    () => pageOffset.set(withTiming(0, RETURN)),
+    [pageOffset, inView.page, inView.pageCount]
+  );
+
+  const gesture = useMemo(() => {
+    function finish(id: string, step: Step) {
+      setHeld(undefined);
+      if (step !== 0) flick(id, step);
+    }
+    // Measured from the first touch, because a pan's own translation starts only at activation.
+    const travelOf = (event: { absoluteX: number; absoluteY: number }) => {
+      "worklet";
+      const dx = event.absoluteX - start.get().x;
+      const dy = event.absoluteY - start.get().y;
+      return { dx, dy, upright: Math.abs(dy) > Math.abs(dx) };
+    };
+
+    const pan = Gesture.Pan()
+      .withTestId(`swipe-${name}`)
+      .minDistance(SLOP)
+      .maxPointers(1)
+      .onBegin(({ x, y, absoluteX, absoluteY }) => {
+        const rowTop = absoluteY - (y % board.get().pitch);
+        start.set({ x: absoluteX, y: absoluteY, rowTop, id: rowAt(board.get(), x, y) ?? "" });
+      })
+      .onStart((event) => {
+        const { id, y } = start.get();
+        if (!travelOf(event).upright) owner.set("pages");
+        else if (id !== "" && !isSettling(name + id, y)) {
+          owner.set("row");
+          offset.set(0);
+          pulledId.set(id);
+        }
+      })
+      .onUpdate((event) => {
+        const { dx, dy } = travelOf(event);
+        if (owner.get() === "pages") {
+          pageOffset.set(hasPageToward(board.get(), dx) ? dx : dx * RESISTED);
+        } else if (owner.get() === "row") {
+          offset.set(REACH * Math.tanh(dy / REACH) * (dy < 0 && !canGoUp ? RESISTED : 1));
+          const step = flickStep(dy, 0, canGoUp);
+          if (step !== shownStep.get()) scheduleOnRN(setHeld, { id: start.get().id, step });
+          shownStep.set(step);
+        }
+      })
+      .onFinalize((event, finished) => {
+        const { dx, dy, upright } = travelOf(event);
+        const { id, rowTop } = start.get();
+        if (owner.get() === "pages") {
+          const { page } = board.get();
+          const to = finished && !upright ? pageAfter(board.get(), dx, event.velocityX) : page;
+          if (to === page) pageOffset.set(withTiming(0, RETURN));
+          else scheduleOnRN(showPage, to);
+        } else if (owner.get() === "row") {
+          // Half of the way back at once, so that a rapid next flick finds the row in its place.
+          offset.set(offset.get() / 2);
+          offset.set(withTiming(0, RETURN));
+          const step = finished && upright ? flickStep(dy, event.velocityY, canGoUp) : 0;
+          if (step !== 0) noteFlick(name + id, rowTop, board.get().pitch);
+          scheduleOnRN(finish, id, step);
+        }
+        owner.set(undefined);
+        shownStep.set(0);
+      });
+
+    const tap = Gesture.Tap()
+      .withTestId(`tap-${name}`)
+      .maxDistance(SLOP)
+      .maxDuration(1000)
+      .runOnJS(true)
+      .onEnd(({ x, y, absoluteX: pageX, absoluteY: pageY }, finished) => {
+        const id = rowAt(board.get(), x, y);
+        if (finished && id && !isStrayTap(name + id, { pageX, pageY })) open(id);
+      });
+    return Gesture.Exclusive(pan, tap);
+  }, [
+    name,
+    canGoUp,
+    flick,
+    open,
+    board,
+    showPage,
+    start,
+    owner,
+    shownStep,
+    pulledId,
+    offset,
+    pageOffset,
+  ]);
+
+  const pull = useMemo((): Pull => ({ id: pulledId, offset }), [pulledId, offset]);
+  return { gesture, held, pull, pageOffset };
+}
