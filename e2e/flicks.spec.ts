@@ -163,3 +163,15 @@ test("a flick and a tap on a later page reach that page's row", async ({ app, pa
   await app.tapAt(spot);
   await expect(page.getByRole("dialog")).toHaveAccessibleName("Item 08");
 });
+
+test("each flicked item stays in view on the check while the sections trade rows", async ({
+  app,
+}) => {
+  const names = numbered(9);
+  await app.open(backup({ items: names.map((name) => item(name)) }));
+  for (const name of names) {
+    await app.flickDown(app.row("low", name));
+    await app.settle();
+    await expect(app.row("check", name)).toBeInViewport({ ratio: 1 });
+  }
+});

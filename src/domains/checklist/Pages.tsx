@@ -43,7 +43,7 @@ export function Pages({ kind, ids, perPage, width, metrics, paging }: Props) {
     }),
     [ids, page, perPage, pitch, rowWidth, count]
   );
-  const { gesture, held, pull, pageOffset } = useSectionGesture(kind, inView, showPage);
+  const { gesture, pull, pageOffset } = useSectionGesture(kind, inView, showPage);
   const dragged = useAnimatedStyle(() => ({ transform: [{ translateX: pageOffset.get() }] }));
 
   const area = useRef<View>(null);
@@ -64,7 +64,7 @@ export function Pages({ kind, ids, perPage, width, metrics, paging }: Props) {
   return (
     <View
       ref={area}
-      style={styles.fill}
+      style={[styles.fill, ids.length === 0 && styles.idle]}
       {...keyProps({ ArrowLeft: () => showPage(page - 1), ArrowRight: () => showPage(page + 1) })}
     >
       <GestureDetector gesture={gesture}>
@@ -91,7 +91,6 @@ export function Pages({ kind, ids, perPage, width, metrics, paging }: Props) {
                       narrow={metrics.stacked || width < NARROW_WIDTH}
                       metrics={metrics}
                       active={now.active}
-                      armed={held?.id === now.id ? held.step : undefined}
                       landing={now.id === newId}
                       pull={pull}
                     />
@@ -106,4 +105,4 @@ export function Pages({ kind, ids, perPage, width, metrics, paging }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, idle: { pointerEvents: "none" } });

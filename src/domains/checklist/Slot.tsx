@@ -1,6 +1,7 @@
 import { createContext, memo, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useStore } from "zustand";
 import { Glide } from "./Glide";
 import type { RowKind, RowProps } from "./rowKind";
 import type { Step } from "./swipes";
@@ -16,7 +17,7 @@ interface SlotState {
 
 export const SlotContext = createContext<SlotState | undefined>(undefined);
 
-interface Props extends SlotState, RowProps {
+interface Props extends Omit<SlotState, "armed">, RowProps {
   left: number;
   top: number;
   width: number;
@@ -29,10 +30,13 @@ const AT_REST = [{ translateY: 0 }];
 
 /** A row's place. Moving a row re-renders only this, not the row inside it. */
 export const Slot = memo(function Slot(props: Props) {
-  const { kind, active, armed, left, top, width, landing, pull, itemId, narrow, metrics } = props;
+  const { kind, active, left, top, width, landing, pull, itemId, narrow, metrics } = props;
+  const armed = useStore(pull.held, (held) => (held?.id === itemId ? held.step : undefined));
+  // A worklet captures whole objects, and the store cannot go to the UI thread.
+  const { id: pulledId, offset } = pull;
   const state = useMemo(() => ({ kind, active, armed }), [kind, active, armed]);
   const pulled = useAnimatedStyle(() => ({
-    transform: pull.id.get() === itemId ? [{ translateY: pull.offset.get() }] : AT_REST,
+    transform: pulledId.get() === itemId ? [{ translateY: offset.get() }] : AT_REST,
   }));
   const row = useMemo(
     () => (

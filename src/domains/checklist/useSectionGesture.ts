@@ -2,6 +2,7 @@ import { useLayoutEffect, useMemo, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { Easing, type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { createStore, type StoreApi } from "zustand";
 import { isStrayTap } from "@/components/doubleTap";
 import { MOTION } from "@/theme";
 import type { RowKind } from "./rowKind";
@@ -15,15 +16,14 @@ const RESISTED = 0.2;
 const RETURN = { duration: MOTION.quick, easing: Easing.out(Easing.quad) };
 
 /** The row under the finger, and the step that letting go would take. */
-interface Held {
-  id: string;
-  step: Step;
-}
+type Held = { id: string; step: Step } | undefined;
 
 /** Which row is being pulled, and how far. */
 export interface Pull {
   id: SharedValue<string | undefined>;
   offset: SharedValue<number>;
+  /** A store, so that only the held row renders when it changes. */
+  held: StoreApi<Held>;
 }
 
 /**
@@ -35,7 +35,7 @@ export function useSectionGesture(
   inView: Board,
   showPage: (page: number) => void
 ) {
-  const [held, setHeld] = useState<Held>();
+  const [held] = useState(() => createStore<Held>(() => undefined));
   const start = useSharedValue({ x: 0, y: 0, rowTop: 0, id: "" });
   const owner = useSharedValue<"row" | "pages" | undefined>(undefined);
   const shownStep = useSharedValue<Step>(0);
@@ -52,8 +52,11 @@ export function useSectionGesture(
   );
 
   const gesture = useMemo(() => {
+    function hold(id: string, step: Step) {
+      held.setState({ id, step });
+    }
     function finish(id: string, step: Step) {
-      setHeld(undefined);
+      held.setState(undefined);
       if (step !== 0) flick(id, step);
     }
     // Measured from the first touch, because a pan's own translation starts only at activation.
@@ -88,7 +91,7 @@ export function useSectionGesture(
         } else if (owner.get() === "row") {
           offset.set(REACH * Math.tanh(dy / REACH) * (dy < 0 && !canGoUp ? RESISTED : 1));
           const step = flickStep(dy, 0, canGoUp);
-          if (step !== shownStep.get()) scheduleOnRN(setHeld, { id: start.get().id, step });
+          if (step !== shownStep.get()) scheduleOnRN(hold, start.get().id, step);
           shownStep.set(step);
         }
       })
@@ -135,8 +138,9 @@ export function useSectionGesture(
     pulledId,
     offset,
     pageOffset,
+    held,
   ]);
 
-  const pull = useMemo((): Pull => ({ id: pulledId, offset }), [pulledId, offset]);
-  return { gesture, held, pull, pageOffset };
+  const pull = useMemo((): Pull => ({ id: pulledId, offset, held }), [pulledId, offset, held]);
+  return { gesture, pull, pageOffset };
 }
