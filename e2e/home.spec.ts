@@ -174,6 +174,7 @@ test("a restart lands on Home, and never on a sheet", async ({ app, page, origin
   await app.noSheet();
   await app.flickDown(app.id("low-row"));
   await expect(app.id("check-row")).toHaveCount(1);
+  await expect.poll(() => page.evaluate(() => localStorage["household/root"])).toContain('"open"');
   await page.goto(`${origin}/nowhere`);
   await expect(page).toHaveURL(`${origin}/`);
   await expect(app.id("check-row")).toBeVisible();

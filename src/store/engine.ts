@@ -160,8 +160,6 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
       history: history.index.apply(draft.edits) ? { index: history.index } : history,
       ...published,
     });
-    // The wait lets the screen paint first.
-    if (unsaved.length === 1) void inTurn(nextTask);
     void inTurn(flush);
     return saved;
   }
