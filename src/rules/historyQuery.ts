@@ -52,8 +52,18 @@ function textMatcher(text: string, items: Household["items"]) {
     return mask;
   };
   const all = words.reduce((bits, _, at) => bits | (1 << at), 0);
-  return ({ itemId, itemName, shopName }: Purchase) =>
-    (maskOf(itemName) | maskOf(shopName) | maskOf(items.get(itemId)?.name)) === all;
+  // An item's entries mostly share a name, and a trip's a shop, so an entry needs one look-up.
+  const lastOfItem = new Map<string, { name: string; mask: number }>();
+  let shop: { name?: string; mask: number } = { mask: 0 };
+  return ({ itemId, itemName, shopName }: Purchase) => {
+    let item = lastOfItem.get(itemId);
+    if (item?.name !== itemName) {
+      item = { name: itemName, mask: maskOf(itemName) | maskOf(items.get(itemId)?.name) };
+      lastOfItem.set(itemId, item);
+    }
+    if (shop.name !== shopName) shop = { name: shopName, mask: maskOf(shopName) };
+    return (item.mask | shop.mask) === all;
+  };
 }
 
 /** Fills `view` from purchases given newest first. The view's start can be shown at any pause. */
