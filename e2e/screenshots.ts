@@ -24,7 +24,7 @@ async function main() {
   await shoot("home");
   await app.lift();
   await app.id("toast-undo").tap();
-  await page.reload();
+  await app.settle();
   await app.row("low", "Rice").tap();
   await shoot("stock-sheet");
   await app.id("sheet-close").tap();
