@@ -42,7 +42,7 @@ export function useSectionGesture(
   const pulledId = useSharedValue<string | undefined>(undefined);
   const offset = useSharedValue(0);
   const pageOffset = useSharedValue(0);
-  // A shared value, so that the gesture itself never changes.
+  // A shared value, so that a change of rows does not rebuild the gesture.
   const board = useSharedValue(inView);
   useLayoutEffect(() => board.set(inView), [board, inView]);
   // Dragged pages wait for the turn to render, and then both move as one.
