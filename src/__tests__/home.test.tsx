@@ -81,7 +81,9 @@ describe("flicks", () => {
     async function renderedBy(gesture) {
       rendered.mockClear();
       await gesture();
-      return [...new Set(rendered.mock.calls.map(([{ itemId }]) => itemId))].sort();
+      // Each render of a row's content makes new props. The flick's preview reuses them.
+      const renders = new Set(rendered.mock.calls.map(([props]) => props));
+      return [...renders].map(({ itemId }) => itemId).sort();
     }
     const checked = numbered(30, "Checked");
     await launch(

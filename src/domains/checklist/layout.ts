@@ -45,8 +45,9 @@ export function shareRows(
     return { low: 0, check: 0, [only]: rows };
   }
   const total = rowsIn(height - 2 * metrics.headerHeight, metrics);
-  // The check keeps the room that it had when empty, so that its first row moves nothing.
-  const checkNeeds = Math.max(counts.check, total > 3 ? ROWS_FOR_EMPTY : 1);
+  const bothFit = counts.check > 0 && counts.low + counts.check <= total;
+  // Otherwise the check keeps the room that it had when empty, so that its first row moves nothing.
+  const checkNeeds = Math.max(counts.check, total > 3 && !bothFit ? ROWS_FOR_EMPTY : 1);
   const half = Math.floor(total / 2);
   const lowNeeds = counts.low || (counts.check === 0 ? Math.max(ROWS_FOR_EMPTY, half) : 1);
   // Each may have half, and whatever the other does not need.

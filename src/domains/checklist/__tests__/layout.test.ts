@@ -29,6 +29,7 @@ describe("sharing the height", () => {
     ["a short low list leaves the rest", 8, { low: 1, check: 20 }, { low: 1, check: 7 }],
     ["a short check leaves the rest", 8, { low: 20, check: 3 }, { low: 5, check: 3 }],
     ["the first check moves nothing", 8, { low: 20, check: 1 }, { low: 6, check: 2 }],
+    ["lists that just fit are shown whole", 8, { low: 7, check: 1 }, { low: 7, check: 1 }],
     ["two empty lists halve it", 8, { low: 0, check: 0 }, { low: 4, check: 4 }],
     ["an empty check keeps room for its hint", 8, { low: 20, check: 0 }, { low: 6, check: 2 }],
     ["an empty check yields when it is tight", 3, { low: 20, check: 0 }, { low: 2, check: 1 }],
@@ -64,7 +65,7 @@ describe("on any screen", () => {
   test("neither list is paged when both would fit", () => {
     const someCounts = fc.record({
       low: fc.integer({ min: 1, max: 9 }),
-      check: fc.integer({ min: 2, max: 9 }),
+      check: fc.integer({ min: 1, max: 9 }),
     });
     fc.assert(
       fc.property(someCounts, fc.nat(5), (counts, spare) => {
