@@ -39,13 +39,19 @@ export function formatCents(cents: number, currency: string): string {
 export const formatPrice = (amount: number, currency: string): string =>
   formatCents(toCents(amount), currency);
 
-/** "$19.40 + 4 unpriced" */
-export function describeTally({ count, cents, unpriced }: Tally, currency: string): string {
-  if (unpriced === 0) return formatCents(cents, currency);
+/** "$19.40" and "+ 4 unpriced" */
+export function tallyParts(
+  { count, cents, unpriced }: Tally,
+  currency: string
+): [main: string, rest?: string] {
+  if (unpriced === 0) return [formatCents(cents, currency)];
   return unpriced === count
-    ? `${unpriced} unpriced`
-    : `${formatCents(cents, currency)} + ${unpriced} unpriced`;
+    ? [`${unpriced} unpriced`]
+    : [formatCents(cents, currency), `+ ${unpriced} unpriced`];
 }
+
+export const describeTally = (tally: Tally, currency: string): string =>
+  tallyParts(tally, currency).join(" ");
 
 /** "2 × $6.40", "2 × no price" */
 export const describeQuantityAndPrice = (

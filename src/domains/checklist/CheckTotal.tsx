@@ -1,15 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { Label } from "@/components/Label";
-import { describeTally, tallyOf } from "@/rules/money";
-import { useShopper } from "@/store";
+import { tallyOf, tallyParts } from "@/rules/money";
+import { useCurrency, useShopper } from "@/store";
 
 /** Characters that fit beside Check confirm on a small phone. */
 const LONG_TOTAL = 11;
 
 export function CheckTotal() {
-  const [total = "", unpriced] = useShopper(({ household: { checks, settings } }) =>
-    describeTally(tallyOf(checks.values()), settings.currency)
-  ).split(" + ");
+  const checks = useShopper((state) => state.household.checks);
+  const [total, unpriced] = tallyParts(tallyOf(checks.values()), useCurrency());
   return (
     <View accessible testID="check-total" style={styles.total}>
       <Label type={total.length > LONG_TOTAL ? "strong" : "tightTitle"} maxScale={1.3}>
@@ -17,7 +16,7 @@ export function CheckTotal() {
       </Label>
       {unpriced !== undefined && (
         <Label type="meta" color="secondary" maxScale={1.3}>
-          + {unpriced}
+          {unpriced}
         </Label>
       )}
     </View>

@@ -1,5 +1,10 @@
 import { useCallback, useState } from "react";
 
+function firstAdded(before: readonly string[], after: readonly string[]): number {
+  const known = new Set(before);
+  return after.findIndex((id) => !known.has(id));
+}
+
 /**
  * Which page of a list is in view. It holds on to a row, not a page number, so that the shopper
  * keeps their place when the page size changes. With `followNew`, an added row is brought into view.
@@ -8,8 +13,7 @@ export function usePaging(ids: readonly string[], perPage: number, followNew: bo
   const [anchor, setAnchor] = useState(0);
   const [seen, setSeen] = useState({ ids, newId: "" });
   if (seen.ids !== ids) {
-    const known = new Set(seen.ids);
-    const added = followNew ? ids.findIndex((id) => !known.has(id)) : -1;
+    const added = followNew ? firstAdded(seen.ids, ids) : -1;
     setSeen({ ids, newId: ids[added] ?? "" });
     setAnchor(added >= 0 ? added : Math.min(anchor, Math.max(0, ids.length - 1)));
   }

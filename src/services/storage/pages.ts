@@ -25,7 +25,7 @@ const inDateOrder = (day: string, sequence: number) =>
 const SORT_KEY: { [C in Collection]: (record: Records[C]) => string } = {
   ...RESIDENT_KEY,
   // By date, so that a confirm rewrites one page of a receipt that is never dismissed.
-  receipt: ({ purchase }) => inDateOrder(purchase.date, purchase.sequence),
+  receipt: ({ purchase }) => SORT_KEY.purchases(purchase),
   purchases: (purchase) => inDateOrder(purchase.date, purchase.sequence),
   confirmedChecks: (check) => inDateOrder(check.createdDate, check.sequence),
 };
