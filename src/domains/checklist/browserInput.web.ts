@@ -17,8 +17,15 @@ export function usePassFocusOn(area: RefObject<HTMLElement | null>): void {
   useEffect(() => {
     const pages = area.current;
     if (!pages) return undefined;
+    // Lasts until the shopper goes elsewhere, as one key can move the rows in several renders.
     let byKey = false;
-    const noteKey = () => (byKey = true);
+    const listeners = new AbortController();
+    const { signal } = listeners;
+    pages.addEventListener("keydown", () => (byKey = true), { signal });
+    addEventListener("pointerdown", () => (byKey = false), { capture: true, signal });
+    addEventListener("focusin", () => (byKey &&= pages.contains(document.activeElement)), {
+      signal,
+    });
     const observer = new MutationObserver(() => {
       const focused = document.activeElement;
       const lost =
@@ -26,13 +33,11 @@ export function usePassFocusOn(area: RefObject<HTMLElement | null>): void {
         (pages.contains(focused) && focused?.matches('[tabindex="-1"]'));
       if (byKey && lost)
         pages.querySelector<HTMLElement>('[tabindex="0"]')?.focus({ preventScroll: true });
-      byKey = false;
     });
     observer.observe(pages, { childList: true, subtree: true, attributeFilter: ["tabindex"] });
-    pages.addEventListener("keydown", noteKey);
     return () => {
       observer.disconnect();
-      pages.removeEventListener("keydown", noteKey);
+      listeners.abort();
     };
   }, [area]);
 }
