@@ -13,11 +13,8 @@ export async function centreOf(locator: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-/**
- * Real touch input, through the DevTools protocol, with the timestamps that a screen would give.
- * With `realTime` each touch is stamped when it is sent, so that a delay can be measured from it.
- */
-export async function fingerOn(page: Page, { realTime = false } = {}) {
+/** Real touch input, through the DevTools protocol, with the timestamps that a screen would give. */
+export async function fingerOn(page: Page) {
   const session = await page.context().newCDPSession(page);
   let clock = 0;
   function send(type: "touchStart" | "touchMove" | "touchEnd", point?: Point) {
@@ -25,7 +22,7 @@ export async function fingerOn(page: Page, { realTime = false } = {}) {
     return session.send("Input.dispatchTouchEvent", {
       type,
       touchPoints: point ? [point] : [],
-      timestamp: realTime ? undefined : clock,
+      timestamp: clock,
     });
   }
 
