@@ -13,7 +13,7 @@ import type { Work } from "@/rules/work";
 import type { ShopperState } from "./state";
 
 /** Remembers the last result, so that an unrelated change recomputes and re-renders nothing. */
-function rememberLast<Args extends unknown[], T>(compute: (...args: Args) => T) {
+export function rememberLast<Args extends unknown[], T>(compute: (...args: Args) => T) {
   let last: { args: Args; result: T } | undefined;
   return (...args: Args): T => {
     if (!last?.args.every((arg, at) => arg === args[at])) last = { args, result: compute(...args) };

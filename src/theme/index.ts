@@ -1,13 +1,13 @@
-import { StyleSheet, type TextStyle, useColorScheme, useWindowDimensions } from "react-native";
+import { StyleSheet, type TextStyle, useWindowDimensions } from "react-native";
 import { type Colors, PALETTES } from "./colors";
+import { useScheme } from "./Scheme";
 import { STYLE_SCALE, useTextScale } from "./textScale";
 import { TYPE, type TypeName } from "./tokens";
 
 export { type ColorName, type Tone, tintOf } from "./colors";
+export { SystemScheme } from "./Scheme";
 export * from "./tokens";
 export { useTextScale };
-
-const useScheme = () => (useColorScheme() === "dark" ? "dark" : "light");
 
 export const useColors = (): Colors => PALETTES[useScheme()];
 

@@ -6,11 +6,11 @@ import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 import { startCrashReports } from "@/services/crashReports";
 import { useShopper } from "@/store";
-import { MOTION, themed } from "@/theme";
+import { MOTION } from "@/theme";
+import { Ground } from "./Ground";
 import { StartOnTab } from "./StartOnTab";
 import { useNoticeLifetime } from "./useNoticeLifetime";
 import { useStoreLifecycle } from "./useStoreLifecycle";
@@ -27,7 +27,6 @@ const SEE_THROUGH = {
 
 /** Holds the splash until fonts and data are ready. Every route but the tabs is a sheet. */
 export function AppFrame() {
-  const styles = useStyles();
   const [fontsLoaded, fontError] = useFonts({
     Inter_400Regular,
     Inter_600SemiBold,
@@ -46,7 +45,7 @@ export function AppFrame() {
   }, [ready]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <Ground>
       <StatusBar style="auto" />
       {ready && (
         <ThemeProvider value={SEE_THROUGH}>
@@ -64,8 +63,6 @@ export function AppFrame() {
           <StartOnTab />
         </ThemeProvider>
       )}
-    </GestureHandlerRootView>
+    </Ground>
   );
 }
-
-const useStyles = themed((colors) => ({ root: { flex: 1, backgroundColor: colors.page } }));

@@ -1,6 +1,7 @@
 import { formatDay } from "@/rules/days";
+import type { Day } from "@/rules/model";
 import { counted, dotted } from "@/rules/wording";
-import { allLowLines } from "@/store/selectors";
+import { allLowLines, rememberLast } from "@/store/selectors";
 import type { ShopperState } from "@/store/state";
 
 interface TabInfo {
@@ -10,6 +11,7 @@ interface TabInfo {
   subtitle: (state: ShopperState) => string;
 }
 
+const dayInFull = rememberLast((day: Day) => formatDay(day, "EEEE d MMMM"));
 const itemCount = ({ household }: ShopperState) => counted(household.items.size, "item");
 
 export const TABS: readonly TabInfo[] = [
@@ -17,7 +19,7 @@ export const TABS: readonly TabInfo[] = [
     route: "index",
     title: "Home",
     icon: "home",
-    subtitle: ({ today }) => formatDay(today, "EEEE d MMMM"),
+    subtitle: ({ today }) => dayInFull(today),
   },
   { route: "items", title: "Items", icon: "cube", subtitle: itemCount },
   {

@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SystemScheme, themed } from "@/theme";
+
+function Page({ children }: { children: ReactNode }) {
+  return <GestureHandlerRootView style={useStyles().page}>{children}</GestureHandlerRootView>;
+}
+
+/** What every screen stands on: the colour scheme, its page colour and the root of gestures. */
+export function Ground({ children }: { children: ReactNode }) {
+  return (
+    <SystemScheme>
+      <Page>{children}</Page>
+    </SystemScheme>
+  );
+}
+
+const useStyles = themed((colors) => ({ page: { flex: 1, backgroundColor: colors.page } }));
