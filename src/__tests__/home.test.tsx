@@ -96,9 +96,11 @@ describe("flicks", () => {
 
     expect(await renderedBy(() => flickDown("check-Checked 02"))).toEqual(["Checked 02"]);
 
-    // Low 04 comes into view and Low 07 starts to peek in. The check turns to its last page.
+    // Low 01 leaves one list and joins the other, Low 04 comes into view and Low 07 starts to peek
+    // in. The check turns to its last page.
     const byAdding = await renderedBy(() => flickDown("low-Low 01"));
     expect(byAdding.filter((name) => name.startsWith("Low"))).toEqual([
+      "Low 01",
       "Low 01",
       "Low 04",
       "Low 07",

@@ -2,10 +2,19 @@ import { type RefObject, useEffect } from "react";
 
 /**
  * The gesture library drops the move that crosses a view's edge, and in a fast flick that can be
- * the only move. Saying it again before the finger lifts lets the flick count.
+ * the only move. Saying it again lets the flick count.
  */
-function repeatLastMove(up: PointerEvent): void {
-  up.target?.dispatchEvent(new PointerEvent("pointermove", up));
+function repeatEdgeMoves(area: HTMLElement, signal: AbortSignal): void {
+  let wasInside = true;
+  function onMove(move: PointerEvent) {
+    const { left, right, top, bottom } = area.getBoundingClientRect();
+    const inside = move.x >= left && move.x <= right && move.y >= top && move.y <= bottom;
+    if (inside === wasInside) return;
+    wasInside = inside;
+    move.target?.dispatchEvent(new PointerEvent("pointermove", move));
+  }
+  area.addEventListener("pointerdown", () => (wasInside = true), { signal });
+  area.addEventListener("pointermove", onMove, { signal });
 }
 
 /**
@@ -31,7 +40,7 @@ export function useOwnedSwipes(area: RefObject<HTMLElement | null>, which: "all"
     });
     area.current?.addEventListener("touchmove", cancel, { passive: false, signal });
     area.current?.addEventListener("touchend", cancel, { signal });
-    area.current?.addEventListener("pointerup", repeatLastMove, { capture: true, signal });
+    if (area.current) repeatEdgeMoves(area.current, signal);
     return () => listeners.abort();
   }, [area, which]);
 }

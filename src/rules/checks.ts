@@ -2,11 +2,13 @@ import type { Draft } from "./draft";
 import { MAX_BOUGHT } from "./limits";
 import type { PurchaseCheck, Terms } from "./model";
 
+export const FIRST_TERMS: Terms = { quantity: 1 };
+
 /** Does nothing when the item is already on the check. */
 export function addCheck(
   draft: Draft,
   itemId: string,
-  terms: Terms = { quantity: 1 }
+  terms = FIRST_TERMS
 ): PurchaseCheck | undefined {
   if (draft.household.checks.has(itemId) || !draft.household.items.has(itemId)) return undefined;
   const check: PurchaseCheck = {

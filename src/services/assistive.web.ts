@@ -4,7 +4,8 @@ region.style.cssText =
   "position:fixed;top:0;width:1px;height:1px;overflow:hidden;clip-path:inset(50%)";
 
 export function announce(text: string): void {
-  region.replaceChildren(text);
+  // Laying out even unseen text would hold up the frame that shows the change.
+  setTimeout(() => region.replaceChildren(text));
 }
 
 // A browser does not reveal a screen reader. Keys, and clicks that no pointer made, stand for one.

@@ -5,6 +5,7 @@ import { useCardStyles } from "@/components/Card";
 import { FootBar } from "@/components/FootBar";
 import { IconButton } from "@/components/IconButton";
 import { Label } from "@/components/Label";
+import { Later } from "@/components/Later";
 import { Row } from "@/components/Row";
 import { actions, useShopper } from "@/store";
 import { SPACE, useStacked } from "@/theme";
@@ -33,7 +34,7 @@ export const CheckFooter = memo(function CheckFooter() {
   );
 
   return (
-    <>
+    <Later>
       <View style={styles.strip}>
         {anyOpen && (
           <Row style={[ground, styles.note]}>
@@ -68,7 +69,7 @@ export const CheckFooter = memo(function CheckFooter() {
           style={stacked && styles.grow}
         />
       </FootBar>
-    </>
+    </Later>
   );
 });
 

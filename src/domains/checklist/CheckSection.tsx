@@ -6,14 +6,16 @@ import { haptics } from "@/services/haptics";
 import { actions } from "@/store";
 import { goTo } from "../shared/navigation";
 import { CheckRow } from "./CheckRow";
+import type { Placement } from "./layout";
 import type { RowKind } from "./rowKind";
-import { type Placement, Section } from "./Section";
+import { Section } from "./Section";
 import { useSteadyOrder } from "./useSteadyOrder";
 
 const CHECK: RowKind = {
   name: "check",
   title: "Purchase check",
   Row: CheckRow,
+  fedBy: "low",
   canGoUp: true,
   flick(itemId, step) {
     haptics.flick();
@@ -28,7 +30,6 @@ export const CheckSection = memo(function CheckSection(placement: Placement) {
   return (
     <Section
       {...placement}
-      followNew
       kind={CHECK}
       title={dotted(CHECK.title, ids.length > 0 && String(ids.length))}
       action={

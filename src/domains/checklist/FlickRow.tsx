@@ -22,7 +22,7 @@ export function FlickRow({ itemId, label, down, up, children }: Props) {
   const { surface } = useCardStyles();
   const slot = useContext(SlotContext);
   if (!slot) return null;
-  const { kind, active, armed = 0 } = slot;
+  const { kind, present, active, armed } = slot;
   const perform: Record<string, (() => void) | undefined> = {
     activate: () => kind.open(itemId),
     down: () => kind.flick(itemId, 1),
@@ -31,7 +31,7 @@ export function FlickRow({ itemId, label, down, up, children }: Props) {
 
   return (
     <View
-      testID={`${kind.name}-row`}
+      testID={present ? `${kind.name}-row` : undefined}
       accessible
       role="button"
       aria-label={label}

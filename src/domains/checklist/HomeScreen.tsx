@@ -1,16 +1,12 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useMeasured } from "@/components/useMeasured";
-import { useShopper } from "@/store";
 import { useStacked, useTextScale } from "@/theme";
 import { CheckFooter } from "./CheckFooter";
-import { CheckSection } from "./CheckSection";
 import { ClockNotice } from "./ClockNotice";
-import { holdsBoth, metricsFor, type SectionName, shareRows } from "./layout";
-import { LowSection } from "./LowSection";
+import { holdsBoth, metricsFor, type SectionName } from "./layout";
 import { Receipt } from "./Receipt";
-import type { Placement } from "./Section";
-import { useLowList } from "./useLowList";
+import { Sections } from "./Sections";
 
 /** About what the full receipt takes at normal text size. */
 const RECEIPT_HEIGHT = 190;
@@ -26,24 +22,9 @@ export function HomeScreen() {
   );
   const [body, measureBody] = useMeasured();
   const [area, measureArea] = useMeasured();
-  const [expanded, setExpanded] = useState<SectionName>();
-  const low = useLowList();
-  const checkCount = useShopper((state) => state.household.checks.size);
-
-  const roomForBoth = holdsBoth(area.height, metrics);
-  const likelier = low.ids.length === 0 && checkCount > 0 ? "check" : "low";
-  const only = expanded ?? (roomForBoth ? undefined : likelier);
-  const rows = shareRows(area.height, metrics, { low: low.ids.length, check: checkCount }, only);
-
-  const place = (name: SectionName): Placement => ({
-    rows: rows[name],
-    width: area.width,
-    fills: name === (only ?? "check"),
-    metrics,
-    expanded: only === name,
-    roomForBoth,
-    onExpand: setExpanded,
-  });
+  const [chosen, expand] = useState<SectionName>();
+  // Deferred as the low list is, so that both sections resize in one frame.
+  const expanded = useDeferredValue(chosen);
 
   return (
     <>
@@ -56,10 +37,7 @@ export function HomeScreen() {
         />
         <View testID="home-sections" style={styles.sections} onLayout={measureArea}>
           {area.width > 0 && (
-            <>
-              <LowSection list={low} {...place("low")} />
-              <CheckSection {...place("check")} />
-            </>
+            <Sections {...area} metrics={metrics} expanded={expanded} onExpand={expand} />
           )}
         </View>
       </View>

@@ -4,7 +4,7 @@ import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import { Pill } from "@/components/Pill";
 import { describeDaysLeft, describeEstimate } from "@/rules/wording";
-import { useShopper, useTermDays } from "@/store";
+import { useTermDays } from "@/store";
 import { Thumb } from "../shared/Thumb";
 import { urgencyTone } from "../shared/UrgencyPill";
 import { useStockLine } from "../shared/useStockLine";
@@ -14,8 +14,7 @@ import type { RowProps } from "./rowKind";
 export const LowRow = memo(function LowRow({ itemId, narrow, metrics }: RowProps) {
   const line = useStockLine(itemId);
   const termDays = useTermDays();
-  const checked = useShopper(({ household }) => household.checks.has(itemId));
-  if (!line || checked) return null;
+  if (!line) return null;
   const { name, imageUri, unitLabel } = line.item;
   const tone = urgencyTone(line, termDays);
   const status = describeDaysLeft(line);

@@ -5,10 +5,11 @@ import { dotted } from "@/rules/wording";
 import { haptics } from "@/services/haptics";
 import { actions } from "@/store";
 import { goTo } from "../shared/navigation";
+import type { Placement } from "./layout";
 import { LowRow } from "./LowRow";
 import { NothingLow } from "./NothingLow";
 import type { RowKind } from "./rowKind";
-import { type Placement, Section } from "./Section";
+import { Section } from "./Section";
 import type { LowList } from "./useLowList";
 
 function add(itemIds: readonly string[]) {

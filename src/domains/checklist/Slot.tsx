@@ -1,26 +1,35 @@
 import { createContext, memo, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { useStore } from "zustand";
+import { useShopper } from "@/store";
 import { Glide } from "./Glide";
+import { useHeld } from "./heldRow";
 import type { RowKind, RowProps } from "./rowKind";
 import type { Step } from "./swipes";
 import type { Pull } from "./useSectionGesture";
 
-interface SlotState {
-  kind: RowKind;
+export interface Place {
+  itemId: string;
   /** On the page in view. Rows of other pages only peek in. */
   active: boolean;
-  /** While the row is held, the step that letting go would take. */
-  armed: Step | undefined;
+  left: number;
+  top: number;
+  width: number;
+}
+
+interface SlotState {
+  kind: RowKind;
+  /** False for a row that is mounted unseen, because it is about to come or has just gone. */
+  present: boolean;
+  active: boolean;
+  /** The step that letting go would take. */
+  armed: Step;
 }
 
 export const SlotContext = createContext<SlotState | undefined>(undefined);
 
-interface Props extends Omit<SlotState, "armed">, RowProps {
-  left: number;
-  top: number;
-  width: number;
+interface Props extends Place, RowProps {
+  kind: RowKind;
   landing: boolean;
   pull: Pull;
 }
@@ -30,13 +39,15 @@ const AT_REST = [{ translateY: 0 }];
 
 /** A row's place. Moving a row re-renders only this, not the row inside it. */
 export const Slot = memo(function Slot(props: Props) {
-  const { kind, active, left, top, width, landing, pull, itemId, narrow, metrics } = props;
-  const armed = useStore(pull.held, (held) => (held?.id === itemId ? held.step : undefined));
-  // A worklet captures whole objects, and the store cannot go to the UI thread.
-  const { id: pulledId, offset } = pull;
-  const state = useMemo(() => ({ kind, active, armed }), [kind, active, armed]);
+  const { kind, left, top, width, landing, pull, itemId, narrow, metrics } = props;
+  const checked = useShopper(({ household }) => household.checks.has(itemId));
+  const present = checked === (kind.name === "check");
+  const active = present && props.active;
+  const step = useHeld(kind.name, (held) => (held.id === itemId ? held.step : undefined));
+  const armed = step ?? 0;
+  const state = useMemo(() => ({ kind, present, active, armed }), [kind, present, active, armed]);
   const pulled = useAnimatedStyle(() => ({
-    transform: pulledId.get() === itemId ? [{ translateY: offset.get() }] : AT_REST,
+    transform: pull.id.get() === itemId ? [{ translateY: pull.offset.get() }] : AT_REST,
   }));
   const row = useMemo(
     () => (
@@ -49,10 +60,11 @@ export const Slot = memo(function Slot(props: Props) {
   return (
     <Glide
       aria-hidden={!active}
-      landing={landing}
+      landing={landing && present}
       style={[
         styles.slot,
-        armed !== undefined && styles.lifted,
+        step !== undefined && styles.lifted,
+        !present && styles.unseen,
         { left, width, height: metrics.rowHeight, transform: [{ translateY: top }] },
       ]}
     >
@@ -64,5 +76,6 @@ export const Slot = memo(function Slot(props: Props) {
 const styles = StyleSheet.create({
   slot: { position: "absolute", top: 0 },
   lifted: { zIndex: 1 },
+  unseen: { opacity: 0 },
   fill: { flex: 1 },
 });

@@ -8,6 +8,20 @@ export interface Metrics {
   headerHeight: number;
 }
 
+/** What Home decides for a section. */
+export interface Placement {
+  /** None folds the section into a bar. */
+  rows: number;
+  width: number;
+  /** The upper section has none, and takes what the lower one leaves. */
+  height?: number;
+  metrics: Metrics;
+  roomForBoth: boolean;
+  expanded: boolean;
+  /** Gives the whole height to one section, or with no name shares it again. */
+  onExpand: (name: SectionName | undefined) => void;
+}
+
 export const ROW_GAP = 6;
 export const BAR_HEIGHT = 44;
 export const NARROW_WIDTH = 350;
@@ -29,6 +43,9 @@ export function metricsFor(textScale: number, stacked: boolean, windowHeight: nu
 
 const rowsIn = (height: number, { rowHeight }: Metrics) =>
   Math.floor(height / (rowHeight + ROW_GAP));
+
+export const sectionHeight = (rows: number, { headerHeight, rowHeight }: Metrics): number =>
+  rows === 0 ? BAR_HEIGHT : headerHeight + rows * (rowHeight + ROW_GAP);
 
 export const holdsBoth = (height: number, metrics: Metrics): boolean =>
   rowsIn(height - 2 * metrics.headerHeight, metrics) >= 2;

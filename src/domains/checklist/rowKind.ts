@@ -12,6 +12,8 @@ export interface RowKind {
   name: SectionName;
   title: string;
   Row: ComponentType<RowProps>;
+  /** The section whose flicked rows land in this one, and are brought into view. */
+  fedBy?: SectionName;
   canGoUp: boolean;
   flick: (itemId: string, step: 1 | -1) => void;
   open: (itemId: string) => void;

@@ -10,22 +10,24 @@ function firstAdded(before: readonly string[], after: readonly string[]): number
  * keeps their place when the page size changes. With `followNew`, an added row is brought into view.
  */
 export function usePaging(ids: readonly string[], perPage: number, followNew: boolean) {
-  const [anchor, setAnchor] = useState(0);
-  const [seen, setSeen] = useState({ ids, newId: "" });
+  const size = Math.max(1, perPage);
+  const [seen, setSeen] = useState(() => ({ ids, size, anchor: 0, oldIds: new Set(ids) }));
   if (seen.ids !== ids) {
     const added = followNew ? firstAdded(seen.ids, ids) : -1;
-    setSeen({ ids, newId: ids[added] ?? "" });
-    setAnchor(added >= 0 ? added : Math.min(anchor, Math.max(0, ids.length - 1)));
-  }
+    const anchor = added >= 0 ? added : Math.min(seen.anchor, Math.max(0, ids.length - 1));
+    setSeen({ ids, size, anchor, oldIds: new Set(ids.filter((id) => seen.oldIds.has(id))) });
+  } else if (seen.size !== size) setSeen({ ...seen, size });
 
-  const size = Math.max(1, perPage);
   const count = Math.max(1, Math.ceil(ids.length / size));
-  const showPage = useCallback((page: number) => setAnchor(Math.max(0, page) * size), [size]);
+  const showPage = useCallback(
+    (page: number) => setSeen((now) => ({ ...now, anchor: Math.max(0, page) * now.size })),
+    []
+  );
   return {
-    page: Math.min(count - 1, Math.floor(anchor / size)),
+    page: Math.min(count - 1, Math.floor(seen.anchor / size)),
     count,
     showPage,
-    newId: seen.newId,
+    isNew: (id: string) => followNew && !seen.oldIds.has(id),
   };
 }
 

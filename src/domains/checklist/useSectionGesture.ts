@@ -1,10 +1,10 @@
-import { useLayoutEffect, useMemo, useState } from "react";
+import { useEffect, useLayoutEffect, useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { Easing, type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { createStore, type StoreApi } from "zustand";
 import { isStrayTap } from "@/components/doubleTap";
 import { MOTION } from "@/theme";
+import { holdRow, releaseRow } from "./heldRow";
 import type { RowKind } from "./rowKind";
 import { isSettling, noteFlick } from "./settling";
 import { type Board, flickStep, hasPageToward, pageAfter, rowAt, SLOP, type Step } from "./swipes";
@@ -15,15 +15,10 @@ const REACH = 44;
 const RESISTED = 0.2;
 const RETURN = { duration: MOTION.quick, easing: Easing.out(Easing.quad) };
 
-/** The row under the finger, and the step that letting go would take. */
-type Held = { id: string; step: Step } | undefined;
-
 /** Which row is being pulled, and how far. */
 export interface Pull {
   id: SharedValue<string | undefined>;
   offset: SharedValue<number>;
-  /** A store, so that only the held row renders when it changes. */
-  held: StoreApi<Held>;
 }
 
 /**
@@ -35,7 +30,6 @@ export function useSectionGesture(
   inView: Board,
   showPage: (page: number) => void
 ) {
-  const [held] = useState(() => createStore<Held>(() => undefined));
   const start = useSharedValue({ x: 0, y: 0, rowTop: 0, id: "" });
   const owner = useSharedValue<"row" | "pages" | undefined>(undefined);
   const shownStep = useSharedValue<Step>(0);
@@ -50,13 +44,14 @@ export function useSectionGesture(
     () => pageOffset.set(withTiming(0, RETURN)),
     [pageOffset, inView.page, inView.pageCount]
   );
+  useEffect(() => () => releaseRow(name), [name]);
 
   const gesture = useMemo(() => {
     function hold(id: string, step: Step) {
-      held.setState({ id, step });
+      holdRow({ section: name, id, step });
     }
     function finish(id: string, step: Step) {
-      held.setState(undefined);
+      releaseRow(name);
       if (step !== 0) flick(id, step);
     }
     // Measured from the first touch, because a pan's own translation starts only at activation.
@@ -73,7 +68,9 @@ export function useSectionGesture(
       .maxPointers(1)
       .onBegin(({ x, y, absoluteX, absoluteY }) => {
         const rowTop = absoluteY - (y % board.get().pitch);
-        start.set({ x: absoluteX, y: absoluteY, rowTop, id: rowAt(board.get(), x, y) ?? "" });
+        const id = rowAt(board.get(), x, y) ?? "";
+        start.set({ x: absoluteX, y: absoluteY, rowTop, id });
+        if (id !== "") scheduleOnRN(hold, id, 0);
       })
       .onStart((event) => {
         const { id, y } = start.get();
@@ -98,6 +95,7 @@ export function useSectionGesture(
       .onFinalize((event, finished) => {
         const { dx, dy, upright } = travelOf(event);
         const { id, rowTop } = start.get();
+        let step: Step = 0;
         if (owner.get() === "pages") {
           const { page } = board.get();
           const to = finished && !upright ? pageAfter(board.get(), dx, event.velocityX) : page;
@@ -107,10 +105,10 @@ export function useSectionGesture(
           // Half of the way back at once, so that a rapid next flick finds the row in its place.
           offset.set(offset.get() / 2);
           offset.set(withTiming(0, RETURN));
-          const step = finished && upright ? flickStep(dy, event.velocityY, canGoUp) : 0;
+          if (finished && upright) step = flickStep(dy, event.velocityY, canGoUp);
           if (step !== 0) noteFlick(name + id, rowTop, board.get().pitch);
-          scheduleOnRN(finish, id, step);
         }
+        scheduleOnRN(finish, id, step);
         owner.set(undefined);
         shownStep.set(0);
       });
@@ -138,9 +136,8 @@ export function useSectionGesture(
     pulledId,
     offset,
     pageOffset,
-    held,
   ]);
 
-  const pull = useMemo((): Pull => ({ id: pulledId, offset, held }), [pulledId, offset, held]);
+  const pull = useMemo((): Pull => ({ id: pulledId, offset }), [pulledId, offset]);
   return { gesture, pull, pageOffset };
 }

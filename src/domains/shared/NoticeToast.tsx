@@ -2,6 +2,7 @@ import { useIsFocused } from "expo-router";
 import { View, type ViewStyle } from "react-native";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
+import { Later } from "@/components/Later";
 import { Toast } from "@/components/Toast";
 import { actions, useShopper } from "@/store";
 import { goTo } from "./navigation";
@@ -28,17 +29,20 @@ export function NoticeToast({
     else goTo.stock();
   }
 
+  // New words can wait a frame. New buttons cannot, as Undo may be tapped at once.
   return (
-    <View style={isError ? errorStyle : style}>
-      <Toast message={message} isError={isError}>
-        {correctItemId !== undefined && (
-          <Button kind="link" label="Correct stock" onPress={correctStock} />
-        )}
-        {undoable && <Button kind="link" label="Undo" testID="toast-undo" onPress={undo} />}
-        {(isError || held) && (
-          <IconButton icon="close" label="Dismiss" color="secondary" onPress={dismiss} />
-        )}
-      </Toast>
-    </View>
+    <Later key={[isError, undoable, correctItemId].join()}>
+      <View style={isError ? errorStyle : style}>
+        <Toast message={message} isError={isError}>
+          {correctItemId !== undefined && (
+            <Button kind="link" label="Correct stock" onPress={correctStock} />
+          )}
+          {undoable && <Button kind="link" label="Undo" testID="toast-undo" onPress={undo} />}
+          {(isError || held) && (
+            <IconButton icon="close" label="Dismiss" color="secondary" onPress={dismiss} />
+          )}
+        </Toast>
+      </View>
+    </Later>
   );
 }
