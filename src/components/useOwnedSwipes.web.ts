@@ -40,6 +40,12 @@ export function useOwnedSwipes(area: RefObject<HTMLElement | null>, which: "all"
     });
     area.current?.addEventListener("touchmove", cancel, { passive: false, signal });
     area.current?.addEventListener("touchend", cancel, { signal });
+    // Nothing above such an area has a use for its touches, and each costs a walk of the tree.
+    for (const type of which === "all" ? ["touchstart", "touchmove", "touchend"] : [])
+      area.current?.addEventListener(type, (event) => event.stopPropagation(), {
+        passive: true,
+        signal,
+      });
     if (area.current) repeatEdgeMoves(area.current, signal);
     return () => listeners.abort();
   }, [area, which]);

@@ -1,6 +1,6 @@
 import type { Draft } from "./draft";
 import { MAX_BOUGHT } from "./limits";
-import type { PurchaseCheck, Terms } from "./model";
+import type { Household, PurchaseCheck, Terms } from "./model";
 
 export const FIRST_TERMS: Terms = { quantity: 1 };
 
@@ -39,6 +39,10 @@ export function stepCheck(draft: Draft, itemId: string, step: 1 | -1): void {
   if (quantity > 0) editCheck(draft, itemId, { quantity });
   else draft.remove("checks", itemId);
 }
+
+/** The open check, if any, that is the last record to have been made. */
+export const justAdded = ({ checks, lastSequence }: Household) =>
+  [...checks.values()].find(({ sequence }) => sequence === lastSequence);
 
 export const inOrderAdded = (checks: ReadonlyMap<string, PurchaseCheck>): PurchaseCheck[] =>
   [...checks.values()].sort((a, b) => a.sequence - b.sequence);

@@ -8,6 +8,7 @@ import { deviceLocator } from "@/services/location";
 import { writeLock } from "@/services/storage/otherWriters";
 import { createShopper } from "./shopper";
 import type { ShopperState } from "./state";
+import { useStoreSoon } from "./useStoreSoon";
 
 export const { engine, actions } = createShopper({
   keyValues: AsyncStorage,
@@ -22,6 +23,10 @@ export const { engine, actions } = createShopper({
 
 export const useShopper = <T>(select: (state: ShopperState) => T): T =>
   useStore(engine.store, select);
+
+/** For what can follow a flick by a frame. */
+export const useShopperSoon = <T>(select: (state: ShopperState) => T): T =>
+  useStoreSoon(engine.store, select);
 
 export const useToday = () => useShopper((state) => state.today);
 

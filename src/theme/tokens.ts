@@ -33,7 +33,6 @@ export type TypeName = keyof typeof TYPE;
 export const MOTION = {
   pressScale: 0.97,
   pressOpacity: 0.8,
-  landOpacity: 0.35,
   spring: { damping: 15, stiffness: 300, mass: 1 },
   quick: 150,
   slow: 300,

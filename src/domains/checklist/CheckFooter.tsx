@@ -5,9 +5,8 @@ import { useCardStyles } from "@/components/Card";
 import { FootBar } from "@/components/FootBar";
 import { IconButton } from "@/components/IconButton";
 import { Label } from "@/components/Label";
-import { Later } from "@/components/Later";
 import { Row } from "@/components/Row";
-import { actions, useShopper } from "@/store";
+import { actions, useShopperSoon } from "@/store";
 import { SPACE, useStacked } from "@/theme";
 import { confirmChecks } from "../shared/confirmChecks";
 import { goTo } from "../shared/navigation";
@@ -18,8 +17,8 @@ import { CheckTotal } from "./CheckTotal";
 export const CheckFooter = memo(function CheckFooter() {
   const { ground } = useCardStyles();
   const stacked = useStacked();
-  const anyOpen = useShopper(({ household }) => household.checks.size > 0);
-  const teaching = useShopper(({ household }) => !household.settings.flickLearned);
+  const anyOpen = useShopperSoon(({ household }) => household.checks.size > 0);
+  const teaching = useShopperSoon(({ household }) => !household.settings.flickLearned);
 
   const caption = (
     <Label
@@ -34,7 +33,7 @@ export const CheckFooter = memo(function CheckFooter() {
   );
 
   return (
-    <Later>
+    <>
       <View style={styles.strip}>
         {anyOpen && (
           <Row style={[ground, styles.note]}>
@@ -69,7 +68,7 @@ export const CheckFooter = memo(function CheckFooter() {
           style={stacked && styles.grow}
         />
       </FootBar>
-    </Later>
+    </>
   );
 });
 

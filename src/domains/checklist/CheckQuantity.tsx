@@ -1,13 +1,15 @@
 import { Label } from "@/components/Label";
 import { FIRST_TERMS } from "@/rules/checks";
-import { useShopper } from "@/store";
+import { useShopper, useShopperSoon } from "@/store";
 
 export function CheckQuantity({ itemId }: { itemId: string }) {
-  const quantity = useShopper(({ household }) => household.checks.get(itemId)?.quantity);
-  const testID = quantity === undefined ? undefined : "check-quantity";
+  const quantity = useShopper(
+    ({ household }) => (household.checks.get(itemId) ?? FIRST_TERMS).quantity
+  );
+  const checked = useShopperSoon(({ household }) => household.checks.has(itemId));
   return (
-    <Label type="sheetTitle" testID={testID} maxScale={1.5}>
-      {quantity ?? FIRST_TERMS.quantity}
+    <Label type="sheetTitle" testID={checked ? "check-quantity" : undefined} maxScale={1.5}>
+      {quantity}
     </Label>
   );
 }

@@ -2,14 +2,13 @@ import { memo } from "react";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Label } from "@/components/Label";
-import { Later } from "@/components/Later";
 import { Row } from "@/components/Row";
 import { FIRST_TERMS } from "@/rules/checks";
 import { MAX_BOUGHT } from "@/rules/limits";
 import { formatCents, formatPrice, lineCents } from "@/rules/money";
 import { lastPriced } from "@/rules/prices";
 import { dotted } from "@/rules/wording";
-import { useCurrency, useItem, useShop, useShopper } from "@/store";
+import { useCurrency, useItem, useShop, useShopper, useShopperSoon } from "@/store";
 import { RADIUS, SIZE, SPACE, themed } from "@/theme";
 import { Thumb } from "../shared/Thumb";
 import { CheckQuantity } from "./CheckQuantity";
@@ -20,9 +19,10 @@ export const CheckRow = memo(function CheckRow({ itemId, narrow, metrics }: RowP
   const styles = useStyles();
   const currency = useCurrency();
   const item = useItem(itemId);
-  // A row that is about to land has no check yet, and getting one must not render it again.
-  const { quantity, unitPrice, shopId } = useShopper(
+  // The quantity answers a flick by itself, and the rest of the row follows.
+  const { quantity, unitPrice, shopId } = useShopperSoon(
     useShallow(({ household }) => {
+      // A row that is about to land has no check yet.
       const terms = household.checks.get(itemId) ?? FIRST_TERMS;
       return { quantity: terms.quantity, unitPrice: terms.unitPrice, shopId: terms.shopId };
     })
@@ -40,40 +40,37 @@ export const CheckRow = memo(function CheckRow({ itemId, narrow, metrics }: RowP
   const where = shop?.name ?? "No shop";
   const metaLines = metrics.stacked ? [price, dotted(total, where)] : [dotted(price, where)];
 
-  // The quantity answers a flick by itself, and the rest of the row follows.
   return (
-    <Later>
-      <FlickRow
-        itemId={itemId}
-        label={[item.name, `quantity ${quantity}`, price, total && `total ${total}`, where]
-          .filter(Boolean)
-          .join(", ")}
-        down={quantity < MAX_BOUGHT ? `Make it ${quantity + 1}` : `Stays ${MAX_BOUGHT}`}
-        up={quantity > 1 ? `Make it ${quantity - 1}` : "Remove"}
-      >
-        {!narrow && <Thumb name={item.name} imageUri={item.imageUri} />}
-        <View style={styles.text}>
-          <Row justify="space-between">
-            <Label type="tightTitle" numberOfLines={metrics.nameLines}>
-              {item.name}
+    <FlickRow
+      itemId={itemId}
+      label={[item.name, `quantity ${quantity}`, price, total && `total ${total}`, where]
+        .filter(Boolean)
+        .join(", ")}
+      down={quantity < MAX_BOUGHT ? `Make it ${quantity + 1}` : `Stays ${MAX_BOUGHT}`}
+      up={quantity > 1 ? `Make it ${quantity - 1}` : "Remove"}
+    >
+      {!narrow && <Thumb name={item.name} imageUri={item.imageUri} />}
+      <View style={styles.text}>
+        <Row justify="space-between">
+          <Label type="tightTitle" numberOfLines={metrics.nameLines}>
+            {item.name}
+          </Label>
+          {!metrics.stacked && total !== undefined && (
+            <Label type="strong" style={styles.total}>
+              {total}
             </Label>
-            {!metrics.stacked && total !== undefined && (
-              <Label type="strong" style={styles.total}>
-                {total}
-              </Label>
-            )}
-          </Row>
-          {metaLines.map((line, at) => (
-            <Label key={at} type="meta" color="secondary" numberOfLines={1}>
-              {line}
-            </Label>
-          ))}
-        </View>
-        <View style={styles.quantity}>
-          <CheckQuantity itemId={itemId} />
-        </View>
-      </FlickRow>
-    </Later>
+          )}
+        </Row>
+        {metaLines.map((line, at) => (
+          <Label key={at} type="meta" color="secondary" numberOfLines={1}>
+            {line}
+          </Label>
+        ))}
+      </View>
+      <View style={styles.quantity}>
+        <CheckQuantity itemId={itemId} />
+      </View>
+    </FlickRow>
   );
 });
 

@@ -9,7 +9,6 @@ import { CheckRow } from "./CheckRow";
 import type { Placement } from "./layout";
 import type { RowKind } from "./rowKind";
 import { Section } from "./Section";
-import { useSteadyOrder } from "./useSteadyOrder";
 
 const CHECK: RowKind = {
   name: "check",
@@ -17,6 +16,7 @@ const CHECK: RowKind = {
   Row: CheckRow,
   fedBy: "low",
   canGoUp: true,
+  leaves: false,
   flick(itemId, step) {
     haptics.flick();
     void actions.stepCheck(itemId, step);
@@ -25,8 +25,10 @@ const CHECK: RowKind = {
   open: goTo.checkEditor,
 };
 
-export const CheckSection = memo(function CheckSection(placement: Placement) {
-  const ids = useSteadyOrder();
+export const CheckSection = memo(function CheckSection({
+  ids,
+  ...placement
+}: Placement & { ids: readonly string[] }) {
   return (
     <Section
       {...placement}

@@ -2,6 +2,7 @@ import { type ReactNode, useContext } from "react";
 import { View } from "react-native";
 import { useCardStyles } from "@/components/Card";
 import { Label } from "@/components/Label";
+import { useShopper } from "@/store";
 import { RADIUS, SPACE, themed } from "@/theme";
 import { keyProps } from "./browserInput";
 import { SlotContext } from "./Slot";
@@ -21,8 +22,11 @@ export function FlickRow({ itemId, label, down, up, children }: Props) {
   const styles = useStyles();
   const { surface } = useCardStyles();
   const slot = useContext(SlotContext);
+  const checked = useShopper(({ household }) => household.checks.has(itemId));
   if (!slot) return null;
-  const { kind, present, active, armed } = slot;
+  const { kind, active, armed } = slot;
+  // A row that is about to come, or has just gone, is mounted but unseen.
+  const present = checked === (kind.name === "check");
   const perform: Record<string, (() => void) | undefined> = {
     activate: () => kind.open(itemId),
     down: () => kind.flick(itemId, 1),
@@ -33,9 +37,10 @@ export function FlickRow({ itemId, label, down, up, children }: Props) {
     <View
       testID={present ? `${kind.name}-row` : undefined}
       accessible
+      aria-hidden={!present}
       role="button"
       aria-label={label}
-      tabIndex={active ? 0 : -1}
+      tabIndex={active && present ? 0 : -1}
       accessibilityActions={[
         { name: "activate", label: "Open" },
         { name: "down", label: down },
@@ -44,7 +49,7 @@ export function FlickRow({ itemId, label, down, up, children }: Props) {
       onAccessibilityTap={perform.activate}
       onAccessibilityAction={({ nativeEvent }) => perform[nativeEvent.actionName]?.()}
       {...keyProps({ Enter: perform.activate, ArrowDown: perform.down, ArrowUp: perform.up })}
-      style={[surface, styles.row, armed !== 0 && styles.armed]}
+      style={[surface, styles.row, armed !== 0 && styles.armed, !present && styles.unseen]}
     >
       {children}
       {armed !== 0 && (
@@ -60,6 +65,7 @@ export function FlickRow({ itemId, label, down, up, children }: Props) {
 
 const useStyles = themed((colors) => ({
   row: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10, paddingHorizontal: 10 },
+  unseen: { opacity: 0 },
   armed: { borderColor: colors.accent, boxShadow: `0 4px 12px ${colors.shadow}` },
   // At the top edge, where the finger does not hide it.
   preview: {

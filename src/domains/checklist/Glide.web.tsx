@@ -1,12 +1,11 @@
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { MOTION } from "@/theme";
-import type { GlideProps } from "./Glide";
 
 /** The browser's own transitions, which Reanimated would set up again on every render. */
-export function Glide({ landing, style, ...rest }: GlideProps) {
+export function Glide({ style, ...rest }: ViewProps) {
   const moves = !useReducedMotion();
-  return <View style={[moves && motion.glide, moves && landing && motion.land, style]} {...rest} />;
+  return <View style={[moves && motion.glide, style]} {...rest} />;
 }
 
 const motion = StyleSheet.create({
@@ -14,9 +13,5 @@ const motion = StyleSheet.create({
     transitionProperty: "transform",
     transitionDuration: `${MOTION.quick}ms`,
     transitionTimingFunction: "ease-out",
-  } as ViewStyle,
-  land: {
-    animationKeyframes: [{ from: { opacity: MOTION.landOpacity } }],
-    animationDuration: `${MOTION.slow}ms`,
   } as ViewStyle,
 });

@@ -1,12 +1,22 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useMeasured } from "@/components/useMeasured";
 import { useStacked, useTextScale } from "@/theme";
 import { CheckFooter } from "./CheckFooter";
+import { CheckSection } from "./CheckSection";
 import { ClockNotice } from "./ClockNotice";
-import { holdsBoth, metricsFor, type SectionName } from "./layout";
+import {
+  holdsBoth,
+  landingOf,
+  metricsFor,
+  type Placement,
+  type SectionName,
+  shareRows,
+} from "./layout";
+import { LowSection } from "./LowSection";
 import { Receipt } from "./Receipt";
-import { Sections } from "./Sections";
+import { useLowList } from "./useLowList";
+import { useSteadyOrder } from "./useSteadyOrder";
 
 /** About what the full receipt takes at normal text size. */
 const RECEIPT_HEIGHT = 190;
@@ -22,9 +32,25 @@ export function HomeScreen() {
   );
   const [body, measureBody] = useMeasured();
   const [area, measureArea] = useMeasured();
-  const [chosen, expand] = useState<SectionName>();
-  // Deferred as the low list is, so that both sections resize in one frame.
-  const expanded = useDeferredValue(chosen);
+  const [expanded, setExpanded] = useState<SectionName>();
+  const low = useLowList();
+  const checkIds = useSteadyOrder();
+  const counts = { low: low.ids.length, check: checkIds.length };
+
+  const roomForBoth = holdsBoth(area.height, metrics);
+  const likelier = counts.low === 0 && counts.check > 0 ? "check" : "low";
+  const only = expanded ?? (roomForBoth ? undefined : likelier);
+  const rows = shareRows(area.height, metrics, counts, only);
+
+  const place = (name: SectionName): Placement => ({
+    rows: rows[name],
+    width: area.width,
+    fills: name === (only ?? "check"),
+    metrics,
+    expanded: only === name,
+    roomForBoth,
+    onExpand: setExpanded,
+  });
 
   return (
     <>
@@ -37,7 +63,14 @@ export function HomeScreen() {
         />
         <View testID="home-sections" style={styles.sections} onLayout={measureArea}>
           {area.width > 0 && (
-            <Sections {...area} metrics={metrics} expanded={expanded} onExpand={expand} />
+            <>
+              <LowSection list={low} {...place("low")} />
+              <CheckSection
+                ids={checkIds}
+                {...landingOf(area.height, metrics, counts, only)}
+                {...place("check")}
+              />
+            </>
           )}
         </View>
       </View>

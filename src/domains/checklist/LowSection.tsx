@@ -22,6 +22,7 @@ const LOW: RowKind = {
   title: "Low stock",
   Row: LowRow,
   canGoUp: false,
+  leaves: true,
   flick: (itemId) => void add([itemId]),
   open: goTo.stockSheet,
 };

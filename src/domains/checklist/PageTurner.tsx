@@ -4,7 +4,7 @@ import { IconButton } from "@/components/IconButton";
 import { LiveLabel } from "@/components/LiveLabel";
 import type { Paging } from "./usePaging";
 
-type Props = Omit<Paging, "isNew"> & { subject: string };
+type Props = Paging & { subject: string };
 
 export const PageTurner = memo(function PageTurner({ subject, page, count, showPage }: Props) {
   return (

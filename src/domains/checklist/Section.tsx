@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Later } from "@/components/Later";
-import { BAR_HEIGHT } from "./layout";
+import { BAR_HEIGHT, ROW_GAP } from "./layout";
 import { Pages } from "./Pages";
 import { SectionBar, type SectionBarProps } from "./SectionBar";
 import { usePaging } from "./usePaging";
@@ -12,30 +11,30 @@ interface Props extends SectionBarProps {
 }
 
 export function Section({ ids, empty, ...props }: Props) {
-  const { kind, rows, width, height, metrics } = props;
+  const { kind, rows, fills, metrics } = props;
   const paging = usePaging(ids, rows, kind.fedBy !== undefined);
   const bar = (
     <SectionBar {...props} paging={paging} oneLine={!metrics.stacked || ids.length === 0} />
   );
   if (rows === 0) return bar;
 
+  const height = metrics.headerHeight + rows * (metrics.rowHeight + ROW_GAP);
   return (
     <View
       role="region"
       aria-label={kind.title}
-      style={height === undefined ? styles.upper : { height }}
+      style={fills ? styles.grow : [styles.upper, { height }]}
     >
-      <Later>
-        {bar}
-        {ids.length === 0 && <View style={styles.empty}>{empty}</View>}
-      </Later>
-      <Pages kind={kind} ids={ids} perPage={rows} width={width} metrics={metrics} paging={paging} />
+      {bar}
+      {ids.length === 0 && <View style={styles.empty}>{empty}</View>}
+      <Pages {...props} ids={ids} paging={paging} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  grow: { flex: 1 },
   // A row that is pulled down passes over the next section's bar.
-  upper: { flex: 1, zIndex: 1 },
+  upper: { zIndex: 1 },
   empty: { ...StyleSheet.absoluteFill, top: BAR_HEIGHT },
 });

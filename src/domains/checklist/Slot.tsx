@@ -1,26 +1,15 @@
 import { createContext, memo, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { useShopper } from "@/store";
 import { Glide } from "./Glide";
 import { useHeld } from "./heldRow";
 import type { RowKind, RowProps } from "./rowKind";
 import type { Step } from "./swipes";
 import type { Pull } from "./useSectionGesture";
 
-export interface Place {
-  itemId: string;
-  /** On the page in view. Rows of other pages only peek in. */
-  active: boolean;
-  left: number;
-  top: number;
-  width: number;
-}
-
 interface SlotState {
   kind: RowKind;
-  /** False for a row that is mounted unseen, because it is about to come or has just gone. */
-  present: boolean;
+  /** On the page in view. Rows of other pages only peek in. */
   active: boolean;
   /** The step that letting go would take. */
   armed: Step;
@@ -28,9 +17,12 @@ interface SlotState {
 
 export const SlotContext = createContext<SlotState | undefined>(undefined);
 
-interface Props extends Place, RowProps {
-  kind: RowKind;
-  landing: boolean;
+interface Props extends Pick<SlotState, "kind" | "active">, RowProps {
+  left: number;
+  top: number;
+  /** Taken off `top` with no glide, to match the jump of a section that is about to grow. */
+  raise: number;
+  width: number;
   pull: Pull;
 }
 
@@ -39,13 +31,10 @@ const AT_REST = [{ translateY: 0 }];
 
 /** A row's place. Moving a row re-renders only this, not the row inside it. */
 export const Slot = memo(function Slot(props: Props) {
-  const { kind, left, top, width, landing, pull, itemId, narrow, metrics } = props;
-  const checked = useShopper(({ household }) => household.checks.has(itemId));
-  const present = checked === (kind.name === "check");
-  const active = present && props.active;
+  const { kind, active, left, top, raise, width, pull, itemId, narrow, metrics } = props;
   const step = useHeld(kind.name, (held) => (held.id === itemId ? held.step : undefined));
   const armed = step ?? 0;
-  const state = useMemo(() => ({ kind, present, active, armed }), [kind, present, active, armed]);
+  const state = useMemo(() => ({ kind, active, armed }), [kind, active, armed]);
   const pulled = useAnimatedStyle(() => ({
     transform: pull.id.get() === itemId ? [{ translateY: pull.offset.get() }] : AT_REST,
   }));
@@ -60,12 +49,15 @@ export const Slot = memo(function Slot(props: Props) {
   return (
     <Glide
       aria-hidden={!active}
-      landing={landing && present}
       style={[
         styles.slot,
         step !== undefined && styles.lifted,
-        !present && styles.unseen,
-        { left, width, height: metrics.rowHeight, transform: [{ translateY: top }] },
+        {
+          top: -raise,
+          width,
+          height: metrics.rowHeight,
+          transform: [{ translateX: left }, { translateY: top }],
+        },
       ]}
     >
       <SlotContext value={state}>{row}</SlotContext>
@@ -74,8 +66,7 @@ export const Slot = memo(function Slot(props: Props) {
 });
 
 const styles = StyleSheet.create({
-  slot: { position: "absolute", top: 0 },
+  slot: { position: "absolute", left: 0 },
   lifted: { zIndex: 1 },
-  unseen: { opacity: 0 },
   fill: { flex: 1 },
 });

@@ -8,13 +8,20 @@ export interface Metrics {
   headerHeight: number;
 }
 
+interface Landing {
+  /** The row's place on its page. */
+  landingRow: number;
+  /** How many rows higher the check will start. */
+  growth: number;
+}
+
 /** What Home decides for a section. */
-export interface Placement {
+export interface Placement extends Partial<Landing> {
   /** None folds the section into a bar. */
   rows: number;
   width: number;
-  /** The upper section has none, and takes what the lower one leaves. */
-  height?: number;
+  /** Whether the section takes the height that is left over. */
+  fills: boolean;
   metrics: Metrics;
   roomForBoth: boolean;
   expanded: boolean;
@@ -44,9 +51,6 @@ export function metricsFor(textScale: number, stacked: boolean, windowHeight: nu
 const rowsIn = (height: number, { rowHeight }: Metrics) =>
   Math.floor(height / (rowHeight + ROW_GAP));
 
-export const sectionHeight = (rows: number, { headerHeight, rowHeight }: Metrics): number =>
-  rows === 0 ? BAR_HEIGHT : headerHeight + rows * (rowHeight + ROW_GAP);
-
 export const holdsBoth = (height: number, metrics: Metrics): boolean =>
   rowsIn(height - 2 * metrics.headerHeight, metrics) >= 2;
 
@@ -70,4 +74,17 @@ export function shareRows(
   // Each may have half, and whatever the other does not need.
   const low = Math.min(lowNeeds, Math.max(half, total - checkNeeds));
   return { low, check: total - low };
+}
+
+/**
+ * Where the next flicked row will end up. It is painted there at once, and the check then grows or
+ * turns its page underneath it.
+ */
+export function landingOf(
+  ...[height, metrics, counts, only]: Parameters<typeof shareRows>
+): Landing {
+  const now = shareRows(height, metrics, counts, only);
+  const low = Math.max(0, counts.low - 1);
+  const next = shareRows(height, metrics, { low, check: counts.check + 1 }, only);
+  return { landingRow: counts.check % Math.max(1, next.check), growth: now.low - next.low };
 }

@@ -15,6 +15,8 @@ export interface RowKind {
   /** The section whose flicked rows land in this one, and are brought into view. */
   fedBy?: SectionName;
   canGoUp: boolean;
+  /** A flicked row always leaves, so it does not spring back. */
+  leaves: boolean;
   flick: (itemId: string, step: 1 | -1) => void;
   open: (itemId: string) => void;
 }

@@ -8,8 +8,8 @@ export type Step = -1 | 0 | 1;
 
 /** What a section has in view, as its gesture needs to know it. */
 export interface Board {
-  /** The rows of the page, top first. */
-  ids: readonly string[];
+  /** The places of the page, top first, and the row in each. */
+  ids: readonly (string | undefined)[];
   /** From one row to the next. */
   pitch: number;
   /** Where the rows start and end, across. */

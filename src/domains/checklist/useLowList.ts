@@ -1,12 +1,12 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { categoriesOf, inCategory } from "@/rules/overview";
-import { useShopper } from "@/store";
+import { useShopperSoon } from "@/store";
 import { lowLinesToCheck } from "@/store/selectors";
 
 /** The low items that are not on the check yet, soonest out first. */
 export function useLowList() {
   // A flicked row hides itself at once. The rest close up after it has landed on the check.
-  const lines = useDeferredValue(useShopper(lowLinesToCheck));
+  const lines = useShopperSoon(lowLinesToCheck);
   const [category, setCategory] = useState<string>();
   const list = useMemo(() => {
     const items = lines.map((line) => line.item);

@@ -11,11 +11,11 @@ function firstAdded(before: readonly string[], after: readonly string[]): number
  */
 export function usePaging(ids: readonly string[], perPage: number, followNew: boolean) {
   const size = Math.max(1, perPage);
-  const [seen, setSeen] = useState(() => ({ ids, size, anchor: 0, oldIds: new Set(ids) }));
+  const [seen, setSeen] = useState({ ids, size, anchor: 0 });
   if (seen.ids !== ids) {
     const added = followNew ? firstAdded(seen.ids, ids) : -1;
     const anchor = added >= 0 ? added : Math.min(seen.anchor, Math.max(0, ids.length - 1));
-    setSeen({ ids, size, anchor, oldIds: new Set(ids.filter((id) => seen.oldIds.has(id))) });
+    setSeen({ ids, size, anchor });
   } else if (seen.size !== size) setSeen({ ...seen, size });
 
   const count = Math.max(1, Math.ceil(ids.length / size));
@@ -27,7 +27,6 @@ export function usePaging(ids: readonly string[], perPage: number, followNew: bo
     page: Math.min(count - 1, Math.floor(seen.anchor / size)),
     count,
     showPage,
-    isNew: (id: string) => followNew && !seen.oldIds.has(id),
   };
 }
 

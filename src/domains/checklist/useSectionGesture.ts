@@ -1,7 +1,7 @@
-import { useEffect, useLayoutEffect, useMemo } from "react";
+import { startTransition, useEffect, useLayoutEffect, useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { Easing, type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 import { isStrayTap } from "@/components/doubleTap";
 import { MOTION } from "@/theme";
 import { holdRow, releaseRow } from "./heldRow";
@@ -26,19 +26,25 @@ export interface Pull {
  * and it counts only if it ends along that axis too, so it can never do both.
  */
 export function useSectionGesture(
-  { name, canGoUp, flick, open }: RowKind,
+  { name, canGoUp, leaves, flick, open }: RowKind,
   inView: Board,
   showPage: (page: number) => void
 ) {
   const start = useSharedValue({ x: 0, y: 0, rowTop: 0, id: "" });
   const owner = useSharedValue<"row" | "pages" | undefined>(undefined);
-  const shownStep = useSharedValue<Step>(0);
+  const shownStep = useSharedValue<Step | undefined>(undefined);
   const pulledId = useSharedValue<string | undefined>(undefined);
   const offset = useSharedValue(0);
   const pageOffset = useSharedValue(0);
   // A shared value, so that a change of rows does not rebuild the gesture.
   const board = useSharedValue(inView);
-  useLayoutEffect(() => board.set(inView), [board, inView]);
+  useLayoutEffect(() => {
+    board.set(inView);
+    // A row that left while pulled must be in its place if it comes back.
+    scheduleOnUI(() => {
+      if (owner.get() !== "row") offset.set(0);
+    });
+  }, [board, inView, owner, offset]);
   // Dragged pages wait for the turn to render, and then both move as one.
   useLayoutEffect(
     () => pageOffset.set(withTiming(0, RETURN)),
@@ -47,12 +53,15 @@ export function useSectionGesture(
   useEffect(() => () => releaseRow(name), [name]);
 
   const gesture = useMemo(() => {
-    function hold(id: string, step: Step) {
-      holdRow({ section: name, id, step });
+    function hold(id: string, step?: Step) {
+      startTransition(() => holdRow({ section: name, id, step }));
     }
     function finish(id: string, step: Step) {
-      releaseRow(name);
-      if (step !== 0) flick(id, step);
+      // Only the flicked row reads the store urgently. The rest of Home follows once it is painted.
+      startTransition(() => {
+        if (step !== 0) flick(id, step);
+        releaseRow(name);
+      });
     }
     // Measured from the first touch, because a pan's own translation starts only at activation.
     const travelOf = (event: { absoluteX: number; absoluteY: number }) => {
@@ -70,7 +79,7 @@ export function useSectionGesture(
         const rowTop = absoluteY - (y % board.get().pitch);
         const id = rowAt(board.get(), x, y) ?? "";
         start.set({ x: absoluteX, y: absoluteY, rowTop, id });
-        if (id !== "") scheduleOnRN(hold, id, 0);
+        if (id !== "") scheduleOnRN(hold, id);
       })
       .onStart((event) => {
         const { id, y } = start.get();
@@ -102,15 +111,17 @@ export function useSectionGesture(
           if (to === page) pageOffset.set(withTiming(0, RETURN));
           else scheduleOnRN(showPage, to);
         } else if (owner.get() === "row") {
-          // Half of the way back at once, so that a rapid next flick finds the row in its place.
-          offset.set(offset.get() / 2);
-          offset.set(withTiming(0, RETURN));
           if (finished && upright) step = flickStep(dy, event.velocityY, canGoUp);
           if (step !== 0) noteFlick(name + id, rowTop, board.get().pitch);
+          if (step === 0 || !leaves) {
+            // Half of the way back at once, so that a rapid next flick finds the row in its place.
+            offset.set(offset.get() / 2);
+            offset.set(withTiming(0, RETURN));
+          }
         }
         scheduleOnRN(finish, id, step);
         owner.set(undefined);
-        shownStep.set(0);
+        shownStep.set(undefined);
       });
 
     const tap = Gesture.Tap()
@@ -126,6 +137,7 @@ export function useSectionGesture(
   }, [
     name,
     canGoUp,
+    leaves,
     flick,
     open,
     board,

@@ -1,6 +1,5 @@
-import { useState } from "react";
 import { orderedChecks } from "@/rules/checkList";
-import { useShopper } from "@/store";
+import { useShopperSoon } from "@/store";
 import type { ShopperState, Undo } from "@/store/state";
 
 const choosesShop = (action: Undo | undefined) =>
@@ -34,7 +33,4 @@ function steadyOrder() {
  * The checks' item ids in the chosen order. A shop found by location can arrive in mid-flick, so
  * rows are re-sorted only when the shopper has done something other than change a quantity.
  */
-export function useSteadyOrder(): readonly string[] {
-  const [select] = useState(steadyOrder);
-  return useShopper(select);
-}
+export const useSteadyOrder = (): readonly string[] => useShopperSoon(steadyOrder());

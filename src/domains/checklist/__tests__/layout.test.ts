@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { BAR_HEIGHT, holdsBoth, metricsFor, ROW_GAP, shareRows } from "../layout";
+import { BAR_HEIGHT, holdsBoth, landingOf, metricsFor, ROW_GAP, shareRows } from "../layout";
 
 const NORMAL = metricsFor(1, false, 844);
 const heightOf = (rows, metrics) => rows * (metrics.rowHeight + ROW_GAP);
@@ -37,6 +37,16 @@ describe("sharing the height", () => {
   ])("%s", (_, rows, counts, expected) => {
     expect(shareRows(roomFor(rows), NORMAL, counts, undefined)).toEqual(expected);
   });
+});
+
+test.each([
+  ["the first row has the first place", { low: 20, check: 0 }, { landingRow: 0, growth: 0 }],
+  ["a third row makes the check grow", { low: 20, check: 2 }, { landingRow: 2, growth: 1 }],
+  ["a full check turns its page", { low: 20, check: 4 }, { landingRow: 0, growth: 0 }],
+  ["a shorter low list gives up a row", { low: 3, check: 6 }, { landingRow: 0, growth: 1 }],
+  ["the last low row leaves its room", { low: 1, check: 3 }, { landingRow: 3, growth: 0 }],
+])("landing: %s", (_, counts, expected) => {
+  expect(landingOf(roomFor(8), NORMAL, counts, undefined)).toEqual(expected);
 });
 
 describe("on any screen", () => {

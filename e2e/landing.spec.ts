@@ -1,0 +1,79 @@
+import { backup, check, item, numbered } from "./support/backups";
+import { expect, test } from "./support/test";
+import { centreOf } from "./support/touch";
+
+const NAMES = numbered(12);
+const allLow = () => backup({ items: NAMES.map((name) => item(name)) });
+
+/** Runs in the page. Gives the named check row's box in every frame after the next release. */
+function filmRow(name) {
+  const frames = [];
+  const done = new Promise((resolve) => {
+    function shoot() {
+      const row = document.querySelector(`[data-testid="check-row"][aria-label^="${name},"]`);
+      const seen = row?.checkVisibility({ opacityProperty: true });
+      frames.push(seen ? row.getBoundingClientRect().toJSON() : null);
+      if (frames.length < 30) requestAnimationFrame(shoot);
+      else resolve(frames);
+    }
+    addEventListener("pointerup", () => requestAnimationFrame(shoot), { once: true });
+  });
+  return { done };
+}
+
+test("a flicked row shows at its place in the first frame, and stays there", async ({
+  app,
+  page,
+}) => {
+  await app.open(allLow());
+  // Twelve rows take the check through filling, growing and turning its page.
+  for (const name of NAMES) {
+    const film = await page.evaluateHandle(filmRow, name);
+    await app.flickDown(app.row("low", name));
+    const frames = await film.evaluate(({ done }) => done);
+    await app.settle();
+    const rest = await app.row("check", name).boundingBox();
+    const strays = frames.filter(
+      (box) => !box || Math.abs(box.x - rest.x) > 1 || Math.abs(box.y - rest.y) > rest.height / 2
+    );
+    expect(strays, name).toEqual([]);
+  }
+});
+
+test("a row takes a flick as soon as it shows", async ({ app }) => {
+  await app.open(allLow());
+  for (const name of NAMES) {
+    await app.flickDown(app.row("low", name));
+    await app.flickDown(app.row("check", name));
+    await app.settle();
+  }
+  const { checks } = await app.backUp();
+  expect(checks.map(({ quantity }) => quantity)).toEqual(NAMES.map(() => 2));
+});
+
+test("a low row that is held and put back leaves no trace on the check", async ({ app, page }) => {
+  await app.open({ ...allLow(), checks: [check("Item 11"), check("Item 12")] });
+  const checkList = page.getByRole("region", { name: "Purchase check" });
+  const before = await checkList.ariaSnapshot();
+  const spot = await centreOf(app.row("low", "Item 01"));
+  await app.drag(spot, 0, 40);
+  await expect(app.id("flick-preview")).toHaveText("Add to check");
+  expect(await checkList.ariaSnapshot()).toBe(before);
+  await expect(app.id("check-quantity")).toHaveCount(2);
+
+  for (const dy of [20, 4, 2]) await app.moveTo({ ...spot, y: spot.y + dy });
+  await app.lift();
+  await expect(checkList).not.toContainText("Item 01");
+  await app.flickDown(app.row("check", "Item 12"));
+  await expect(app.id("check-quantity")).toHaveText(["1", "2"]);
+});
+
+test("Undo puts a flicked row back exactly where it was", async ({ app }) => {
+  await app.open(allLow());
+  const row = app.row("low", "Item 02");
+  const before = await row.boundingBox();
+  await app.flickDown(row);
+  await app.id("toast-undo").tap();
+  await expect.poll(() => row.boundingBox()).toEqual(before);
+  await expect(app.id("check-row")).toHaveCount(0);
+});

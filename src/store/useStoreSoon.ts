@@ -1,0 +1,22 @@
+import { useEffect, useRef, useState } from "react";
+import type { StoreApi } from "zustand";
+
+/**
+ * Like `useStore`, which always renders at once, except that a change made inside `startTransition`
+ * renders after the next paint. The first render's selector is the one used.
+ */
+export function useStoreSoon<State, T>(store: StoreApi<State>, select: (state: State) => T): T {
+  const [first] = useState(() => ({ select, value: select(store.getState()) }));
+  const [value, setValue] = useState(first.value);
+  const latest = useRef(first.value);
+  useEffect(() => {
+    function follow(state: State) {
+      const next = first.select(state);
+      if (next !== latest.current) setValue(next);
+      latest.current = next;
+    }
+    follow(store.getState());
+    return store.subscribe(follow);
+  }, [store, first]);
+  return value;
+}
