@@ -83,6 +83,13 @@ test("Undo answers a tap 50 ms after a flick", async ({ app, page }) => {
   await app.tapAt(undo);
   await expect(app.id("toast")).toHaveText("Undone: Item 02: 2");
   await expect(quantityOf(app, "Item 02")).toHaveText("1");
+
+  // This time the flick has to bring the button back.
+  await app.settle();
+  await app.swipe(await centreOf(app.row("check", "Item 03")), 0, 120, 3);
+  await page.waitForTimeout(50);
+  await app.tapAt(undo);
+  await expect(app.id("toast")).toHaveText("Undone: Item 03: 2");
 });
 
 test("the row follows the finger, says what release will do, and can be put back", async ({

@@ -3,20 +3,24 @@ import { View, type ViewStyle } from "react-native";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { Toast } from "@/components/Toast";
-import { actions, useShopper, useShopperSoon } from "@/store";
+import { actions } from "@/store";
 import { goTo } from "./navigation";
-
-interface Props {
-  style: ViewStyle;
-  errorStyle?: ViewStyle;
-}
+import { useNotice } from "./useNotice";
 
 const undo = () => void actions.undo();
 const dismiss = () => actions.notify(undefined);
 
-function LatestNotice({ style, errorStyle = style }: Props) {
-  const notice = useShopperSoon((state) => state.notice);
-  if (!notice) return null;
+/** The store's notice. Every screen has a place for it, and the one in front shows it. */
+export function NoticeToast({
+  style,
+  errorStyle = style,
+}: {
+  style: ViewStyle;
+  errorStyle?: ViewStyle;
+}) {
+  const notice = useNotice();
+  const inFront = useIsFocused();
+  if (!notice || !inFront) return null;
 
   const { message, isError, undoable, correctItemId, held } = notice;
   function correctStock() {
@@ -38,15 +42,4 @@ function LatestNotice({ style, errorStyle = style }: Props) {
       </Toast>
     </View>
   );
-}
-
-/** The store's notice. Every screen has a place for it, and the one in front shows it. */
-export function NoticeToast(props: Props) {
-  // New words can wait a frame. New buttons cannot, as Undo may be tapped at once.
-  const buttons = useShopper(
-    ({ notice }) =>
-      notice && JSON.stringify([notice.isError, notice.undoable, notice.correctItemId])
-  );
-  const inFront = useIsFocused();
-  return buttons && inFront ? <LatestNotice key={buttons} {...props} /> : null;
 }
