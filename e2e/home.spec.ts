@@ -155,11 +155,14 @@ test("dates from a wrong clock can be brought back", async ({ app }) => {
   });
 });
 
-test("a stray tap outside the editor does not lose a typed price", async ({ app }) => {
+test("neither Escape nor a stray tap outside the editor loses a typed price", async ({ app }) => {
   await app.open(backup({ checks: [check("Rice")] }));
   await app.id("check-row").tap();
   await app.id("field-unitPrice").fill("2.50");
   await app.tapAt({ x: 195, y: 80 });
+  await app.button("Keep editing").tap();
+  await app.settle();
+  await app.page.keyboard.press("Escape");
   await app.button("Keep editing").tap();
   await app.save();
   await expect(app.id("check-total")).toHaveText("$2.50");

@@ -14,7 +14,8 @@ import {
   type,
   wait,
 } from "./support/app";
-import { drag, flickDown, flickUp } from "./support/gestures";
+import { pressBack } from "./support/backButton";
+import { drag, flickDown, flickUp, tap } from "./support/gestures";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync, notificationAsync } from "expo-haptics";
@@ -108,6 +109,23 @@ describe("flicks", () => {
     expect(byAdding.filter((name) => name.startsWith("Checked"))).toEqual(checked.slice(24));
     rendered.mockRestore();
   });
+});
+
+test("Android's Back closes an untouched editor, and asks before it drops a typed price", async () => {
+  await launch(backup({ checks: [check("Rice")] }));
+  await tap("check-Rice");
+  await pressBack();
+  expect(screen).toHavePathname("/");
+
+  await tap("check-Rice");
+  await type("unitPrice", "2.50");
+  await pressBack();
+  await press("dialog-cancel");
+  expect(screen.getByTestId("field-unitPrice")).toHaveDisplayValue("2.50");
+  await pressBack();
+  await press("dialog-confirm");
+  expect(screen).toHavePathname("/");
+  expect(screen.getByTestId("check-total")).toHaveTextContent("1 unpriced");
 });
 
 describe("without gestures", () => {

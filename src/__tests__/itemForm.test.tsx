@@ -1,21 +1,10 @@
 import { backup, launch, openTab, press, shown, type, wait } from "./support/app";
-import { act, screen } from "@testing-library/react-native";
+import { pressBack } from "./support/backButton";
+import { screen } from "@testing-library/react-native";
 import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker";
-import { AccessibilityInfo, BackHandler, Keyboard, Linking } from "react-native";
-
-const backListeners = new Set();
-
-/** Android's back button, which asks the newest listener first. */
-async function pressBack() {
-  act(() => void [...backListeners].reverse().some((listener) => listener()));
-  await wait();
-}
+import { AccessibilityInfo, Keyboard, Linking } from "react-native";
 
 beforeEach(async () => {
-  jest.spyOn(BackHandler, "addEventListener").mockImplementation((_, listener) => {
-    backListeners.add(listener);
-    return { remove: () => backListeners.delete(listener) };
-  });
   await launch(backup());
   await openTab("items");
   await press("item-row");
