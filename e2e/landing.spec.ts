@@ -3,7 +3,12 @@ import { expect, test } from "./support/test";
 import { centreOf } from "./support/touch";
 
 const NAMES = numbered(12);
-const allLow = () => backup({ items: NAMES.map((name) => item(name)) });
+const CATEGORIES = ["Pantry", "Dairy", "Bathroom"];
+const allLow = (settings = {}) =>
+  backup({
+    items: NAMES.map((name, at) => item(name, { category: CATEGORIES[at % 3] })),
+    settings,
+  });
 
 /** Runs in the page. Gives the named check row's box in every frame after the next release. */
 function filmRow(name) {
@@ -21,24 +26,26 @@ function filmRow(name) {
   return { done };
 }
 
-test("a flicked row shows at its place in the first frame, and stays there", async ({
-  app,
-  page,
-}) => {
-  await app.open(allLow());
-  // Twelve rows take the check through filling, growing and turning its page.
-  for (const name of NAMES) {
-    const film = await page.evaluateHandle(filmRow, name);
-    await app.flickDown(app.row("low", name));
-    const frames = await film.evaluate(({ done }) => done);
-    await app.settle();
-    const rest = await app.row("check", name).boundingBox();
-    const strays = frames.filter(
-      (box) => !box || Math.abs(box.x - rest.x) > 1 || Math.abs(box.y - rest.y) > rest.height / 2
-    );
-    expect(strays, name).toEqual([]);
-  }
-});
+for (const checkOrder of ["added", "category"]) {
+  test(`ordered by ${checkOrder}, a flicked row is in its place from the first frame`, async ({
+    app,
+    page,
+  }) => {
+    await app.open(allLow({ checkOrder }));
+    // Twelve rows take the check through filling, growing and turning its page.
+    for (const name of NAMES) {
+      const film = await page.evaluateHandle(filmRow, name);
+      await app.flickDown(app.row("low", name));
+      const frames = await film.evaluate(({ done }) => done);
+      await app.settle();
+      const rest = await app.row("check", name).boundingBox();
+      const strays = frames.filter(
+        (box) => !box || Math.abs(box.x - rest.x) > 1 || Math.abs(box.y - rest.y) > rest.height / 2
+      );
+      expect(strays, name).toEqual([]);
+    }
+  });
+}
 
 test("a row takes a flick as soon as it shows", async ({ app }) => {
   await app.open(allLow());
@@ -65,6 +72,24 @@ test("a low row that is held and put back leaves no trace on the check", async (
   await app.lift();
   await expect(checkList).not.toContainText("Item 01");
   await app.flickDown(app.row("check", "Item 12"));
+  await expect(app.id("check-quantity")).toHaveText(["1", "2"]);
+});
+
+test("a thumb resting on a low row keeps no check row from being flicked", async ({
+  app,
+  page,
+}) => {
+  await app.open({ ...allLow(), checks: [check("Item 11"), check("Item 12")] });
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const thumb = { id: 0, ...(await centreOf(app.row("low", "Item 01"))) };
+  // The thumb's own row would land on this one.
+  const finger = { id: 1, ...(await centreOf(app.row("check", "Item 12"))) };
+  await touch("touchStart", thumb);
+  await touch("touchStart", thumb, finger);
+  for (const dy of [15, 30, 45]) await touch("touchMove", thumb, { ...finger, y: finger.y + dy });
+  await touch("touchEnd");
   await expect(app.id("check-quantity")).toHaveText(["1", "2"]);
 });
 

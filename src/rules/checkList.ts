@@ -5,22 +5,34 @@ import { compareNames } from "./names";
 import { describeAmount, dotted } from "./wording";
 
 type Listed = Pick<Household, "checks" | "items" | "shops">;
+type Grouped = Pick<PurchaseCheck, "itemId" | "shopId">;
 
-const shopNameOf = ({ shops }: Listed, check: PurchaseCheck) =>
+const shopNameOf = ({ shops }: Listed, check: Grouped) =>
   check.shopId === undefined ? undefined : shops.get(check.shopId)?.name;
 
+function groupOf(household: Listed, order: CheckOrder | undefined, check: Grouped): string {
+  if (order === "shop") return shopNameOf(household, check) ?? "";
+  return order === "category" ? (household.items.get(check.itemId)?.category ?? "") : "";
+}
+
 /** Rows with no shop, or no category, come last. */
-export function orderedChecks(household: Listed, order: CheckOrder = "added"): PurchaseCheck[] {
-  const checks = inOrderAdded(household.checks);
-  if (order === "added") return checks;
-  const groupOf = (check: PurchaseCheck) =>
-    (order === "shop"
-      ? shopNameOf(household, check)
-      : household.items.get(check.itemId)?.category) ?? "";
-  return checks
-    .map((check) => ({ check, group: groupOf(check) }))
-    .sort((a, b) => Number(!a.group) - Number(!b.group) || compareNames(a.group, b.group))
+const compareGroups = (a: string, b: string) =>
+  a === b ? 0 : Number(!a) - Number(!b) || compareNames(a, b);
+
+export const orderedChecks = (household: Listed, order?: CheckOrder): PurchaseCheck[] =>
+  inOrderAdded(household.checks)
+    .map((check) => ({ check, group: groupOf(household, order, check) }))
+    .sort((a, b) => compareGroups(a.group, b.group))
     .map(({ check }) => check);
+
+/** Where an item comes in the chosen order when it is the latest to be put on the check. */
+export function placeOnCheck(household: Household, itemId: string): number {
+  const { checkOrder } = household.settings;
+  const own = groupOf(household, checkOrder, { itemId });
+  return [...household.checks.values()].filter(
+    (check) =>
+      check.itemId !== itemId && compareGroups(groupOf(household, checkOrder, check), own) <= 0
+  ).length;
 }
 
 export function checkListText(household: Household): string {

@@ -9,7 +9,7 @@ import type { RowKind } from "./rowKind";
 import { Slot } from "./Slot";
 import { SwipeArea } from "./SwipeArea";
 import type { Board } from "./swipes";
-import { useArrivingId } from "./useArrivingId";
+import { useArrival } from "./useArrival";
 import type { Paging } from "./usePaging";
 import { useSectionGesture } from "./useSectionGesture";
 
@@ -26,26 +26,26 @@ interface Props extends Placement {
 
 /** Rows on pages that turn sideways. Only the page in view and its neighbours are mounted. */
 export function Pages(props: Props) {
-  const { kind, ids, rows, width, metrics, paging, landingRow = 0, growth = 0 } = props;
+  const { kind, ids, rows, width, metrics, paging, nextRows = rows, growth = 0 } = props;
   const { page, count, showPage } = paging;
   const rowWidth = width - 2 * SPACE.md - (count > 1 ? PEEK : 0);
   const stride = rowWidth + ROW_GAP;
   const pitch = metrics.rowHeight + ROW_GAP;
-  const arrivingId = useArrivingId(kind, ids);
+  const arrival = useArrival(kind, ids);
+  const landingRow = (arrival?.index ?? 0) % nextRows;
   const drop = useReducedMotion() ? 0 : DROP;
 
   const inView = useMemo(
     (): Board => ({
-      ids: Array.from({ length: rows }, (_, row) =>
-        row === landingRow - growth && arrivingId ? arrivingId : ids[page * rows + row]
-      ),
+      ids: ids.slice(page * rows, (page + 1) * rows),
+      arrival: arrival && { id: arrival.itemId, row: landingRow - growth },
       pitch,
       left: SPACE.md,
       right: SPACE.md + rowWidth,
       page,
       pageCount: count,
     }),
-    [ids, arrivingId, landingRow, growth, page, rows, pitch, rowWidth, count]
+    [ids, arrival, landingRow, growth, page, rows, pitch, rowWidth, count]
   );
   const { gesture, pull, pageOffset } = useSectionGesture(kind, inView, showPage);
 
@@ -54,14 +54,14 @@ export function Pages(props: Props) {
   // The rows in view never wait for those beside them to mount.
   const mounted = useDeferredValue<readonly string[]>(near, NONE);
 
-  const slot = (itemId: string, itsPage: number, row: number, raisedRows = 0) => (
+  const slot = (itemId: string, itsPage: number, row: number, raise?: number) => (
     <Slot
       key={itemId}
       kind={kind}
       itemId={itemId}
       left={SPACE.md + itsPage * stride}
       top={row * pitch}
-      raise={raisedRows * pitch}
+      raise={raise}
       width={rowWidth}
       narrow={metrics.stacked || width < NARROW_WIDTH}
       metrics={metrics}
@@ -73,10 +73,10 @@ export function Pages(props: Props) {
     const itsPage = Math.floor((first + at) / rows);
     return itsPage === page || mounted.includes(itemId) ? slot(itemId, itsPage, at % rows) : [];
   });
-  if (arrivingId) slots.push(slot(arrivingId, page, landingRow - drop, growth));
+  if (arrival) slots.push(slot(arrival.itemId, page, landingRow - drop, growth * pitch));
 
   return (
-    <SwipeArea gesture={gesture} pageOffset={pageOffset} idle={slots.length === 0}>
+    <SwipeArea gesture={gesture} pageOffset={pageOffset} idle={ids.length === 0 && !arrival}>
       {/* React holds the page's place: Reanimated can forget one while the app is paused. */}
       <Glide
         style={[

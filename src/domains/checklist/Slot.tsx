@@ -20,8 +20,8 @@ export const SlotContext = createContext<SlotState | undefined>(undefined);
 interface Props extends Pick<SlotState, "kind" | "active">, RowProps {
   left: number;
   top: number;
-  /** Taken off `top` with no glide, to match the jump of a section that is about to grow. */
-  raise: number;
+  /** Given to an arriving row. It comes off `top` with no glide, as the section will grow with none. */
+  raise?: number;
   width: number;
   pull: Pull;
 }
@@ -52,8 +52,8 @@ export const Slot = memo(function Slot(props: Props) {
       style={[
         styles.slot,
         step !== undefined && styles.lifted,
+        raise !== undefined && [styles.arriving, { top: -raise }],
         {
-          top: -raise,
           width,
           height: metrics.rowHeight,
           transform: [{ translateX: left }, { translateY: top }],
@@ -66,7 +66,8 @@ export const Slot = memo(function Slot(props: Props) {
 });
 
 const styles = StyleSheet.create({
-  slot: { position: "absolute", left: 0 },
+  slot: { position: "absolute", top: 0, left: 0 },
+  arriving: { pointerEvents: "none" },
   lifted: { zIndex: 1 },
   fill: { flex: 1 },
 });

@@ -8,10 +8,10 @@ export interface Metrics {
   headerHeight: number;
 }
 
+/** The check as it will be once one more row has landed. */
 interface Landing {
-  /** The row's place on its page. */
-  landingRow: number;
-  /** How many rows higher the check will start. */
+  nextRows: number;
+  /** How many rows higher it will start. */
   growth: number;
 }
 
@@ -76,15 +76,12 @@ export function shareRows(
   return { low, check: total - low };
 }
 
-/**
- * Where the next flicked row will end up. It is painted there at once, and the check then grows or
- * turns its page underneath it.
- */
+/** A flicked row is painted where it will end up, and the check then grows or turns under it. */
 export function landingOf(
   ...[height, metrics, counts, only]: Parameters<typeof shareRows>
 ): Landing {
   const now = shareRows(height, metrics, counts, only);
   const low = Math.max(0, counts.low - 1);
   const next = shareRows(height, metrics, { low, check: counts.check + 1 }, only);
-  return { landingRow: counts.check % Math.max(1, next.check), growth: now.low - next.low };
+  return { nextRows: next.check, growth: now.low - next.low };
 }

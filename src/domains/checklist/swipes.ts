@@ -8,8 +8,10 @@ export type Step = -1 | 0 | 1;
 
 /** What a section has in view, as its gesture needs to know it. */
 export interface Board {
-  /** The places of the page, top first, and the row in each. */
-  ids: readonly (string | undefined)[];
+  /** The rows of the page, top first. */
+  ids: readonly string[];
+  /** A row that lies over this place from the moment it is flicked until it joins them. */
+  arrival?: { id: string; row: number };
   /** From one row to the next. */
   pitch: number;
   /** Where the rows start and end, across. */
@@ -45,7 +47,10 @@ export function pageAfter(board: Board, travel: number, speed: number): number {
 }
 
 /** The gap under a row counts as part of it. */
-export function rowAt({ ids, pitch, left, right }: Board, x: number, y: number) {
+export function rowAt(board: Board, x: number, y: number, flickedId?: string) {
   "worklet";
-  return x >= left && x <= right ? ids[Math.floor(y / pitch)] : undefined;
+  const { ids, arrival, pitch, left, right } = board;
+  if (x < left || x > right) return undefined;
+  const row = Math.floor(y / pitch);
+  return arrival?.row === row && arrival.id === flickedId ? arrival.id : ids[row];
 }

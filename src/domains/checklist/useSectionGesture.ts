@@ -6,7 +6,7 @@ import { isStrayTap } from "@/components/doubleTap";
 import { MOTION } from "@/theme";
 import { holdRow, releaseRow } from "./heldRow";
 import type { RowKind } from "./rowKind";
-import { isSettling, noteFlick } from "./settling";
+import { isSettling, justFlickedId, noteFlick } from "./settling";
 import { type Board, flickStep, hasPageToward, pageAfter, rowAt, SLOP, type Step } from "./swipes";
 
 /** How far a row can be pulled from its place. */
@@ -77,14 +77,14 @@ export function useSectionGesture(
       .maxPointers(1)
       .onBegin(({ x, y, absoluteX, absoluteY }) => {
         const rowTop = absoluteY - (y % board.get().pitch);
-        const id = rowAt(board.get(), x, y) ?? "";
+        const id = rowAt(board.get(), x, y, justFlickedId()) ?? "";
         start.set({ x: absoluteX, y: absoluteY, rowTop, id });
         if (id !== "") scheduleOnRN(hold, id);
       })
       .onStart((event) => {
         const { id, y } = start.get();
         if (!travelOf(event).upright) owner.set("pages");
-        else if (id !== "" && !isSettling(name + id, y)) {
+        else if (id !== "" && !isSettling(name, id, y)) {
           owner.set("row");
           offset.set(0);
           pulledId.set(id);
@@ -112,7 +112,7 @@ export function useSectionGesture(
           else scheduleOnRN(showPage, to);
         } else if (owner.get() === "row") {
           if (finished && upright) step = flickStep(dy, event.velocityY, canGoUp);
-          if (step !== 0) noteFlick(name + id, rowTop, board.get().pitch);
+          if (step !== 0) noteFlick(name, id, rowTop, board.get().pitch);
           if (step === 0 || !leaves) {
             // Half of the way back at once, so that a rapid next flick finds the row in its place.
             offset.set(offset.get() / 2);
@@ -130,7 +130,7 @@ export function useSectionGesture(
       .maxDuration(1000)
       .runOnJS(true)
       .onEnd(({ x, y, absoluteX: pageX, absoluteY: pageY }, finished) => {
-        const id = rowAt(board.get(), x, y);
+        const id = rowAt(board.get(), x, y, justFlickedId());
         if (finished && id && !isStrayTap(name + id, { pageX, pageY })) open(id);
       });
     return Gesture.Exclusive(pan, tap);

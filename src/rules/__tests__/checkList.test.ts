@@ -1,4 +1,5 @@
-import { checkListText, orderedChecks } from "../checkList";
+import fc from "fast-check";
+import { checkListText, orderedChecks, placeOnCheck } from "../checkList";
 import { aCheck, aHousehold, anItem, aShop } from "./support";
 
 const documents = {
@@ -39,4 +40,28 @@ it("writes the list as text in the chosen order", () => {
 
 it("gives no total when nothing has a price", () => {
   expect(checkListText(aHousehold({ checks: [aCheck()] }))).toBe("Purchase check\n- Rice: 1 bag");
+});
+
+it("tells an added item's place in any order, both before and after it is added", () => {
+  const anyRow = fc.record({
+    category: fc.constantFrom(undefined, "Dairy", "dairy", "Pantry"),
+    shopId: fc.constantFrom(undefined, "corner", "depot"),
+  });
+  const anyOrder = fc.constantFrom(undefined, "added", "shop", "category");
+  fc.assert(
+    fc.property(fc.array(anyRow), anyRow, anyOrder, (rows, added, checkOrder) => {
+      const itemId = `item${rows.length}`;
+      const items = [...rows, added].map(({ category }, at) =>
+        anItem({ id: `item${at}`, category })
+      );
+      const checks = [...rows, {}].map(({ shopId }, at) =>
+        aCheck({ itemId: `item${at}`, sequence: at + 1, shopId })
+      );
+      const [before, after] = [checks.slice(0, -1), checks].map((open) =>
+        aHousehold({ ...documents, items, checks: open, settings: { checkOrder } })
+      );
+      const place = orderedChecks(after, checkOrder).findIndex((check) => check.itemId === itemId);
+      expect([placeOnCheck(before, itemId), placeOnCheck(after, itemId)]).toEqual([place, place]);
+    })
+  );
 });

@@ -40,11 +40,11 @@ describe("sharing the height", () => {
 });
 
 test.each([
-  ["the first row has the first place", { low: 20, check: 0 }, { landingRow: 0, growth: 0 }],
-  ["a third row makes the check grow", { low: 20, check: 2 }, { landingRow: 2, growth: 1 }],
-  ["a full check turns its page", { low: 20, check: 4 }, { landingRow: 0, growth: 0 }],
-  ["a shorter low list gives up a row", { low: 3, check: 6 }, { landingRow: 0, growth: 1 }],
-  ["the last low row leaves its room", { low: 1, check: 3 }, { landingRow: 3, growth: 0 }],
+  ["the first row moves nothing", { low: 20, check: 0 }, { nextRows: 2, growth: 0 }],
+  ["a third row makes the check grow", { low: 20, check: 2 }, { nextRows: 3, growth: 1 }],
+  ["a check with half the height keeps it", { low: 20, check: 4 }, { nextRows: 4, growth: 0 }],
+  ["a shorter low list gives up a row", { low: 3, check: 6 }, { nextRows: 6, growth: 1 }],
+  ["the last low row leaves its room", { low: 1, check: 3 }, { nextRows: 7, growth: 0 }],
 ])("landing: %s", (_, counts, expected) => {
   expect(landingOf(roomFor(8), NORMAL, counts, undefined)).toEqual(expected);
 });

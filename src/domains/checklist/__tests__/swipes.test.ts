@@ -26,6 +26,13 @@ test("a touch finds its row, and none on the page that peeks in or below the las
   expect(found).toEqual(["milk", "milk", "rice", undefined, undefined, undefined]);
 });
 
+test("an arriving row takes its place's touches only once it has been flicked", () => {
+  const board = { ...BOARD, arrival: { id: "tea", row: 1 } };
+  const found = [undefined, "milk", "tea"].map((flickedId) => rowAt(board, 100, 90, flickedId));
+  expect(found).toEqual(["rice", "rice", "tea"]);
+  expect(rowAt(board, 100, 30, "tea")).toBe("milk");
+});
+
 test("a swipe turns at most one page, the way that it went, and never past an end", () => {
   const distance = fc.integer({ min: -2000, max: 2000 });
   fc.assert(

@@ -1,4 +1,5 @@
-import { useSyncExternalStore } from "react";
+import { useMemo, useSyncExternalStore } from "react";
+import { placeOnCheck } from "@/rules/checkList";
 import { justAdded } from "@/rules/checks";
 import { engine } from "@/store";
 import { heldRow } from "./heldRow";
@@ -10,15 +11,19 @@ function subscribe(listener: () => void) {
 }
 
 /**
- * An item that is on its way to this section, and not yet in its list. Its row mounts unseen when
- * the finger comes down, so that letting go has only to show it.
+ * An item that is on its way to this section, and its index once it is in the list. Its row mounts
+ * unseen when the finger comes down, so that letting go has only to show it.
  */
-export function useArrivingId({ fedBy }: RowKind, ids: readonly string[]) {
-  return useSyncExternalStore(subscribe, () => {
+export function useArrival({ fedBy }: RowKind, ids: readonly string[]) {
+  const itemId = useSyncExternalStore(subscribe, () => {
     if (!fedBy) return undefined;
     const held = heldRow.getState();
     const addedId = justAdded(engine.store.getState().household)?.itemId;
     const heldId = held?.section === fedBy ? held.id : undefined;
     return [addedId, heldId].find((id) => id !== undefined && !ids.includes(id));
   });
+  return useMemo(() => {
+    const { household } = engine.store.getState();
+    return itemId === undefined ? undefined : { itemId, index: placeOnCheck(household, itemId) };
+  }, [itemId]);
 }
