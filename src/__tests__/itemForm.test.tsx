@@ -1,4 +1,4 @@
-import { backup, launch, openTab, press, shown, type, wait } from "./support/app";
+import { backup, launch, openTab, press, shown, type } from "./support/app";
 import { pressBack } from "./support/backButton";
 import { screen } from "@testing-library/react-native";
 import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker";
