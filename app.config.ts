@@ -47,6 +47,8 @@ const config: ExpoConfig = {
   // Sentry's plugin is left out: it only adds upload steps, which fail a build that has no token.
   plugins: [
     "expo-router",
+    // A build made with Xcode 27 crashes at launch unless it adopts the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-splash-screen",
       {

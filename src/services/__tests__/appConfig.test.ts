@@ -76,3 +76,10 @@ test("the app knows of a Google Maps key exactly when the manifest has one", () 
   const { mapsKey, config } = resolveConfig("test-key");
   expect([mapsKey, config.extra.hasGoogleMapsKey]).toEqual(["test-key", true]);
 });
+
+test("iOS adopts the scene life cycle, without which an Xcode 27 build crashes at launch", () => {
+  const { UISceneConfigurations } = resolved.ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+    expect.objectContaining({ UISceneDelegateClassName: expect.stringMatching(/SceneDelegate$/) }),
+  ]);
+});
