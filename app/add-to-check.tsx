@@ -1,1 +1,1 @@
-export { AddToCheckSheet as default } from "@/domains/checklist/AddToCheckSheet";
+export { AddToCheckSheet as default } from "@/domains/checklist/check/AddToCheckSheet";

@@ -1,1 +1,1 @@
-export { CheckEditorScreen as default } from "@/domains/checklist/CheckEditorScreen";
+export { CheckEditorScreen as default } from "@/domains/checklist/editor/CheckEditorScreen";

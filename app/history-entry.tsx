@@ -1,1 +1,1 @@
-export { EntrySheet as default } from "@/domains/history/EntrySheet";
+export { EntrySheet as default } from "@/domains/history/entry/EntrySheet";

@@ -1,1 +1,1 @@
-export { ReceiptSheet as default } from "@/domains/checklist/ReceiptSheet";
+export { ReceiptSheet as default } from "@/domains/checklist/receipt/ReceiptSheet";

@@ -20,7 +20,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync, notificationAsync } from "expo-haptics";
 import { AccessibilityInfo } from "react-native";
-import * as flickRow from "@/domains/checklist/FlickRow";
+import * as flickRow from "@/domains/checklist/board/FlickRow";
 
 const names = (testID) =>
   screen.queryAllByTestId(testID).map((row) => row.props["aria-label"].split(",")[0]);

@@ -1,7 +1,7 @@
-import type { Draft } from "./draft";
+import type { Draft } from "./model/draft";
 import type { Documents, Household, Item, Ledger } from "./model";
-import { findByName } from "./names";
-import { countStock } from "./stock";
+import { findByName } from "./text/names";
+import { countStock } from "./stock/stock";
 
 export type ItemDetails = Omit<Item, "id" | "createdAt" | "updatedAt">;
 

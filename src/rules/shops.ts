@@ -1,7 +1,7 @@
-import { editCheck } from "./checks";
-import type { Draft } from "./draft";
+import { editCheck } from "./checks/checks";
+import type { Draft } from "./model/draft";
 import type { Position, Shop } from "./model";
-import { compareNames } from "./names";
+import { compareNames } from "./text/names";
 
 export type ShopDetails = Omit<Shop, "id" | "createdAt">;
 

@@ -1,5 +1,5 @@
 import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
-import { refuseOversize } from "@/rules/fileText";
+import { refuseOversize } from "@/rules/text/fileText";
 import { discardTempFile } from "./tempFiles";
 
 type Contents = Pick<Blob, "size" | "arrayBuffer">;

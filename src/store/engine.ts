@@ -1,10 +1,10 @@
 import { createStore } from "zustand/vanilla";
-import { rollOver } from "@/rules/confirm";
-import { dayOf } from "@/rules/days";
-import { Draft, type Rule } from "@/rules/draft";
-import { toHousehold } from "@/rules/household";
+import { rollOver } from "@/rules/checks/confirm";
+import { dayOf } from "@/rules/text/days";
+import { Draft, type Rule } from "@/rules/model/draft";
+import { toHousehold } from "@/rules/model/household";
 import type { Household, Snapshot } from "@/rules/model";
-import { reversed, stepOf, takeBack } from "@/rules/undo";
+import { reversed, stepOf, takeBack } from "@/rules/model/undo";
 import { OutdatedError, UncertainError, UnreadableError } from "@/services/storage/errors";
 import type { Repository } from "@/services/storage/repository";
 import { HistoryIndex } from "./historyIndex";

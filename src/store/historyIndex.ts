@@ -1,5 +1,5 @@
-import type { Edit } from "@/rules/draft";
-import { shopKeyOf } from "@/rules/historyQuery";
+import type { Edit } from "@/rules/model/draft";
+import { shopKeyOf } from "@/rules/history/historyQuery";
 import type { Purchase } from "@/rules/model";
 
 const NONE: readonly Purchase[] = [];

@@ -1,4 +1,4 @@
-import { emptyView, type HistoryFilter, queryHistory } from "@/rules/historyQuery";
+import { emptyView, type HistoryFilter, queryHistory } from "@/rules/history/historyQuery";
 import type { Household } from "@/rules/model";
 import { nextTask, pacer } from "./slices";
 import type { ShopperState } from "./state";

@@ -1,5 +1,5 @@
 import { imageOwners } from "@/rules/backup/images";
-import { toSnapshot } from "@/rules/household";
+import { toSnapshot } from "@/rules/model/household";
 import type { Household } from "@/rules/model";
 
 export const imagesInUse = (household: Household): string[] =>

@@ -1,4 +1,4 @@
-import { type PurchaseCycle, purchaseCycle } from "@/rules/cycle";
+import { type PurchaseCycle, purchaseCycle } from "@/rules/stock/cycle";
 import type { Household, Item, Purchase, Stock } from "@/rules/model";
 import {
   inNameOrder,
@@ -6,9 +6,9 @@ import {
   soonestOutFirst,
   type StockLine,
   stockLines,
-} from "@/rules/overview";
-import { receiptDays } from "@/rules/receipt";
-import { type RateSuggestion, suggestRate } from "@/rules/suggestion";
+} from "@/rules/stock/overview";
+import { receiptDays } from "@/rules/checks/receipt";
+import { type RateSuggestion, suggestRate } from "@/rules/stock/tips/suggestion";
 import type { Work } from "@/rules/work";
 import type { ShopperState } from "./state";
 

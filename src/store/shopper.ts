@@ -1,5 +1,5 @@
-import { dayOf } from "@/rules/days";
-import { defaultSettings, emptySnapshot } from "@/rules/household";
+import { dayOf } from "@/rules/text/days";
+import { defaultSettings, emptySnapshot } from "@/rules/model/household";
 import type { ImageFiles } from "@/services/imageFiles";
 import type { Locator } from "@/services/location";
 import type { KeyValueStore, WriteLock } from "@/services/storage/keyValue";

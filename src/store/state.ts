@@ -1,5 +1,5 @@
 import type { Day, Household } from "@/rules/model";
-import type { Step } from "@/rules/undo";
+import type { Step } from "@/rules/model/undo";
 import type { HistoryIndex } from "./historyIndex";
 
 export interface Notice {

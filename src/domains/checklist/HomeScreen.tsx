@@ -1,10 +1,10 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useMeasured } from "@/components/useMeasured";
+import { useMeasured } from "@/components/layout/useMeasured";
 import { useStacked, useTextScale } from "@/theme";
-import { CheckFooter } from "./CheckFooter";
-import { CheckSection } from "./CheckSection";
-import { ClockNotice } from "./ClockNotice";
+import { CheckFooter } from "./check/CheckFooter";
+import { CheckSection } from "./check/CheckSection";
+import { ClockNotice } from "./notices/ClockNotice";
 import {
   holdsBoth,
   landingOf,
@@ -12,11 +12,11 @@ import {
   type Placement,
   type SectionName,
   shareRows,
-} from "./layout";
-import { LowSection } from "./LowSection";
-import { Receipt } from "./Receipt";
-import { useLowList } from "./useLowList";
-import { useSteadyOrder } from "./useSteadyOrder";
+} from "./board/layout";
+import { LowSection } from "./low/LowSection";
+import { Receipt } from "./receipt/Receipt";
+import { useLowList } from "./low/useLowList";
+import { useSteadyOrder } from "./check/useSteadyOrder";
 
 /** About what the full receipt takes at normal text size. */
 const RECEIPT_HEIGHT = 190;

@@ -1,14 +1,14 @@
 import { useState } from "react";
-import { Button } from "@/components/Button";
-import { Chip } from "@/components/Chip";
-import { Overlay } from "@/components/Overlay";
-import { Row } from "@/components/Row";
-import { Sheet } from "@/components/Sheet";
-import { shiftDay } from "@/rules/days";
+import { Button } from "@/components/controls/Button";
+import { Chip } from "@/components/controls/Chip";
+import { Overlay } from "@/components/overlays/Overlay";
+import { Row } from "@/components/layout/Row";
+import { Sheet } from "@/components/overlays/Sheet";
+import { shiftDay } from "@/rules/text/days";
 import type { Day, DayRange } from "@/rules/model";
-import { describeRange } from "@/rules/wording";
+import { describeRange } from "@/rules/text/wording";
 import { useToday } from "@/store";
-import { RangeCalendar } from "../shared/RangeCalendar";
+import { RangeCalendar } from "../shared/pickers/RangeCalendar";
 import { narrowFilter } from "./filter";
 
 function presets(today: Day): Record<string, DayRange> {

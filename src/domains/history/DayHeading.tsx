@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { useCardStyles } from "@/components/Card";
+import { useCardStyles } from "@/components/layout/Card";
 import { Label } from "@/components/Label";
-import { Row } from "@/components/Row";
-import { Toggle } from "@/components/Toggle";
-import type { HistoryDay } from "@/rules/historyQuery";
+import { Row } from "@/components/layout/Row";
+import { Toggle } from "@/components/controls/Toggle";
+import type { HistoryDay } from "@/rules/history/historyQuery";
 import type { Purchase } from "@/rules/model";
-import { describeTally } from "@/rules/money";
-import { dotted, longDay } from "@/rules/wording";
+import { describeTally } from "@/rules/text/money";
+import { dotted, longDay } from "@/rules/text/wording";
 import { useCurrency, useToday } from "@/store";
 import { SPACE } from "@/theme";
 

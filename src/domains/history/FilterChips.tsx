@@ -1,13 +1,13 @@
 import { useMemo, useState } from "react";
-import { Chip } from "@/components/Chip";
-import { Row } from "@/components/Row";
-import { formatDay } from "@/rules/days";
-import { type HistoryFilter, NO_SHOP } from "@/rules/historyQuery";
-import { inNameOrder } from "@/rules/overview";
-import { counted, describeRange, dotted } from "@/rules/wording";
+import { Chip } from "@/components/controls/Chip";
+import { Row } from "@/components/layout/Row";
+import { formatDay } from "@/rules/text/days";
+import { type HistoryFilter, NO_SHOP } from "@/rules/history/historyQuery";
+import { inNameOrder } from "@/rules/stock/overview";
+import { counted, describeRange, dotted } from "@/rules/text/wording";
 import { useItem, useShopper, useToday } from "@/store";
 import { itemsByName } from "@/store/selectors";
-import { PickerSheet } from "../shared/PickerSheet";
+import { PickerSheet } from "../shared/pickers/PickerSheet";
 import { DateFilterSheet } from "./DateFilterSheet";
 import { isFiltered, narrowFilter, replaceFilter } from "./filter";
 

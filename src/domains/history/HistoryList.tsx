@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from "react";
-import { EmptyState } from "@/components/EmptyState";
+import { EmptyState } from "@/components/layout/EmptyState";
 import type { Purchase } from "@/rules/model";
-import { PageList } from "../shared/PageList";
+import { PageList } from "../shared/lists/PageList";
 import { DayHeading } from "./DayHeading";
 import { EntryRow } from "./EntryRow";
 import { replaceFilter, useHistoryFilter } from "./filter";

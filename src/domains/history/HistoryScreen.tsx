@@ -1,13 +1,13 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useEffect, useState } from "react";
-import { EmptyState } from "@/components/EmptyState";
-import { SearchField } from "@/components/SearchField";
+import { EmptyState } from "@/components/layout/EmptyState";
+import { SearchField } from "@/components/controls/SearchField";
 import type { Purchase } from "@/rules/model";
 import { useShopper } from "@/store";
 import { goTo } from "../shared/navigation";
-import { TabPage } from "../shared/TabPage";
-import { Toolbar } from "../shared/Toolbar";
-import { DeleteDialog } from "./DeleteDialog";
+import { TabPage } from "../shared/lists/TabPage";
+import { Toolbar } from "../shared/lists/Toolbar";
+import { DeleteDialog } from "./entry/DeleteDialog";
 import { narrowFilter, replaceFilter, useHistoryFilter } from "./filter";
 import { HistoryList } from "./HistoryList";
 import { SelectionBar } from "./SelectionBar";

@@ -1,11 +1,11 @@
 import { useMemo } from "react";
-import { Card } from "@/components/Card";
-import { FigureStrip } from "@/components/FigureStrip";
+import { Card } from "@/components/layout/Card";
+import { FigureStrip } from "@/components/layout/FigureStrip";
 import { Label } from "@/components/Label";
-import { describeCycle } from "@/rules/cycle";
-import type { HistoryDay } from "@/rules/historyQuery";
-import { formatCents, formatPrice } from "@/rules/money";
-import { priceSummary } from "@/rules/prices";
+import { describeCycle } from "@/rules/stock/cycle";
+import type { HistoryDay } from "@/rules/history/historyQuery";
+import { formatCents, formatPrice } from "@/rules/text/money";
+import { priceSummary } from "@/rules/history/prices";
 import { useCurrency, useShopper } from "@/store";
 import { figuresOf } from "@/store/selectors";
 import { PriceChart } from "./PriceChart";

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { Pressable, View } from "react-native";
-import { Card } from "@/components/Card";
-import { IconButton } from "@/components/IconButton";
+import { Card } from "@/components/layout/Card";
+import { IconButton } from "@/components/controls/IconButton";
 import { Label } from "@/components/Label";
-import { Row } from "@/components/Row";
-import { formatDay, type Month, monthOf, shiftMonth } from "@/rules/days";
-import { describeTally, emptyTally, type Tally } from "@/rules/money";
+import { Row } from "@/components/layout/Row";
+import { formatDay, type Month, monthOf, shiftMonth } from "@/rules/text/days";
+import { describeTally, emptyTally, type Tally } from "@/rules/text/money";
 import { useCurrency, useToday } from "@/store";
 import { SPACE, themed } from "@/theme";
 import { narrowFilter } from "./filter";

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Polyline } from "react-native-svg";
 import { Label } from "@/components/Label";
-import { Row } from "@/components/Row";
-import { useMeasured } from "@/components/useMeasured";
-import { daysBetween } from "@/rules/days";
-import { formatPrice } from "@/rules/money";
-import type { PricedPurchase } from "@/rules/prices";
-import { shortDay } from "@/rules/wording";
+import { Row } from "@/components/layout/Row";
+import { useMeasured } from "@/components/layout/useMeasured";
+import { daysBetween } from "@/rules/text/days";
+import { formatPrice } from "@/rules/text/money";
+import type { PricedPurchase } from "@/rules/history/prices";
+import { shortDay } from "@/rules/text/wording";
 import { useCurrency, useToday } from "@/store";
 import { useColors } from "@/theme";
 

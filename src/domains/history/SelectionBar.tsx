@@ -1,5 +1,5 @@
-import { Button } from "@/components/Button";
-import { FootBar } from "@/components/FootBar";
+import { Button } from "@/components/controls/Button";
+import { FootBar } from "@/components/layout/FootBar";
 
 interface Props {
   count: number;

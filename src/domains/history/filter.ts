@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import type { HistoryFilter } from "@/rules/historyQuery";
+import type { HistoryFilter } from "@/rules/history/historyQuery";
 
 /** Outside the screen, so that it outlasts a visit to another tab. */
 export const useHistoryFilter = create<HistoryFilter>(() => ({}));

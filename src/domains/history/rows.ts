@@ -1,4 +1,4 @@
-import type { HistoryDay } from "@/rules/historyQuery";
+import type { HistoryDay } from "@/rules/history/historyQuery";
 import type { Purchase } from "@/rules/model";
 
 type HistoryListRow = HistoryDay | { entry: Purchase; first: boolean; last: boolean };

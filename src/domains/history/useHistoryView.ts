@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
-import type { HistoryFilter } from "@/rules/historyQuery";
+import type { HistoryFilter } from "@/rules/history/historyQuery";
 import { useShopper } from "@/store";
 import { startHistoryQuery } from "@/store/historyView";
 

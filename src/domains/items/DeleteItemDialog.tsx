@@ -1,8 +1,8 @@
 import type { Item } from "@/rules/model";
-import { counted } from "@/rules/wording";
+import { counted } from "@/rules/text/wording";
 import { actions, usePurchasesOf, useShopper } from "@/store";
 import { attempt } from "../shared/attempt";
-import { DangerDialog } from "../shared/DangerDialog";
+import { DangerDialog } from "../shared/sheets/DangerDialog";
 
 interface Props {
   item: Item;

@@ -1,8 +1,8 @@
 import { memo } from "react";
 import { Pill } from "@/components/Pill";
 import type { Item } from "@/rules/model";
-import { describeFullRate, dotted } from "@/rules/wording";
-import { ListCard } from "../shared/ListCard";
+import { describeFullRate, dotted } from "@/rules/text/wording";
+import { ListCard } from "../shared/lists/ListCard";
 import { goTo } from "../shared/navigation";
 
 export const ItemRow = memo(function ItemRow({ item }: { item: Item }) {

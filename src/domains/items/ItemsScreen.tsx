@@ -1,15 +1,15 @@
 import { useDeferredValue, useMemo, useState } from "react";
-import { SearchField } from "@/components/SearchField";
-import { searchByName } from "@/rules/search";
+import { SearchField } from "@/components/controls/SearchField";
+import { searchByName } from "@/rules/text/search";
 import { useShopper } from "@/store";
 import { itemsByName } from "@/store/selectors";
-import { AddBar } from "../shared/AddBar";
+import { AddBar } from "../shared/lists/AddBar";
 import { goTo } from "../shared/navigation";
-import { NoItems } from "../shared/NoItems";
-import { NoMatch } from "../shared/NoMatch";
-import { PageList } from "../shared/PageList";
-import { TabPage } from "../shared/TabPage";
-import { Toolbar } from "../shared/Toolbar";
+import { NoItems } from "../shared/lists/NoItems";
+import { NoMatch } from "../shared/lists/NoMatch";
+import { PageList } from "../shared/lists/PageList";
+import { TabPage } from "../shared/lists/TabPage";
+import { Toolbar } from "../shared/lists/Toolbar";
 import { ItemRow } from "./ItemRow";
 
 export function ItemsScreen() {

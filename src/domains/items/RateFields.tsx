@@ -1,12 +1,12 @@
 import { Controller, type UseFormReturn, useWatch } from "react-hook-form";
-import { Callout } from "@/components/Callout";
-import { Choices } from "@/components/Choices";
-import { dailyRate, outlookOn } from "@/rules/estimate";
-import { FIELD } from "@/rules/fields";
-import type { StockLine } from "@/rules/overview";
-import { describeLifetime, oneDecimal, shortDay } from "@/rules/wording";
+import { Callout } from "@/components/layout/Callout";
+import { Choices } from "@/components/controls/Choices";
+import { dailyRate, outlookOn } from "@/rules/stock/estimate";
+import { FIELD } from "@/rules/model/fields";
+import type { StockLine } from "@/rules/stock/overview";
+import { describeLifetime, oneDecimal, shortDay } from "@/rules/text/wording";
 import { useToday } from "@/store";
-import { NumberEntry } from "../shared/NumberEntry";
+import { NumberEntry } from "../shared/forms/NumberEntry";
 import { type ItemValues, toDetails } from "./itemValues";
 
 const MODES = [

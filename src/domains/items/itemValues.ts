@@ -1,7 +1,7 @@
-import { FIELD } from "@/rules/fields";
+import { FIELD } from "@/rules/model/fields";
 import { type ItemDetails, STARTER_DETAILS } from "@/rules/items";
 import type { Item } from "@/rules/model";
-import { asTyped, typedNumber } from "../shared/formValues";
+import { asTyped, typedNumber } from "../shared/forms/formValues";
 
 export function toValues(item: Item | undefined) {
   const { consumptionMode, usesPerUnit, unitLabel, active } = item ?? STARTER_DETAILS;

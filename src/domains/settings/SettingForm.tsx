@@ -1,12 +1,12 @@
 import { useForm } from "react-hook-form";
-import { Button } from "@/components/Button";
+import { Button } from "@/components/controls/Button";
 import { Label } from "@/components/Label";
-import { FIELD, problemWith } from "@/rules/fields";
+import { FIELD, problemWith } from "@/rules/model/fields";
 import { actions, useShopper } from "@/store";
-import { numberProblem, submit, typedNumber } from "../shared/formValues";
-import { SheetScreen } from "../shared/SheetScreen";
-import { TextEntry } from "../shared/TextEntry";
-import { useLeave } from "../shared/useLeave";
+import { numberProblem, submit, typedNumber } from "../shared/forms/formValues";
+import { SheetScreen } from "../shared/sheets/SheetScreen";
+import { TextEntry } from "../shared/forms/TextEntry";
+import { useLeave } from "../shared/sheets/useLeave";
 import { type ParameterName, PARAMETERS } from "./parameters";
 
 export function SettingForm({ name }: { name: ParameterName }) {

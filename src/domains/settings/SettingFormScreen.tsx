@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { Vanished } from "../shared/Vanished";
+import { Vanished } from "../shared/sheets/Vanished";
 import { isParameter } from "./parameters";
 import { SettingForm } from "./SettingForm";
 

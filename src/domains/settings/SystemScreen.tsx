@@ -1,11 +1,11 @@
 import { ScrollView } from "react-native";
-import { Card } from "@/components/Card";
+import { Card } from "@/components/layout/Card";
 import { Label } from "@/components/Label";
-import { MenuRow } from "@/components/MenuRow";
-import { SectionHeading } from "@/components/SectionHeading";
+import { MenuRow } from "@/components/controls/MenuRow";
+import { SectionHeading } from "@/components/layout/SectionHeading";
 import { useShopper } from "@/store";
 import { goTo } from "../shared/navigation";
-import { PAGE_PADDING, TabPage } from "../shared/TabPage";
+import { PAGE_PADDING, TabPage } from "../shared/lists/TabPage";
 import { useLastBackup } from "../shared/useLastBackup";
 import { type ParameterName, PARAMETERS } from "./parameters";
 

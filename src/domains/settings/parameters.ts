@@ -1,7 +1,7 @@
 import type { IconName } from "@/components/Icon";
-import { SETTING_RANGES } from "@/rules/limits";
+import { SETTING_RANGES } from "@/rules/model/limits";
 import type { Settings } from "@/rules/model";
-import { counted } from "@/rules/wording";
+import { counted } from "@/rules/text/wording";
 
 export type ParameterName = keyof typeof SETTING_RANGES | "currency";
 

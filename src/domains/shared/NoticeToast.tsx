@@ -1,8 +1,8 @@
 import { useIsFocused } from "expo-router";
 import { View, type ViewStyle } from "react-native";
-import { Button } from "@/components/Button";
-import { IconButton } from "@/components/IconButton";
-import { Toast } from "@/components/Toast";
+import { Button } from "@/components/controls/Button";
+import { IconButton } from "@/components/controls/IconButton";
+import { Toast } from "@/components/overlays/Toast";
 import { actions } from "@/store";
 import { goTo } from "./navigation";
 import { useNotice } from "./useNotice";

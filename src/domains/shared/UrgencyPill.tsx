@@ -1,6 +1,6 @@
 import { Pill } from "@/components/Pill";
-import { type Outlook, type Urgency, urgencyOf } from "@/rules/estimate";
-import { describeDaysLeft } from "@/rules/wording";
+import { type Outlook, type Urgency, urgencyOf } from "@/rules/stock/estimate";
+import { describeDaysLeft } from "@/rules/text/wording";
 import { useTermDays } from "@/store";
 import type { Tone } from "@/theme";
 

@@ -1,4 +1,4 @@
-import { whenPhrase } from "@/rules/wording";
+import { whenPhrase } from "@/rules/text/wording";
 import { useShopper } from "@/store";
 
 /** "Made", not "saved": the share sheet does not say whether the file went anywhere. */

@@ -1,5 +1,5 @@
-import { outlookOn } from "@/rules/estimate";
-import type { StockLine } from "@/rules/overview";
+import { outlookOn } from "@/rules/stock/estimate";
+import type { StockLine } from "@/rules/stock/overview";
 import { useItem, useShopper, useToday } from "@/store";
 
 export function useStockLine(itemId: string | undefined): StockLine | undefined {

@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
-import { EmptyState } from "@/components/EmptyState";
+import { EmptyState } from "@/components/layout/EmptyState";
 import { reportCrash } from "@/services/crashReports";
 import { Ground } from "./Ground";
 

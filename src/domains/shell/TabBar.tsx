@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
-import { Touchable } from "@/components/Touchable";
+import { Touchable } from "@/components/controls/Touchable";
 import { RADIUS, SIZE, themed } from "@/theme";
 import { TABS } from "./tabs";
 

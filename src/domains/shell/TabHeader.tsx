@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconButton } from "@/components/IconButton";
+import { IconButton } from "@/components/controls/IconButton";
 import { Label } from "@/components/Label";
 import { useShopper } from "@/store";
 import { SIZE, SPACE, themed } from "@/theme";

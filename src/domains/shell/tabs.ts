@@ -1,6 +1,6 @@
-import { formatDay } from "@/rules/days";
+import { formatDay } from "@/rules/text/days";
 import type { Day } from "@/rules/model";
-import { counted, dotted } from "@/rules/wording";
+import { counted, dotted } from "@/rules/text/wording";
 import { allLowLines, rememberLast } from "@/store/selectors";
 import type { ShopperState } from "@/store/state";
 

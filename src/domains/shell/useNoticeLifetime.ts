@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { counted } from "@/rules/wording";
+import { counted } from "@/rules/text/wording";
 import { announce, isAssistiveInUse } from "@/services/assistive";
 import { engine } from "@/store";
 import type { Notice } from "@/store/state";

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
-import { millisecondsToMidnight } from "@/rules/days";
+import { millisecondsToMidnight } from "@/rules/text/days";
 import { watchOtherWriters } from "@/services/storage/otherWriters";
 import { engine } from "@/store";
 

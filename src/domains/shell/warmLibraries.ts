@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useForm } from "react-hook-form";
 import Svg from "react-native-svg";
-import { FIELD } from "@/rules/fields";
+import { FIELD } from "@/rules/model/fields";
 import { newId } from "@/services/ids";
 import { nextTask } from "@/store/slices";
 

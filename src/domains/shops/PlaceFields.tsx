@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { type UseFormReturn, useWatch } from "react-hook-form";
-import { Button } from "@/components/Button";
+import { Button } from "@/components/controls/Button";
 import { LiveLabel } from "@/components/LiveLabel";
-import { FIELD } from "@/rules/fields";
+import { FIELD } from "@/rules/model/fields";
 import type { Position } from "@/rules/model";
-import { readCoordinate } from "@/rules/numbers";
+import { readCoordinate } from "@/rules/text/numbers";
 import { hasPlace } from "@/rules/shops";
-import { roundTo } from "@/rules/wording";
+import { roundTo } from "@/rules/text/wording";
 import { deviceLocator } from "@/services/location";
 import { useShopper } from "@/store";
-import { asTyped, numberProblem } from "../shared/formValues";
-import { TextEntry } from "../shared/TextEntry";
+import { asTyped, numberProblem } from "../shared/forms/formValues";
+import { TextEntry } from "../shared/forms/TextEntry";
 import { ShopMap } from "./map/ShopMap";
 import { type ShopValues, typedPlace } from "./shopValues";
 

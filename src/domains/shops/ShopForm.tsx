@@ -1,17 +1,17 @@
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-import { Button } from "@/components/Button";
-import { FIELD, problemWith } from "@/rules/fields";
+import { Button } from "@/components/controls/Button";
+import { FIELD, problemWith } from "@/rules/model/fields";
 import type { Shop } from "@/rules/model";
 import { actions } from "@/store";
 import { attempt } from "../shared/attempt";
-import { DangerDialog } from "../shared/DangerDialog";
-import { submit } from "../shared/formValues";
-import { ImageEntry } from "../shared/ImageEntry";
-import { SheetScreen } from "../shared/SheetScreen";
-import { TextEntry } from "../shared/TextEntry";
-import { useDiscardPrompt } from "../shared/useDiscardPrompt";
-import { useLeave } from "../shared/useLeave";
+import { DangerDialog } from "../shared/sheets/DangerDialog";
+import { submit } from "../shared/forms/formValues";
+import { ImageEntry } from "../shared/forms/ImageEntry";
+import { SheetScreen } from "../shared/sheets/SheetScreen";
+import { TextEntry } from "../shared/forms/TextEntry";
+import { useDiscardPrompt } from "../shared/sheets/useDiscardPrompt";
+import { useLeave } from "../shared/sheets/useLeave";
 import { PlaceFields } from "./PlaceFields";
 import { toValues, typedPlace } from "./shopValues";
 

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useShop } from "@/store";
-import { Vanished } from "../shared/Vanished";
+import { Vanished } from "../shared/sheets/Vanished";
 import { ShopForm } from "./ShopForm";
 
 export function ShopFormScreen() {

@@ -1,15 +1,15 @@
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { EmptyState } from "@/components/EmptyState";
+import { EmptyState } from "@/components/layout/EmptyState";
 import { hasPlace } from "@/rules/shops";
-import { dotted } from "@/rules/wording";
+import { dotted } from "@/rules/text/wording";
 import { useShopper } from "@/store";
 import { shopsByName } from "@/store/selectors";
-import { AddBar } from "../shared/AddBar";
-import { ListCard } from "../shared/ListCard";
+import { AddBar } from "../shared/lists/AddBar";
+import { ListCard } from "../shared/lists/ListCard";
 import { goTo } from "../shared/navigation";
-import { PageList } from "../shared/PageList";
-import { TabPage } from "../shared/TabPage";
+import { PageList } from "../shared/lists/PageList";
+import { TabPage } from "../shared/lists/TabPage";
 import { ShopMap } from "./map/ShopMap";
 
 const addShop = () => goTo.shopForm();

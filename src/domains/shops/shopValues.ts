@@ -1,7 +1,7 @@
-import { FIELD } from "@/rules/fields";
+import { FIELD } from "@/rules/model/fields";
 import type { Shop } from "@/rules/model";
-import { readCoordinate } from "@/rules/numbers";
-import { asTyped, typedNumber } from "../shared/formValues";
+import { readCoordinate } from "@/rules/text/numbers";
+import { asTyped, typedNumber } from "../shared/forms/formValues";
 
 export const toValues = (shop: Shop | undefined) => ({
   name: shop?.name ?? "",

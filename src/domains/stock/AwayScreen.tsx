@@ -1,18 +1,18 @@
 import { useMemo, useState } from "react";
-import { Button } from "@/components/Button";
+import { Button } from "@/components/controls/Button";
 import { Label } from "@/components/Label";
-import { Row } from "@/components/Row";
-import { Toggle } from "@/components/Toggle";
-import { daysBetween } from "@/rules/days";
+import { Row } from "@/components/layout/Row";
+import { Toggle } from "@/components/controls/Toggle";
+import { daysBetween } from "@/rules/text/days";
 import type { DayRange } from "@/rules/model";
-import { absenceEffect } from "@/rules/stock";
-import { counted, describeRange, dotted, oneDecimal } from "@/rules/wording";
+import { absenceEffect } from "@/rules/stock/stock";
+import { counted, describeRange, dotted, oneDecimal } from "@/rules/text/wording";
 import { actions, useShopper, useToday } from "@/store";
 import { linesByName } from "@/store/selectors";
-import { PageList } from "../shared/PageList";
-import { RangeCalendar } from "../shared/RangeCalendar";
-import { SheetScreen } from "../shared/SheetScreen";
-import { useLeave } from "../shared/useLeave";
+import { PageList } from "../shared/lists/PageList";
+import { RangeCalendar } from "../shared/pickers/RangeCalendar";
+import { SheetScreen } from "../shared/sheets/SheetScreen";
+import { useLeave } from "../shared/sheets/useLeave";
 
 export function AwayScreen() {
   const { leaveOnceSaved } = useLeave();

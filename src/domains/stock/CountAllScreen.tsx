@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { oldestCountFirst } from "@/rules/overview";
-import { counted } from "@/rules/wording";
+import { Button } from "@/components/controls/Button";
+import { EmptyState } from "@/components/layout/EmptyState";
+import { oldestCountFirst } from "@/rules/stock/overview";
+import { counted } from "@/rules/text/wording";
 import { engine, useShopper } from "@/store";
 import { linesByName } from "@/store/selectors";
-import { SheetScreen } from "../shared/SheetScreen";
-import { useLeave } from "../shared/useLeave";
+import { SheetScreen } from "../shared/sheets/SheetScreen";
+import { useLeave } from "../shared/sheets/useLeave";
 import { useStockLine } from "../shared/useStockLine";
 import { CountStep } from "./CountStep";
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { Chip } from "@/components/Chip";
-import { Row } from "@/components/Row";
-import { FIELD } from "@/rules/fields";
-import { MAX_COUNTED } from "@/rules/limits";
-import { asTyped } from "../shared/formValues";
-import { fill, type QuantityForm, StepperEntry } from "../shared/StepperEntry";
+import { Chip } from "@/components/controls/Chip";
+import { Row } from "@/components/layout/Row";
+import { FIELD } from "@/rules/model/fields";
+import { MAX_COUNTED } from "@/rules/model/limits";
+import { asTyped } from "../shared/forms/formValues";
+import { fill, type QuantityForm, StepperEntry } from "../shared/forms/StepperEntry";
 
 const QUICK_COUNTS = [
   { label: "Out", quantity: 0 },

@@ -1,9 +1,9 @@
-import { Button } from "@/components/Button";
+import { Button } from "@/components/controls/Button";
 import { LiveLabel } from "@/components/LiveLabel";
 import { ProgressLine } from "@/components/ProgressLine";
-import { Row } from "@/components/Row";
-import type { StockLine } from "@/rules/overview";
-import { SheetScreen } from "../shared/SheetScreen";
+import { Row } from "@/components/layout/Row";
+import type { StockLine } from "@/rules/stock/overview";
+import { SheetScreen } from "../shared/sheets/SheetScreen";
 import { Thumb } from "../shared/Thumb";
 import { CountFields } from "./CountFields";
 import { useCountForm } from "./useCountForm";

@@ -1,8 +1,8 @@
-import { Button } from "@/components/Button";
-import { Callout } from "@/components/Callout";
-import { IconButton } from "@/components/IconButton";
+import { Button } from "@/components/controls/Button";
+import { Callout } from "@/components/layout/Callout";
+import { IconButton } from "@/components/controls/IconButton";
 import type { Item } from "@/rules/model";
-import { describeSuggestion } from "@/rules/suggestion";
+import { describeSuggestion } from "@/rules/stock/tips/suggestion";
 import { actions, useShopper } from "@/store";
 import { figuresOf } from "@/store/selectors";
 

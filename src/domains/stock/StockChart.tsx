@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Rect } from "react-native-svg";
 import { Label } from "@/components/Label";
-import { Row } from "@/components/Row";
-import { useMeasured } from "@/components/useMeasured";
-import { shiftDay } from "@/rules/days";
-import { daysElapsed, outlookAfter, runOutDay } from "@/rules/estimate";
-import type { StockLine } from "@/rules/overview";
-import { describeAmount, shortDay } from "@/rules/wording";
+import { Row } from "@/components/layout/Row";
+import { useMeasured } from "@/components/layout/useMeasured";
+import { shiftDay } from "@/rules/text/days";
+import { daysElapsed, outlookAfter, runOutDay } from "@/rules/stock/estimate";
+import type { StockLine } from "@/rules/stock/overview";
+import { describeAmount, shortDay } from "@/rules/text/wording";
 import { useTermDays, useToday } from "@/store";
 import { useColors } from "@/theme";
 

@@ -1,8 +1,8 @@
-import { Button } from "@/components/Button";
+import { Button } from "@/components/controls/Button";
 import { Label } from "@/components/Label";
-import { Row } from "@/components/Row";
-import { describeCycle } from "@/rules/cycle";
-import { shortDay } from "@/rules/wording";
+import { Row } from "@/components/layout/Row";
+import { describeCycle } from "@/rules/stock/cycle";
+import { shortDay } from "@/rules/text/wording";
 import { useShopper, useToday } from "@/store";
 import { figuresOf } from "@/store/selectors";
 import { goTo } from "../shared/navigation";

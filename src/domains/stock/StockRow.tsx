@@ -1,13 +1,19 @@
 import { memo } from "react";
-import { FigureStrip } from "@/components/FigureStrip";
+import { FigureStrip } from "@/components/layout/FigureStrip";
 import { Pill } from "@/components/Pill";
-import { describeCycle } from "@/rules/cycle";
-import { HORIZON_DAYS } from "@/rules/estimate";
-import type { StockLine } from "@/rules/overview";
-import { describeAmount, describeDaysLeft, dotted, oneDecimal, shortDay } from "@/rules/wording";
+import { describeCycle } from "@/rules/stock/cycle";
+import { HORIZON_DAYS } from "@/rules/stock/estimate";
+import type { StockLine } from "@/rules/stock/overview";
+import {
+  describeAmount,
+  describeDaysLeft,
+  dotted,
+  oneDecimal,
+  shortDay,
+} from "@/rules/text/wording";
 import { useShopper, useTermDays, useToday } from "@/store";
 import { figuresOf } from "@/store/selectors";
-import { ListCard } from "../shared/ListCard";
+import { ListCard } from "../shared/lists/ListCard";
 import { goTo } from "../shared/navigation";
 import { urgencyTone } from "../shared/UrgencyPill";
 

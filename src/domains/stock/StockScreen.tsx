@@ -1,18 +1,18 @@
 import { useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
-import { Chip } from "@/components/Chip";
-import { ChoiceSheet } from "@/components/ChoiceSheet";
-import { Row } from "@/components/Row";
-import { SearchField } from "@/components/SearchField";
-import { SectionHeading } from "@/components/SectionHeading";
+import { Chip } from "@/components/controls/Chip";
+import { ChoiceSheet } from "@/components/overlays/ChoiceSheet";
+import { Row } from "@/components/layout/Row";
+import { SearchField } from "@/components/controls/SearchField";
+import { SectionHeading } from "@/components/layout/SectionHeading";
 import { useShopper } from "@/store";
 import { linesByName } from "@/store/selectors";
 import { goTo } from "../shared/navigation";
-import { NoItems } from "../shared/NoItems";
-import { NoMatch } from "../shared/NoMatch";
-import { PageList } from "../shared/PageList";
-import { TabPage } from "../shared/TabPage";
-import { Toolbar } from "../shared/Toolbar";
+import { NoItems } from "../shared/lists/NoItems";
+import { NoMatch } from "../shared/lists/NoMatch";
+import { PageList } from "../shared/lists/PageList";
+import { TabPage } from "../shared/lists/TabPage";
+import { Toolbar } from "../shared/lists/Toolbar";
 import { StockRow } from "./StockRow";
 import { INACTIVE_HEADING, ORDERS, stockRows, useStockOrder } from "./stockView";
 

@@ -1,6 +1,6 @@
 import { Label } from "@/components/Label";
-import { explainEstimate, explainRunOut } from "@/rules/explain";
-import type { StockLine } from "@/rules/overview";
+import { explainEstimate, explainRunOut } from "@/rules/stock/explain";
+import type { StockLine } from "@/rules/stock/overview";
 import { useToday } from "@/store";
 
 export function Working({ line: { item, stock } }: { line: StockLine }) {

@@ -1,5 +1,10 @@
 import { create } from "zustand";
-import { oldestCountFirst, searchLines, soonestOutFirst, type StockLine } from "@/rules/overview";
+import {
+  oldestCountFirst,
+  searchLines,
+  soonestOutFirst,
+  type StockLine,
+} from "@/rules/stock/overview";
 
 export const ORDERS = [
   { value: "soonest", label: "Soonest out" },

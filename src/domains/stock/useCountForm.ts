@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
-import { FIELD } from "@/rules/fields";
-import type { StockLine } from "@/rules/overview";
-import { roundTo } from "@/rules/wording";
+import { FIELD } from "@/rules/model/fields";
+import type { StockLine } from "@/rules/stock/overview";
+import { roundTo } from "@/rules/text/wording";
 import { actions } from "@/store";
-import { asTyped, submit, typedNumber } from "../shared/formValues";
+import { asTyped, submit, typedNumber } from "../shared/forms/formValues";
 import { useIncludedQuestion } from "./useIncludedQuestion";
 
 /** A count that starts from the estimate. `onSaving` is given each save, to move on after it. */

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { Dialog } from "@/components/Dialog";
+import { Dialog } from "@/components/overlays/Dialog";
 import type { Item } from "@/rules/model";
-import { describeAmount } from "@/rules/wording";
+import { describeAmount } from "@/rules/text/wording";
 import { useOpenCheck } from "@/store";
 
 type Save = (included: boolean) => Promise<boolean>;

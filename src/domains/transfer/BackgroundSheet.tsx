@@ -1,10 +1,10 @@
-import { Button } from "@/components/Button";
+import { Button } from "@/components/controls/Button";
 import { Label } from "@/components/Label";
 import { actions, useShopper } from "@/store";
 import { attempt } from "../shared/attempt";
-import { ImagePicker } from "../shared/ImagePicker";
-import { SheetScreen } from "../shared/SheetScreen";
-import { useLeave } from "../shared/useLeave";
+import { ImagePicker } from "../shared/pickers/ImagePicker";
+import { SheetScreen } from "../shared/sheets/SheetScreen";
+import { useLeave } from "../shared/sheets/useLeave";
 
 const BACKGROUND_SIDE = 1600;
 

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { MenuRow } from "@/components/MenuRow";
+import { MenuRow } from "@/components/controls/MenuRow";
 import { shareFile } from "@/services/files";
 import { actions, useToday } from "@/store";
 import { useLastBackup } from "../shared/useLastBackup";

@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/Button";
+import { Button } from "@/components/controls/Button";
 import { Label } from "@/components/Label";
-import { Toggle } from "@/components/Toggle";
+import { Toggle } from "@/components/controls/Toggle";
 import type { ImportPlan } from "@/rules/csv/plan";
-import { counted, dotted } from "@/rules/wording";
+import { counted, dotted } from "@/rules/text/wording";
 import { actions } from "@/store";
 import { SPACE } from "@/theme";
-import { PageList } from "../shared/PageList";
-import { SheetScreen } from "../shared/SheetScreen";
-import { useLeave } from "../shared/useLeave";
+import { PageList } from "../shared/lists/PageList";
+import { SheetScreen } from "../shared/sheets/SheetScreen";
+import { useLeave } from "../shared/sheets/useLeave";
 
 export interface PlannedImport {
   title: string;

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { Field } from "@/components/Field";
-import { MenuRow } from "@/components/MenuRow";
+import { Field } from "@/components/controls/Field";
+import { MenuRow } from "@/components/controls/MenuRow";
 import { actions } from "@/store";
-import { DangerDialog } from "../shared/DangerDialog";
+import { DangerDialog } from "../shared/sheets/DangerDialog";
 import type { Task } from "./useTask";
 
 const WORD = "DELETE";

@@ -1,14 +1,14 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { Callout } from "@/components/Callout";
-import { Card } from "@/components/Card";
+import { Callout } from "@/components/layout/Callout";
+import { Card } from "@/components/layout/Card";
 import { Label } from "@/components/Label";
-import { MenuRow } from "@/components/MenuRow";
+import { MenuRow } from "@/components/controls/MenuRow";
 import { ProgressLine } from "@/components/ProgressLine";
 import { shareFile } from "@/services/files";
 import { actions, engine, useShopper } from "@/store";
 import { SIZE, SPACE } from "@/theme";
-import { TabPage } from "../shared/TabPage";
+import { TabPage } from "../shared/lists/TabPage";
 import { InitialiseRow } from "./InitialiseRow";
 import { RestoreRow } from "./RestoreRow";
 import { useTask } from "./useTask";

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { MenuRow } from "@/components/MenuRow";
-import { dayOf, formatDay } from "@/rules/days";
-import { MAX_BACKUP_BYTES } from "@/rules/limits";
-import { counted } from "@/rules/wording";
+import { MenuRow } from "@/components/controls/MenuRow";
+import { dayOf, formatDay } from "@/rules/text/days";
+import { MAX_BACKUP_BYTES } from "@/rules/model/limits";
+import { counted } from "@/rules/text/wording";
 import { pickFile } from "@/services/files";
 import { actions, useShopper } from "@/store";
-import { DangerDialog } from "../shared/DangerDialog";
+import { DangerDialog } from "../shared/sheets/DangerDialog";
 import type { Task } from "./useTask";
 import { Warnings } from "./Warnings";
 

@@ -1,4 +1,4 @@
-import { Callout } from "@/components/Callout";
+import { Callout } from "@/components/layout/Callout";
 
 const SHOWN = 10;
 

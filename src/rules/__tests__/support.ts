@@ -1,5 +1,5 @@
-import { Draft } from "../draft";
-import { defaultSettings, emptySnapshot, toHousehold } from "../household";
+import { Draft } from "../model/draft";
+import { defaultSettings, emptySnapshot, toHousehold } from "../model/household";
 
 export const TODAY = "2027-01-06";
 

@@ -1,5 +1,5 @@
-import { inMegabytes } from "../fileText";
-import { MAX_EMBEDDED_IMAGE_BYTES } from "../limits";
+import { inMegabytes } from "../text/fileText";
+import { MAX_EMBEDDED_IMAGE_BYTES } from "../model/limits";
 import type { Snapshot } from "../model";
 import type { Work } from "../work";
 

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
-import { fileText } from "../fileText";
-import { MAX_BACKUP_BYTES } from "../limits";
+import { fileText } from "../text/fileText";
+import { MAX_BACKUP_BYTES } from "../model/limits";
 import type { PurchaseCheck, Settings, Snapshot, Stock } from "../model";
 import { stretch, visitEach } from "../progress";
 import { Refusal, type Work } from "../work";

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from "../limits";
+import { MAX_NAME_LENGTH } from "../model/limits";
 import { Refusal } from "../work";
 import { isRecord, type RECORD_SCHEMA } from "./schema";
 

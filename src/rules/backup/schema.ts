@@ -1,9 +1,9 @@
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import * as z from "zod/mini";
-import { isDay } from "../days";
-import { CONSUMPTION_MODES, FIELD, whole } from "../fields";
-import { KEPT_ABSENCES, KEPT_COUNTS, MAX_BOUGHT } from "../limits";
+import { isDay } from "../text/days";
+import { CONSUMPTION_MODES, FIELD, whole } from "../model/fields";
+import { KEPT_ABSENCES, KEPT_COUNTS, MAX_BOUGHT } from "../model/limits";
 
 export const BACKUP_VERSION = 1;
 

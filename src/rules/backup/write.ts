@@ -1,5 +1,5 @@
-import { inMegabytes } from "../fileText";
-import { MAX_BACKUP_BYTES } from "../limits";
+import { inMegabytes } from "../text/fileText";
+import { MAX_BACKUP_BYTES } from "../model/limits";
 import type { Snapshot } from "../model";
 import { Refusal, type Work } from "../work";
 import { BACKUP_VERSION } from "./schema";

@@ -1,5 +1,5 @@
-import { type FieldRule, problemWith } from "../fields";
-import { type DecimalMark, type Reading, readNumber } from "../numbers";
+import { type FieldRule, problemWith } from "../model/fields";
+import { type DecimalMark, type Reading, readNumber } from "../text/numbers";
 import { keywordKey } from "./header";
 import type { Skipped } from "./plan";
 import type { TableRow } from "./table";

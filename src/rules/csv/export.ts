@@ -1,5 +1,5 @@
 import type { Purchase } from "../model";
-import { lineCents, toCents } from "../money";
+import { lineCents, toCents } from "../text/money";
 import type { Work } from "../work";
 import { csvLine } from "./write";
 

@@ -1,4 +1,4 @@
-import { nameKey } from "../names";
+import { nameKey } from "../text/names";
 import { Refusal } from "../work";
 import { type CsvRow, parseCsv } from "./parse";
 

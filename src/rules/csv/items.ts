@@ -1,8 +1,8 @@
-import { CONSUMPTION_MODES, FIELD } from "../fields";
+import { CONSUMPTION_MODES, FIELD } from "../model/fields";
 import { createItem, type ItemDetails, STARTER_DETAILS, updateItem } from "../items";
 import type { Day, Household, Item, Stock } from "../model";
-import { nameKey } from "../names";
-import { countStock } from "../stock";
+import { nameKey } from "../text/names";
+import { countStock } from "../stock/stock";
 import type { Work } from "../work";
 import type { CellReader } from "./cells";
 import type { Layout } from "./header";

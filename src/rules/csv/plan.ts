@@ -1,6 +1,6 @@
-import type { Draft } from "../draft";
+import type { Draft } from "../model/draft";
 import type { Day, Household } from "../model";
-import { nameKey } from "../names";
+import { nameKey } from "../text/names";
 import { stretch, visitEach } from "../progress";
 import type { Work } from "../work";
 

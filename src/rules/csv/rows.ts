@@ -1,4 +1,4 @@
-import { type DecimalMark, decimalMarkShownBy, readNumber } from "../numbers";
+import { type DecimalMark, decimalMarkShownBy, readNumber } from "../text/numbers";
 import { stretch, visitEach } from "../progress";
 import type { Work } from "../work";
 import { CellReader } from "./cells";

@@ -1,7 +1,7 @@
-import { FIELD } from "../fields";
+import { FIELD } from "../model/fields";
 import type { Day, Household, Shop } from "../model";
-import { nameKey } from "../names";
-import { readCoordinate } from "../numbers";
+import { nameKey } from "../text/names";
+import { readCoordinate } from "../text/numbers";
 import { visitEach } from "../progress";
 import { hasPlace, saveShop, type ShopDetails } from "../shops";
 import type { Work } from "../work";

@@ -1,6 +1,6 @@
-import { fileText } from "../fileText";
-import { MAX_CSV_BYTES, MAX_CSV_ROWS } from "../limits";
-import { counted } from "../wording";
+import { fileText } from "../text/fileText";
+import { MAX_CSV_BYTES, MAX_CSV_ROWS } from "../model/limits";
+import { counted } from "../text/wording";
 import { Refusal, type Work } from "../work";
 import {
   findDelimiter,

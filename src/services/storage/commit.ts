@@ -1,4 +1,4 @@
-import type { EditOf } from "@/rules/draft";
+import type { EditOf } from "@/rules/model/draft";
 import type { Collection, Preamble } from "@/rules/model";
 import { UncertainError } from "./errors";
 import { decodePage, encodeIndex, encodeRoot, keyOf, type Root, ROOT_KEY } from "./format";

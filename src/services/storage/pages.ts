@@ -1,5 +1,5 @@
-import type { EditOf } from "@/rules/draft";
-import { RESIDENT_KEY } from "@/rules/household";
+import type { EditOf } from "@/rules/model/draft";
+import { RESIDENT_KEY } from "@/rules/model/household";
 import type { Collection, Records } from "@/rules/model";
 
 const MAX_PAGE_RECORDS = 500;

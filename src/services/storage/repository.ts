@@ -1,5 +1,5 @@
-import type { Edit, EditOf } from "@/rules/draft";
-import { toHousehold } from "@/rules/household";
+import type { Edit, EditOf } from "@/rules/model/draft";
+import { toHousehold } from "@/rules/model/household";
 import type {
   Collection,
   Household,

@@ -1,5 +1,5 @@
 import { aCheck, anItem, aShop, aStock, TODAY } from "@/rules/__tests__/support";
-import { describeDaysLeft, oneDecimal } from "@/rules/wording";
+import { describeDaysLeft, oneDecimal } from "@/rules/text/wording";
 import { allLowLines } from "../selectors";
 import { openChecks, pantry, pastOf } from "./support/households";
 import { aPhone, phoneWith } from "./support/phone";

@@ -1,5 +1,5 @@
 import { aCheck, anItem, aShop, aStock, TODAY } from "@/rules/__tests__/support";
-import { likelierQuantity } from "@/rules/receipt";
+import { likelierQuantity } from "@/rules/checks/receipt";
 import { receiptByDay } from "../selectors";
 import { dayAfter, openChecks, pantry } from "./support/households";
 import { phoneWith } from "./support/phone";

@@ -1,5 +1,5 @@
 import { aCheck, aSnapshot, aStock, TODAY } from "@/rules/__tests__/support";
-import { hasFutureDates } from "@/rules/clock";
+import { hasFutureDates } from "@/rules/stock/clock";
 import { phoneWith } from "./support/phone";
 
 const [YESTERDAY, TOMORROW, NEXT_YEAR] = ["2027-01-05", "2027-01-07", "2028-01-06"];

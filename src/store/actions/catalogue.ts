@@ -1,6 +1,6 @@
 import { createItem, deleteItem, type ItemDetails, renameClashes, updateItem } from "@/rules/items";
 import type { Settings } from "@/rules/model";
-import { findByName } from "@/rules/names";
+import { findByName } from "@/rules/text/names";
 import { deleteShop, saveShop, type ShopDetails } from "@/rules/shops";
 import type { ImageFiles } from "@/services/imageFiles";
 import type { Engine } from "../engine";

@@ -1,12 +1,12 @@
-import { addCheck, editCheck, stepCheck } from "@/rules/checks";
-import { confirmAll } from "@/rules/confirm";
-import type { Draft } from "@/rules/draft";
+import { addCheck, editCheck, stepCheck } from "@/rules/checks/checks";
+import { confirmAll } from "@/rules/checks/confirm";
+import type { Draft } from "@/rules/model/draft";
 import { createItem, STARTER_DETAILS } from "@/rules/items";
 import type { CheckOrder, PurchaseCheck, Terms } from "@/rules/model";
-import { findByName } from "@/rules/names";
-import { adoptLikelierQuantities, dismissReceipt, markNotBought } from "@/rules/receipt";
+import { findByName } from "@/rules/text/names";
+import { adoptLikelierQuantities, dismissReceipt, markNotBought } from "@/rules/checks/receipt";
 import { hasPlace, nearbyShop, nearestFirst } from "@/rules/shops";
-import { counted } from "@/rules/wording";
+import { counted } from "@/rules/text/wording";
 import type { Locator } from "@/services/location";
 import type { Engine } from "../engine";
 import { nextTask } from "../slices";

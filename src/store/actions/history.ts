@@ -1,7 +1,7 @@
-import { bringDatesBack } from "@/rules/clock";
+import { bringDatesBack } from "@/rules/stock/clock";
 import type { Purchase } from "@/rules/model";
-import { deletePurchases } from "@/rules/receipt";
-import { counted } from "@/rules/wording";
+import { deletePurchases } from "@/rules/checks/receipt";
+import { counted } from "@/rules/text/wording";
 import type { Engine } from "../engine";
 import { withLedgers } from "../withLedgers";
 

@@ -1,4 +1,4 @@
-import type { Draft } from "@/rules/draft";
+import type { Draft } from "@/rules/model/draft";
 
 export const nameOf = (draft: Draft, itemId: string): string =>
   draft.household.items.get(itemId)?.name ?? "";

@@ -1,7 +1,11 @@
 import type { DayRange, Terms } from "@/rules/model";
-import { countStock, giveBackAbsence, replenish } from "@/rules/stock";
-import { applySuggestion, dismissSuggestion, type RateSuggestion } from "@/rules/suggestion";
-import { counted, oneDecimal } from "@/rules/wording";
+import { countStock, giveBackAbsence, replenish } from "@/rules/stock/stock";
+import {
+  applySuggestion,
+  dismissSuggestion,
+  type RateSuggestion,
+} from "@/rules/stock/tips/suggestion";
+import { counted, oneDecimal } from "@/rules/text/wording";
 import type { Engine } from "../engine";
 import { nameOf } from "./nameOf";
 

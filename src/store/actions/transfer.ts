@@ -5,7 +5,7 @@ import { writeHistoryCsv } from "@/rules/csv/export";
 import { planItemImport } from "@/rules/csv/items";
 import type { ImportPlan } from "@/rules/csv/plan";
 import { planShopImport } from "@/rules/csv/shops";
-import { toSnapshot } from "@/rules/household";
+import { toSnapshot } from "@/rules/model/household";
 import type { Purchase, Snapshot } from "@/rules/model";
 import type { ImageFiles } from "@/services/imageFiles";
 import { UncertainError } from "@/services/storage/errors";

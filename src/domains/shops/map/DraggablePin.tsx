@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Icon } from "@/components/Icon";
-import { clampMagnitude, type Offset } from "@/rules/mercator";
+import { clampMagnitude, type Offset } from "@/domains/shops/map/mercator";
 import { SPACE } from "@/theme";
 import { PIN_SIZE, pinPlacement, type PinProps } from "./pinPlacement";
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import type { Extent, Offset } from "@/rules/mercator";
+import type { Extent, Offset } from "@/domains/shops/map/mercator";
 import { themed } from "@/theme";
 
 const CELL = 48;

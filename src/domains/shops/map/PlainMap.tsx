@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { offsetOf, placeAt, placesInView } from "@/rules/mercator";
+import { offsetOf, placeAt, placesInView } from "@/domains/shops/map/mercator";
 import { SIZE } from "@/theme";
 import { DraggablePin } from "./DraggablePin";
 import { GroundGrid } from "./GroundGrid";

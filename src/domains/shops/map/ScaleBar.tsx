@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { Label } from "@/components/Label";
-import { scaleBarOf, type Viewpoint } from "@/rules/mercator";
+import { scaleBarOf, type Viewpoint } from "@/domains/shops/map/mercator";
 import { SPACE, themed } from "@/theme";
 
 const MAX_WIDTH = 96;

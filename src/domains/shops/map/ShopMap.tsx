@@ -3,7 +3,7 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import { LiveLabel } from "@/components/LiveLabel";
-import { useOwnedSwipes } from "@/components/useOwnedSwipes";
+import { useOwnedSwipes } from "@/components/controls/useOwnedSwipes";
 import type { Position } from "@/rules/model";
 import { watchOnline } from "@/services/connectivity";
 import { RADIUS, SIZE, SPACE, themed } from "@/theme";

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { Marker } from "react-native-maps";
-import { spanOf } from "@/rules/mercator";
+import { spanOf } from "@/domains/shops/map/mercator";
 import { MOTION, useColors } from "@/theme";
 import type { GroundProps } from "./mapProps";
 

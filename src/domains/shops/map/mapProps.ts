@@ -1,4 +1,4 @@
-import type { Extent } from "@/rules/mercator";
+import type { Extent } from "@/domains/shops/map/mercator";
 import type { Position } from "@/rules/model";
 
 export interface MapPin extends Position {

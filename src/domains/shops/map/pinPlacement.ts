@@ -1,5 +1,5 @@
 import type { ViewStyle } from "react-native";
-import type { Extent, Offset } from "@/rules/mercator";
+import type { Extent, Offset } from "@/domains/shops/map/mercator";
 import { SIZE } from "@/theme";
 
 export const PIN_SIZE = 32;

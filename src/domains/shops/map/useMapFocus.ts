@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { centralPlace } from "@/rules/mercator";
+import { centralPlace } from "@/domains/shops/map/mercator";
 import type { Position } from "@/rules/model";
 import { metersBetween } from "@/rules/shops";
 import type { MapPin } from "./mapProps";

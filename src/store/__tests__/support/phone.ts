@@ -1,5 +1,5 @@
 import { aSnapshot, TODAY } from "@/rules/__tests__/support";
-import { toSnapshot } from "@/rules/household";
+import { toSnapshot } from "@/rules/model/household";
 import { createShopper } from "../../shopper";
 import { withLedgers } from "../../withLedgers";
 import { MemoryStore } from "./memoryStore";

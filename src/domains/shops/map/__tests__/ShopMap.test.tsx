@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { offsetOf } from "@/rules/mercator";
+import { offsetOf } from "@/domains/shops/map/mercator";
 import { watchOnline } from "@/services/connectivity";
 import { ShopMap } from "../ShopMap";
 

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { SPACE } from "@/theme";
+import { Chip } from "./Chip";
+import { Label } from "../Label";
+import { Row } from "../layout/Row";
+
+interface Props<T> {
+  label: string;
+  hideLabel?: boolean;
+  options: readonly { value: T; label: string }[];
+  value: T;
+  onChange: (value: T) => unknown;
+  testID?: string;
+  /** Shown after the last choice. */
+  children?: ReactNode;
+}
+
+export function Choices<T>({
+  label,
+  hideLabel,
+  options,
+  value,
+  onChange,
+  testID,
+  children,
+}: Props<T>) {
+  return (
+    <View style={{ gap: SPACE.xs }}>
+      {!hideLabel && <Label type="strong">{label}</Label>}
+      <Row wrap role="radiogroup" aria-label={label} testID={testID}>
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            label={option.label}
+            chosen={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+        {children}
+      </Row>
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { RADIUS, SIZE, SPACE, themed } from "@/theme";
+import { Label } from "../Label";
+
+interface Props {
+  message: string;
+  isError?: boolean;
+  /** Its buttons. */
+  children?: ReactNode;
+}
+
+export function Toast({ message, isError, children }: Props) {
+  const styles = useStyles();
+  return (
+    <View
+      testID={isError ? "error-message" : "toast"}
+      style={[styles.toast, isError && styles.error]}
+    >
+      <Label maxScale={1.5} style={styles.message}>
+        {message}
+      </Label>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  toast: {
+    minHeight: SIZE.touch,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    justifyContent: "flex-end",
+    paddingLeft: 12,
+    paddingRight: SPACE.xs,
+    borderRadius: RADIUS.control,
+    borderLeftWidth: 4,
+    borderLeftColor: colors.accent,
+    backgroundColor: colors.fill,
+    boxShadow: `0 2px 8px ${colors.shadow}, 0 0 0 1px ${colors.line}`,
+  },
+  error: { borderLeftColor: colors.danger, backgroundColor: colors.dangerTint },
+  message: { flexGrow: 1, flexBasis: 100, paddingVertical: 2 },
+}));

@@ -1,0 +1,155 @@
+import { startTransition, useEffect, useLayoutEffect, useMemo } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import { Easing, type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
+import { isStrayTap } from "@/components/controls/doubleTap";
+import { MOTION } from "@/theme";
+import { holdRow, releaseRow } from "./heldRow";
+import type { RowKind } from "./rowKind";
+import { isSettling, justFlickedId, noteFlick } from "./settling";
+import { type Board, flickStep, hasPageToward, pageAfter, rowAt, SLOP, type Step } from "./swipes";
+
+/** How far a row can be pulled from its place. */
+const REACH = 44;
+/** The share of a pull that shows when there is nowhere to go. */
+const RESISTED = 0.2;
+const RETURN = { duration: MOTION.quick, easing: Easing.out(Easing.quad) };
+
+/** Which row is being pulled, and how far. */
+export interface Pull {
+  id: SharedValue<string | undefined>;
+  offset: SharedValue<number>;
+}
+
+/**
+ * One pan serves a whole section. The way that a swipe sets out gives it to a row or to the pages,
+ * and it counts only if it ends along that axis too, so it can never do both.
+ */
+export function useSectionGesture(
+  { name, canGoUp, leaves, flick, open }: RowKind,
+  inView: Board,
+  showPage: (page: number) => void
+) {
+  const start = useSharedValue({ x: 0, y: 0, rowTop: 0, id: "" });
+  const owner = useSharedValue<"row" | "pages" | undefined>(undefined);
+  const shownStep = useSharedValue<Step | undefined>(undefined);
+  const pulledId = useSharedValue<string | undefined>(undefined);
+  const offset = useSharedValue(0);
+  const pageOffset = useSharedValue(0);
+  // A shared value, so that a change of rows does not rebuild the gesture.
+  const board = useSharedValue(inView);
+  useLayoutEffect(() => {
+    board.set(inView);
+    // A row that left while pulled must be in its place if it comes back.
+    scheduleOnUI(() => {
+      if (owner.get() !== "row") offset.set(0);
+    });
+  }, [board, inView, owner, offset]);
+  // Dragged pages wait for the turn to render, and then both move as one.
+  useLayoutEffect(
+    () => pageOffset.set(withTiming(0, RETURN)),
+    [pageOffset, inView.page, inView.pageCount]
+  );
+  useEffect(() => () => releaseRow(name), [name]);
+
+  const gesture = useMemo(() => {
+    function hold(id: string, step?: Step) {
+      startTransition(() => holdRow({ section: name, id, step }));
+    }
+    function finish(id: string, step: Step) {
+      // Only the flicked row reads the store urgently. The rest of Home follows once it is painted.
+      startTransition(() => {
+        if (step !== 0) flick(id, step);
+        releaseRow(name);
+      });
+    }
+    // Measured from the first touch, because a pan's own translation starts only at activation.
+    const travelOf = (event: { absoluteX: number; absoluteY: number }) => {
+      "worklet";
+      const dx = event.absoluteX - start.get().x;
+      const dy = event.absoluteY - start.get().y;
+      return { dx, dy, upright: Math.abs(dy) > Math.abs(dx) };
+    };
+
+    const pan = Gesture.Pan()
+      .withTestId(`swipe-${name}`)
+      .minDistance(SLOP)
+      .maxPointers(1)
+      .onBegin(({ x, y, absoluteX, absoluteY }) => {
+        const rowTop = absoluteY - (y % board.get().pitch);
+        const id = rowAt(board.get(), x, y, justFlickedId()) ?? "";
+        start.set({ x: absoluteX, y: absoluteY, rowTop, id });
+        if (id !== "") scheduleOnRN(hold, id);
+      })
+      .onStart((event) => {
+        const { id, y } = start.get();
+        if (!travelOf(event).upright) owner.set("pages");
+        else if (id !== "" && !isSettling(name, id, y)) {
+          owner.set("row");
+          offset.set(0);
+          pulledId.set(id);
+        }
+      })
+      .onUpdate((event) => {
+        const { dx, dy } = travelOf(event);
+        if (owner.get() === "pages") {
+          pageOffset.set(hasPageToward(board.get(), dx) ? dx : dx * RESISTED);
+        } else if (owner.get() === "row") {
+          offset.set(REACH * Math.tanh(dy / REACH) * (dy < 0 && !canGoUp ? RESISTED : 1));
+          const step = flickStep(dy, 0, canGoUp);
+          if (step !== shownStep.get()) scheduleOnRN(hold, start.get().id, step);
+          shownStep.set(step);
+        }
+      })
+      .onFinalize((event, finished) => {
+        const { dx, dy, upright } = travelOf(event);
+        const { id, rowTop } = start.get();
+        let step: Step = 0;
+        if (owner.get() === "pages") {
+          const { page } = board.get();
+          const to = finished && !upright ? pageAfter(board.get(), dx, event.velocityX) : page;
+          if (to === page) pageOffset.set(withTiming(0, RETURN));
+          else scheduleOnRN(showPage, to);
+        } else if (owner.get() === "row") {
+          if (finished && upright) step = flickStep(dy, event.velocityY, canGoUp);
+          if (step !== 0) noteFlick(name, id, rowTop, board.get().pitch);
+          if (step === 0 || !leaves) {
+            // Half of the way back at once, so that a rapid next flick finds the row in its place.
+            offset.set(offset.get() / 2);
+            offset.set(withTiming(0, RETURN));
+          }
+        }
+        scheduleOnRN(finish, id, step);
+        owner.set(undefined);
+        shownStep.set(undefined);
+      });
+
+    const tap = Gesture.Tap()
+      .withTestId(`tap-${name}`)
+      .maxDistance(SLOP)
+      .maxDuration(1000)
+      .runOnJS(true)
+      .onEnd(({ x, y, absoluteX: pageX, absoluteY: pageY }, finished) => {
+        const id = rowAt(board.get(), x, y, justFlickedId());
+        if (finished && id && !isStrayTap(name + id, { pageX, pageY })) open(id);
+      });
+    return Gesture.Exclusive(pan, tap);
+  }, [
+    name,
+    canGoUp,
+    leaves,
+    flick,
+    open,
+    board,
+    showPage,
+    start,
+    owner,
+    shownStep,
+    pulledId,
+    offset,
+    pageOffset,
+  ]);
+
+  const pull = useMemo((): Pull => ({ id: pulledId, offset }), [pulledId, offset]);
+  return { gesture, pull, pageOffset };
+}

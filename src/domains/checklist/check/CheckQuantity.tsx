@@ -1,0 +1,15 @@
+import { Label } from "@/components/Label";
+import { FIRST_TERMS } from "@/rules/checks/checks";
+import { useShopper, useShopperSoon } from "@/store";
+
+export function CheckQuantity({ itemId }: { itemId: string }) {
+  const quantity = useShopper(
+    ({ household }) => (household.checks.get(itemId) ?? FIRST_TERMS).quantity
+  );
+  const checked = useShopperSoon(({ household }) => household.checks.has(itemId));
+  return (
+    <Label type="sheetTitle" testID={checked ? "check-quantity" : undefined} maxScale={1.5}>
+      {quantity}
+    </Label>
+  );
+}

@@ -1,0 +1,29 @@
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from "react-hook-form";
+import { ImagePicker } from "../pickers/ImagePicker";
+
+interface Props<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+  subjectName?: string;
+}
+
+/** A form's image. The field is blank when there is none. */
+export function ImageEntry<Values extends FieldValues>({
+  control,
+  name,
+  subjectName = "",
+}: Props<Values>) {
+  const { field } = useController({ control, name });
+  return (
+    <ImagePicker
+      name={subjectName}
+      uri={field.value || undefined}
+      onChange={(uri) => field.onChange(uri ?? "")}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { useEffect, useState } from "react";
+import { Button } from "@/components/controls/Button";
+import { Callout } from "@/components/layout/Callout";
+import { Chip } from "@/components/controls/Chip";
+import { Row } from "@/components/layout/Row";
+import { openAppSettings, pickImage, recoverPickedImage } from "@/services/imagePicker";
+import { attempt } from "../attempt";
+import { Thumb } from "../Thumb";
+
+const THUMB_SIDE = 640;
+
+interface Props {
+  name: string;
+  uri: string | undefined;
+  onChange: (uri: string | undefined) => unknown;
+  /** The longest side to shrink to, in pixels. */
+  maxSide?: number;
+  removeLabel?: string;
+}
+
+export function ImagePicker({
+  name,
+  uri,
+  onChange,
+  maxSide = THUMB_SIDE,
+  removeLabel = "Remove image",
+}: Props) {
+  const [denied, setDenied] = useState<string>();
+  // Android can close the app while the camera is open. The photo is offered when it comes back.
+  const [recovered, setRecovered] = useState<string>();
+  useEffect(() => {
+    recoverPickedImage(maxSide).then(setRecovered, () => undefined);
+  }, [maxSide]);
+
+  async function pick(source: "camera" | "gallery") {
+    const picked = await attempt("That file could not be read as an image.", () =>
+      pickImage(source, maxSide)
+    );
+    setDenied(picked === "denied" ? source : undefined);
+    if (typeof picked === "object") await onChange(picked.dataUri);
+  }
+
+  return (
+    <>
+      <Row wrap testID="field-imageUri">
+        <Thumb large name={name} imageUri={uri} />
+        <Chip label="Camera" icon="camera-outline" onPress={() => pick("camera")} />
+        <Chip label="Gallery" icon="images-outline" onPress={() => pick("gallery")} />
+        {recovered !== undefined && (
+          <Chip label="Use last photo" onPress={() => onChange(recovered)} />
+        )}
+        {uri !== undefined && <Chip label={removeLabel} onPress={() => onChange(undefined)} />}
+      </Row>
+      {denied !== undefined && (
+        <Callout
+          tone="soon"
+          icon="lock-closed-outline"
+          text={`Access to the ${denied} is turned off for this app.`}
+        >
+          <Button kind="link" label="Open settings" onPress={openAppSettings} />
+        </Callout>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { IconButton } from "@/components/controls/IconButton";
+import { Label } from "@/components/Label";
+import { LiveLabel } from "@/components/LiveLabel";
+import { Row } from "@/components/layout/Row";
+import { Touchable } from "@/components/controls/Touchable";
+import {
+  daysBetween,
+  earlierDay,
+  formatDay,
+  laterDay,
+  monthOf,
+  monthRange,
+  shiftDay,
+  shiftMonth,
+  weekdayOf,
+} from "@/rules/text/days";
+import type { Day, DayRange } from "@/rules/model";
+import { useToday } from "@/store";
+import { RADIUS, SIZE, SPACE, themed } from "@/theme";
+
+const WEEKDAYS = ["M", "T", "W", "T", "F", "S", "S"];
+
+interface Props {
+  range: DayRange | undefined;
+  onChange: (range: DayRange) => void;
+}
+
+/** A month of past days. One tap picks a day, and the next makes it a range. */
+export function RangeCalendar({ range, onChange }: Props) {
+  const styles = useStyles();
+  const today = useToday();
+  const [month, setMonth] = useState(monthOf(range?.to ?? today));
+  const { from, to } = monthRange(month);
+  const days = Array.from({ length: daysBetween(from, to) + 1 }, (_, at) => shiftDay(from, at));
+  const atLatest = month >= monthOf(today);
+  const turn = (months: number) => () => setMonth(shiftMonth(month, months));
+
+  function pick(day: Day) {
+    const other = range && range.from === range.to ? range.from : day;
+    onChange({ from: earlierDay(day, other), to: laterDay(day, other) });
+  }
+
+  return (
+    <View style={styles.calendar}>
+      <Row style={styles.head}>
+        <IconButton icon="play-back-outline" label="Previous year" onPress={turn(-12)} />
+        <IconButton icon="chevron-back" label="Previous month" onPress={turn(-1)} />
+        <LiveLabel type="strong" center maxScale={1.4} style={styles.month}>
+          {formatDay(month, "MMM yyyy")}
+        </LiveLabel>
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          disabled={atLatest}
+          onPress={turn(1)}
+        />
+        <IconButton
+          icon="play-forward-outline"
+          label="Next year"
+          disabled={shiftMonth(month, 12) > monthOf(today)}
+          onPress={turn(12)}
+        />
+      </Row>
+      <View style={styles.grid}>
+        {WEEKDAYS.map((letter, at) => (
+          <Label
+            key={at}
+            aria-hidden
+            type="meta"
+            color="secondary"
+            center
+            maxScale={1.4}
+            style={styles.column}
+          >
+            {letter}
+          </Label>
+        ))}
+        <View style={{ width: `${weekdayOf(from) * 14.28}%` }} />
+        {days.map((day) => {
+          const inside = range !== undefined && day >= range.from && day <= range.to;
+          const isEnd = day === range?.from || day === range?.to;
+          return (
+            <Touchable
+              key={day}
+              role="checkbox"
+              aria-checked={inside}
+              aria-label={formatDay(day, "EEEE d MMMM yyyy")}
+              disabled={day > today}
+              onPress={() => pick(day)}
+              style={[styles.column, styles.day, inside && styles.inside, isEnd && styles.end]}
+            >
+              <Label
+                type={inside ? "strong" : "body"}
+                color={isEnd ? "onSolid" : "text"}
+                maxScale={1.6}
+              >
+                {Number(day.slice(8))}
+              </Label>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  // Seven 44-point days need nearly all of a narrow phone's width.
+  calendar: { marginHorizontal: -SPACE.md + 5 },
+  head: { gap: 0 },
+  month: { flex: 1 },
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+  column: { width: "14.28%" },
+  day: { height: SIZE.touch, alignItems: "center", justifyContent: "center" },
+  inside: { backgroundColor: colors.accentTint },
+  end: { backgroundColor: colors.accent, borderRadius: RADIUS.control },
+}));

@@ -1,0 +1,155 @@
+import { readFileSync } from "node:fs";
+import { planItemImport } from "../items";
+import { MAX_CSV_BYTES, MAX_CSV_ROWS } from "../../model/limits";
+import { Refusal } from "../../work";
+import { aHousehold, anItem, aStock, finish, run, TODAY } from "../../__tests__/support";
+
+const HEADER = "name,category,mode,value,unit,quantity";
+const empty = aHousehold({ items: [], stocks: [] });
+
+const planOf = (file, household = empty) =>
+  finish(planItemImport(Buffer.from(file), household, TODAY));
+const applied = (plan, household, keepCounts = false) =>
+  run(household, (draft) => plan.apply(draft, keepCounts));
+
+function imported(file) {
+  const plan = planOf(file);
+  const { items, stocks } = applied(plan, empty).household;
+  const rows = [...items.values()].map(({ id, createdAt, updatedAt, ...details }) => ({
+    ...details,
+    quantity: stocks.get(id).baseQuantity,
+  }));
+  return { rows, skipped: plan.skipped };
+}
+
+test("the example file imports whole", () => {
+  const { rows, skipped } = imported(readFileSync(`${__dirname}/../../../examples/items.csv`));
+  expect([rows.length, skipped]).toEqual([12, []]);
+  expect(rows[8]).toEqual({
+    name: "Shampoo",
+    category: "Bathroom",
+    consumptionMode: "usesPerDay",
+    consumptionValue: 2,
+    usesPerUnit: 60,
+    unitLabel: "bottle",
+    active: true,
+    quantity: 0.25,
+  });
+});
+
+describe("a file as people save it", () => {
+  const muesli = "Müsli,Food,daysPerUnit,7.5,box,2";
+  const litter = "Cat litter,,usesPerDay,65,g,1500";
+  const clean = [HEADER, muesli, litter].join("\n");
+  const semicolons = clean.replaceAll(",", ";").replace("7.5", "7,5");
+
+  test.each([
+    ["a byte-order mark and CRLF", `\ufeff${clean.replaceAll("\n", "\r\n")}\r\n`],
+    ["tabs", clean.replaceAll(",", "\t")],
+    ["semicolons and decimal commas", semicolons],
+    ["grouping that another number explains", semicolons.replace("1500", "1.500")],
+    ["grouping in quotes", clean.replace("1500", '"1,500"')],
+    ["three decimals among commas", clean.replace("7.5", "7.500")],
+    ["an exponent", clean.replace("1500", "1.5E+03")],
+    ["a sep= line", `sep=|\n${clean.replaceAll(",", "|")}`],
+    ["titles and comments", `"Pantry, 2027\n# name: ours\n,,\n${clean}\n# the end`],
+    ["a code fence", `\`\`\`csv\n${clean}\n\`\`\``],
+    ["empty rows", `${HEADER}\n\n${muesli}\n,,,,,\n${litter}\n \n`],
+    ["spaces and quotes", clean.replace(/[^,\n]+/g, ' " $& " ')],
+    ["other headings", clean.replace(HEADER, "Item name,CATEGORY,Mode:,value*,Unit,Qty (now)")],
+    ["a mode in words", clean.replace("daysPerUnit", "Days per unit")],
+    ["extra columns", clean.replace(/^/gm, "Name (German),").replace(/$/gm, ",x,")],
+    ["decomposed accents", clean.normalize("NFD")],
+    ["padding of NULs", clean.replace(/Müsli|1500/g, "$& \0\0")],
+    ["a soft hyphen and a zero-width space", clean.replace("litter", "lit\u00adter\u200b")],
+    ["terminal colour codes", clean.replace("Müsli", "\x1b[1;32m$&\x1b[0m")],
+    ["a units row", `${HEADER}\n,,,days,,packs\n${muesli}\n${litter}`],
+    ["a totals row", `${clean}\nTotal,,,72.5,,1502`],
+    [
+      "a second header in another order",
+      `${HEADER}\n${muesli}\n\ufeffquantity,unit,value,mode,name\n1500,g,65,usesPerDay,Cat litter`,
+    ],
+  ])("reads the same with %s", (_, file) => {
+    expect(imported(file)).toEqual({ rows: imported(clean).rows, skipped: [] });
+    expect(imported(file).rows.map((row) => row.quantity)).toEqual([2, 1500]);
+  });
+
+  test("keeps the joiner inside an emoji", () => {
+    const name = "Spices 👩\u200d🍳";
+    expect(imported(`${HEADER}\n${name},,daysPerUnit,3,,1`).rows).toMatchObject([{ name }]);
+  });
+
+  test("keeps items that only look like totals or comments", () => {
+    const { rows } = imported(`${HEADER}\n# 2 pencils,,daysPerUnit,3,,1\nTotal,,daysPerUnit,3,,1`);
+    expect(rows.map((row) => row.name)).toEqual(["# 2 pencils", "Total"]);
+  });
+});
+
+test.each([
+  ["Salt,,daysPerUnit,-1,box,1", "value", "must be more than 0"],
+  ["Salt,,daysPerUnit,2 kg,box,1", "value", "must be a number"],
+  ["Salt,,daysPerUnit,,box,1", "value", "is required for a new item"],
+  ["Salt,,,1,box,1", "mode", "is required for a new item"],
+  ["Salt,,weekly,1,box,1", "mode", "must be daysPerUnit or usesPerDay"],
+  ['Salt,,daysPerUnit,1,g,"1,200"', "quantity", "could be read two ways. Write 1200 or 1.2"],
+  ['Salt,,daysPerUnit,"7,5",g,1.200', "quantity", "could be read two ways"],
+  [",,daysPerUnit,1,box,1", "name", "is required"],
+  [`${"x".repeat(61)},,daysPerUnit,1,box,1`, "name", "must be at most 60 characters"],
+  [" RICE,,daysPerUnit,1,box,1", "name", "is already on line 2"],
+  ["Beans, baked,,daysPerUnit,4,can,6", undefined, "has more cells than the header"],
+  ['"Salt,,daysPerUnit,1,box,1', undefined, "has a quote that is never closed"],
+])("the row %s is skipped and reported, and the others are imported", (row, column, cause) => {
+  const file = `${HEADER}\nRice,,daysPerUnit,10,bag,1\n\n${row}\nSoap,,daysPerUnit,30,bar,`;
+  const { rows, skipped } = imported(file);
+  expect(rows.map(({ name }) => name)).toEqual(["Rice", "Soap"]);
+  expect(skipped).toEqual([{ line: 4, column, cause: expect.stringContaining(cause) }]);
+});
+
+test.each([
+  ['save it as "CSV UTF-8"', Buffer.from(`${HEADER}\nMüsli,,daysPerUnit,7,box,2`, "latin1")],
+  ['save it as "CSV UTF-8"', "PK\u0003\u0004\u0014\u0000[Content_Types].xml"],
+  ['save it as "CSV UTF-8"', Buffer.from(`${HEADER}\nРис,,daysPerUnit,7,box,2`, "utf16le")],
+  ["no header row", ""],
+  ['no "value" column', "name,mode\nRice,daysPerUnit"],
+  ['two "value" columns', "name,mode,value,Value\nRice,daysPerUnit,1,2"],
+  ["no rows below its header", HEADER],
+  ["limit of 5 MB", Buffer.alloc(MAX_CSV_BYTES + 1)],
+  ["more than 20,000 rows", HEADER + "\nx".repeat(MAX_CSV_ROWS + 1)],
+])("a whole file is refused with: %s", (message, file) => {
+  expect(() => planOf(file)).toThrow(Refusal);
+  expect(() => planOf(file)).toThrow(message);
+});
+
+test("a file at the row limit is read", () => {
+  expect(planOf(HEADER + "\nx".repeat(MAX_CSV_ROWS)).skipped).toHaveLength(MAX_CSV_ROWS);
+});
+
+describe("a row that names an existing item", () => {
+  const household = aHousehold();
+  const plan = planOf(`${HEADER}\n rice,Food,,,,4\nTea,,daysPerUnit,5,box,2`, household);
+
+  test("sets the stock today, and its blank cells keep what the item has", () => {
+    expect(plan).toMatchObject({ added: 1, updated: 1, unchanged: 0, overwrittenCounts: 1 });
+    const { items, stocks } = applied(plan, household).household;
+    expect(items.get("rice")).toEqual(anItem({ category: "Food", updatedAt: expect.any(String) }));
+    expect(stocks.get("rice")).toMatchObject({ baseQuantity: 4, baseDate: TODAY });
+  });
+
+  test("leaves the stock alone when counts are kept, though a new item gets its own", () => {
+    const { stocks } = applied(plan, household, true).household;
+    expect([...stocks.values()]).toEqual([aStock(), expect.objectContaining({ baseQuantity: 2 })]);
+  });
+
+  test("changes nothing the second time", () => {
+    const once = applied(plan, household).household;
+    expect(applied(plan, once).edits).toEqual([]);
+    expect(planOf(`${HEADER}\nRice,Food,,,,4`, once)).toMatchObject({ updated: 0, unchanged: 1 });
+  });
+
+  test("is skipped when two items have the name", () => {
+    const twins = aHousehold({ items: [anItem(), anItem({ id: "twin" })] });
+    expect(planOf(`${HEADER}\nRice,,,,,4`, twins).skipped).toEqual([
+      { line: 2, column: "name", cause: "matches more than one item" },
+    ]);
+  });
+});

@@ -1,0 +1,66 @@
+import type {
+  Day,
+  Documents,
+  Household,
+  Ledger,
+  Preamble,
+  Records,
+  Resident,
+  Settings,
+  Snapshot,
+} from ".";
+
+export const RESIDENT_KEY: { [C in Resident]: (record: Records[C]) => string } = {
+  items: (item) => item.id,
+  stocks: (stock) => stock.itemId,
+  shops: (shop) => shop.id,
+  checks: (check) => check.itemId,
+  receipt: (line) => line.purchase.id,
+};
+
+export function defaultSettings(today: Day, currency: string): Settings {
+  return { zoom: 15, nearbyMeters: 1000, termDays: 7, currency, lastRolloverDate: today };
+}
+
+export function emptySnapshot(settings: Settings): Snapshot {
+  return {
+    settings,
+    lastSequence: 0,
+    items: [],
+    stocks: [],
+    shops: [],
+    checks: [],
+    receipt: [],
+    purchases: [],
+    confirmedChecks: [],
+  };
+}
+
+function keyed<C extends Resident>(collection: C, records: readonly Records[C][]) {
+  return new Map(records.map((record) => [RESIDENT_KEY[collection](record), record]));
+}
+
+export function toHousehold(source: Preamble & Pick<Documents, Resident>): Household {
+  return {
+    settings: source.settings,
+    lastSequence: source.lastSequence,
+    items: keyed("items", source.items),
+    stocks: keyed("stocks", source.stocks),
+    shops: keyed("shops", source.shops),
+    checks: keyed("checks", source.checks),
+    receipt: keyed("receipt", source.receipt),
+  };
+}
+
+export function toSnapshot(household: Household, ledgers: Pick<Documents, Ledger>): Snapshot {
+  return {
+    settings: household.settings,
+    lastSequence: household.lastSequence,
+    items: [...household.items.values()],
+    stocks: [...household.stocks.values()],
+    shops: [...household.shops.values()],
+    checks: [...household.checks.values()],
+    receipt: [...household.receipt.values()],
+    ...ledgers,
+  };
+}

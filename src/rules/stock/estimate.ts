@@ -1,0 +1,50 @@
+import { daysBetween, shiftDay } from "../text/days";
+import type { Consumption, Day, Item, StockLevel } from "../model";
+
+export interface Outlook {
+  estimate: number;
+  /** Not rounded down: the low test needs the fraction. */
+  daysLeft: number;
+}
+
+export type Urgency = "out" | "today" | "soon" | "fine";
+
+/** Beyond this a run-out date means nothing. */
+export const HORIZON_DAYS = 3650;
+
+/** Removes float error, so that a value which is exactly on a boundary stays on it. */
+export const withoutFloatError = (value: number): number => Math.round(value * 1e6) / 1e6;
+
+/** Units used in a day. */
+export function dailyRate({ consumptionMode, consumptionValue, usesPerUnit }: Consumption): number {
+  return consumptionMode === "daysPerUnit" ? 1 / consumptionValue : consumptionValue / usesPerUnit;
+}
+
+export const daysElapsed = (stock: StockLevel, today: Day): number =>
+  Math.max(0, daysBetween(stock.baseDate, today));
+
+export function outlookAfter(item: Consumption, quantity: number, days: number): Outlook {
+  const rate = dailyRate(item);
+  const left = Math.max(0, quantity - rate * days);
+  const daysLeft = rate === 0 ? Infinity : withoutFloatError(left / rate);
+  // What subtraction leaves of a used-up stock is float error. With no days, nothing was taken.
+  return { estimate: daysLeft === 0 && days > 0 ? 0 : left, daysLeft };
+}
+
+export const outlookOn = (item: Consumption, stock: StockLevel, today: Day): Outlook =>
+  outlookAfter(item, stock.baseQuantity, daysElapsed(stock, today));
+
+export const isLow = (item: Item, { daysLeft }: Outlook, termDays: number): boolean =>
+  item.active && daysLeft <= termDays;
+
+export function urgencyOf({ estimate, daysLeft }: Outlook, termDays: number): Urgency {
+  if (estimate === 0) return "out";
+  if (daysLeft < 1) return "today";
+  return daysLeft <= termDays ? "soon" : "fine";
+}
+
+/** The day on which the stock reaches zero, past or future. None beyond the horizon. */
+export function runOutDay(item: Consumption, stock: StockLevel): Day | undefined {
+  const { daysLeft } = outlookAfter(item, stock.baseQuantity, 0);
+  return daysLeft > HORIZON_DAYS ? undefined : shiftDay(stock.baseDate, Math.floor(daysLeft));
+}

@@ -1,0 +1,61 @@
+import { withoutFloatError } from "../stock/estimate";
+import type { Terms } from "../model";
+
+type Priced = Terms & { total?: number };
+
+export const toCents = (amount: number): number => Math.round(withoutFloatError(amount * 100));
+
+/** None when the price is unknown, which is not the same as free. */
+export function lineCents({ total, unitPrice, quantity }: Priced): number | undefined {
+  if (total !== undefined) return toCents(total);
+  return unitPrice === undefined ? undefined : toCents(unitPrice * quantity);
+}
+
+export interface Tally {
+  count: number;
+  cents: number;
+  unpriced: number;
+}
+
+export const emptyTally = (): Tally => ({ count: 0, cents: 0, unpriced: 0 });
+
+export function addToTally(tally: Tally, cents: number | undefined): void {
+  tally.count += 1;
+  if (cents === undefined) tally.unpriced += 1;
+  else tally.cents += cents;
+}
+
+export function tallyOf(lines: Iterable<Priced>): Tally {
+  const tally = emptyTally();
+  for (const line of lines) addToTally(tally, lineCents(line));
+  return tally;
+}
+
+export function formatCents(cents: number, currency: string): string {
+  const digits = (cents / 100).toFixed(2).replace(/\B(?=(\d{3})+\.)/g, ",");
+  return /[A-Za-z]$/.test(currency) ? `${currency}\u00a0${digits}` : currency + digits;
+}
+
+export const formatPrice = (amount: number, currency: string): string =>
+  formatCents(toCents(amount), currency);
+
+/** "$19.40" and "+ 4 unpriced" */
+export function tallyParts(
+  { count, cents, unpriced }: Tally,
+  currency: string
+): [main: string, rest?: string] {
+  if (unpriced === 0) return [formatCents(cents, currency)];
+  return unpriced === count
+    ? [`${unpriced} unpriced`]
+    : [formatCents(cents, currency), `+ ${unpriced} unpriced`];
+}
+
+export const describeTally = (tally: Tally, currency: string): string =>
+  tallyParts(tally, currency).join(" ");
+
+/** "2 × $6.40", "2 × no price" */
+export const describeQuantityAndPrice = (
+  { quantity, unitPrice }: Terms,
+  currency: string
+): string =>
+  `${quantity} × ${unitPrice === undefined ? "no price" : formatPrice(unitPrice, currency)}`;
