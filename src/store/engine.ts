@@ -4,7 +4,7 @@ import { dayOf } from "@/rules/text/days";
 import { Draft, type Rule } from "@/rules/model/draft";
 import { toHousehold } from "@/rules/model/household";
 import type { Household, Snapshot } from "@/rules/model";
-import { reversed, stepOf, takeBack } from "@/rules/model/undo";
+import { reversed, changeOf, takeBack } from "@/rules/model/undo";
 import { OutdatedError, UncertainError, UnreadableError } from "@/services/storage/errors";
 import type { Repository } from "@/services/storage/repository";
 import { HistoryIndex } from "./historyIndex";
@@ -30,7 +30,7 @@ interface Unsaved {
   draft: Draft;
   /** False for a change that the app made by itself, and will make again. */
   asked: boolean;
-  settle: (saved: boolean) => void;
+  resolve: (saved: boolean) => void;
 }
 
 /** Runs rules, shows their result at once, and saves it behind the screen. */
@@ -72,7 +72,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     const worthSaying = message === NOT_SAVED || unsaved.some(({ asked }) => asked);
     const notice = worthSaying ? { message, isError: true } : standingError();
     setState({ household: oldest.draft.original, history: { index }, undo: undefined, notice });
-    for (const { settle } of unsaved.splice(0)) settle(false);
+    for (const { resolve } of unsaved.splice(0)) resolve(false);
   }
 
   function onReadFault(error: unknown): void {
@@ -136,7 +136,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
       const edits = batch.flatMap(({ draft }) => draft.edits);
       await repository.transaction(latest.draft.household, edits);
       unsaved = unsaved.slice(batch.length);
-      for (const { settle } of batch) settle(true);
+      for (const { resolve } of batch) resolve(true);
     } catch (error) {
       dropUnsaved(error instanceof OutdatedError ? CHANGED_ELSEWHERE : NOT_SAVED);
       if (error instanceof OutdatedError || error instanceof UnreadableError) onReadFault(error);
@@ -154,7 +154,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
 
     const published = extras(draft, result);
     const asked = published.notice !== undefined && !published.notice.isError;
-    const saved = new Promise<boolean>((settle) => unsaved.push({ draft, asked, settle }));
+    const saved = new Promise<boolean>((resolve) => unsaved.push({ draft, asked, resolve }));
     setState({
       household: draft.household,
       history: history.index.apply(draft.edits) ? { index: history.index } : history,
@@ -184,32 +184,32 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     onReadFault,
 
     /** A change that the shopper can undo. The rule says what it did. */
-    act(rule: Rule<string | Notice>, { extendUndo = false } = {}): Promise<boolean> {
+    changeWithUndo(rule: Rule<string | Notice>, { extendUndo = false } = {}): Promise<boolean> {
       keepUpIfNewDay();
       return run(rule, (draft, said) => {
         const notice = typeof said === "string" ? { message: said } : said;
-        const earlier = extendUndo ? (getState().undo?.steps ?? []) : [];
+        const earlier = extendUndo ? (getState().undo?.changes ?? []) : [];
         return {
-          undo: { message: notice.message, steps: [...earlier, stepOf(draft)] },
+          undo: { message: notice.message, changes: [...earlier, changeOf(draft)] },
           notice: { ...notice, undoable: true },
         };
       });
     },
 
     /** A change with no undo, which the shopper has confirmed or can simply edit again. */
-    settle(rule: Rule<string>): Promise<boolean> {
+    changeForGood(rule: Rule<string>): Promise<boolean> {
       keepUpIfNewDay();
       return run(rule, (_, message) => ({ undo: undefined, notice: { message } }));
     },
 
     /** A change that the shopper did not ask for. It leaves the toast and the undo alone. */
-    quietly: (rule: Rule): Promise<boolean> => run(rule, () => ({})),
+    changeUnannounced: (rule: Rule): Promise<boolean> => run(rule, () => ({})),
 
     undo(): Promise<boolean> {
       keepUpIfNewDay();
-      const { steps = [], message } = getState().undo ?? {};
+      const { changes = [], message } = getState().undo ?? {};
       return run(
-        (draft) => [...steps].reverse().forEach((step) => takeBack(draft, step)),
+        (draft) => [...changes].reverse().forEach((change) => takeBack(draft, change)),
         () => ({ undo: undefined, notice: { message: `Undone: ${message}` } })
       );
     },

@@ -49,7 +49,7 @@ export const linesSoonestOut = (state: ShopperState) => soonest(linesByName(stat
 export const allLowLines = (state: ShopperState) =>
   low(linesSoonestOut(state), state.household.settings.termDays);
 
-/** Home's low list. It stays the same array while only the checks' terms change. */
+/** Home's low list. It stays the same array while only the checks' details change. */
 export const lowLinesToCheck = (state: ShopperState) =>
   unchecked(allLowLines(state), state.household.checks);
 

@@ -1,5 +1,5 @@
 import type { Day, Household } from "@/rules/model";
-import type { Step } from "@/rules/model/undo";
+import type { Change } from "@/rules/model/undo";
 import type { HistoryIndex } from "./historyIndex";
 
 export interface Notice {
@@ -17,7 +17,7 @@ export interface Notice {
 export interface Undo {
   message: string;
   /** Oldest first. */
-  steps: readonly Step[];
+  changes: readonly Change[];
 }
 
 export interface ShopperState {

@@ -10,7 +10,7 @@ import { useTextScale } from "@/theme";
 import { submit } from "../shared/forms/formValues";
 import { goTo } from "../shared/navigation";
 import { SheetScreen } from "../shared/sheets/SheetScreen";
-import { TermsFields, typedTerms, useTermsForm } from "../shared/forms/PurchaseFields";
+import { PurchaseFields, typedDetails, usePurchaseForm } from "../shared/forms/PurchaseFields";
 import { UrgencyPill } from "../shared/UrgencyPill";
 import { useLeave } from "../shared/sheets/useLeave";
 import { useShopChoice } from "../shared/pickers/useShopChoice";
@@ -39,16 +39,16 @@ export function StockSheet({ line }: { line: StockLine }) {
   const check = useOpenCheck(item.id);
   const count = useCountForm(line, leaveOnceSaved);
 
-  const purchaseForm = useTermsForm(check);
+  const purchaseForm = usePurchaseForm(check);
   const shop = useShopChoice(check?.shopId, !counting);
   const { saveAsking, question } = useIncludedQuestion(item);
   const replenish = () =>
     submit(purchaseForm, (values) => {
-      const terms = typedTerms(values);
+      const details = typedDetails(values);
       return (
-        terms &&
+        details &&
         saveAsking((included) =>
-          leaveOnceSaved(actions.replenish(item.id, { ...terms, shopId: shop.shopId }, included))
+          leaveOnceSaved(actions.replenish(item.id, { ...details, shopId: shop.shopId }, included))
         )
       );
     });
@@ -91,7 +91,7 @@ export function StockSheet({ line }: { line: StockLine }) {
           <Chip label="That's right" onPress={count.agree} />
         </CountFields>
       ) : (
-        <TermsFields item={item} form={purchaseForm} shop={shop} />
+        <PurchaseFields item={item} form={purchaseForm} shop={shop} />
       )}
       {!explainFirst && explanation}
       {counting && <StockFacts itemId={item.id} />}

@@ -1,20 +1,20 @@
 import type { Draft } from "../model/draft";
 import { MAX_BOUGHT } from "../model/limits";
-import type { Household, PurchaseCheck, Terms } from "../model";
+import type { Household, PurchaseCheck, PurchaseDetails } from "../model";
 
-export const FIRST_TERMS: Terms = { quantity: 1 };
+export const ONE_UNIT: PurchaseDetails = { quantity: 1 };
 
 /** Does nothing when the item is already on the check. */
 export function addCheck(
   draft: Draft,
   itemId: string,
-  terms = FIRST_TERMS
+  details = ONE_UNIT
 ): PurchaseCheck | undefined {
   if (draft.household.checks.has(itemId) || !draft.household.items.has(itemId)) return undefined;
   const check: PurchaseCheck = {
     id: draft.moment.newId(),
     itemId,
-    ...terms,
+    ...details,
     createdDate: draft.today,
     status: "open",
     sequence: draft.nextSequence(),
@@ -23,11 +23,11 @@ export function addCheck(
   return check;
 }
 
-export function editCheck(draft: Draft, itemId: string, terms: Partial<Terms>): void {
+export function editCheck(draft: Draft, itemId: string, details: Partial<PurchaseDetails>): void {
   const check = draft.household.checks.get(itemId);
   if (!check) return;
-  const edited = { ...check, ...terms };
-  const differs = (field: keyof Terms) => edited[field] !== check[field];
+  const edited = { ...check, ...details };
+  const differs = (field: keyof PurchaseDetails) => edited[field] !== check[field];
   if (differs("quantity") || differs("unitPrice") || differs("shopId")) draft.put("checks", edited);
 }
 

@@ -1,7 +1,15 @@
 import { inOrderAdded } from "./checks";
 import type { Draft } from "../model/draft";
 import { outlookOn } from "../stock/estimate";
-import type { Day, Purchase, PurchaseCheck, ReceiptLine, Stock, StockLevel, Terms } from "../model";
+import type {
+  Day,
+  Purchase,
+  PurchaseCheck,
+  ReceiptLine,
+  Stock,
+  StockLevel,
+  PurchaseDetails,
+} from "../model";
 import { lineCents } from "../text/money";
 
 const levelOf = ({ baseQuantity, baseDate, lastPurchaseDate }: Stock): StockLevel => ({
@@ -14,7 +22,7 @@ const levelOf = ({ baseQuantity, baseDate, lastPurchaseDate }: Stock): StockLeve
 export function recordPurchase(
   draft: Draft,
   itemId: string,
-  { quantity, unitPrice, shopId }: Terms,
+  { quantity, unitPrice, shopId }: PurchaseDetails,
   date: Day
 ): Omit<ReceiptLine, "check"> | undefined {
   const { items, stocks, shops } = draft.household;

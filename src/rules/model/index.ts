@@ -59,20 +59,20 @@ export interface Stock extends StockLevel {
 }
 
 /** What the shopper says about something bought or to be bought. */
-export interface Terms {
+export interface PurchaseDetails {
   quantity: number;
   unitPrice?: number;
   shopId?: string;
 }
 
-export interface PurchaseCheck extends Terms, Sequenced {
+export interface PurchaseCheck extends PurchaseDetails, Sequenced {
   id: string;
   itemId: string;
   createdDate: Day;
   status: "open" | "confirmed";
 }
 
-export interface Purchase extends Terms, Sequenced {
+export interface Purchase extends PurchaseDetails, Sequenced {
   id: string;
   itemId: string;
   itemName: string;

@@ -3,13 +3,13 @@ import { RESIDENT_KEY } from "./household";
 import type { Resident, ResidentMaps, Settings } from ".";
 
 /** What one action did, kept so that it can be taken back. */
-export interface Step {
+export interface Change {
   edits: readonly Edit[];
   settingsBefore: Settings;
   settingsAfter: Settings;
 }
 
-export const stepOf = (draft: Draft): Step => ({
+export const changeOf = (draft: Draft): Change => ({
   edits: draft.edits,
   settingsBefore: draft.original.settings,
   settingsAfter: draft.household.settings,
@@ -36,12 +36,12 @@ function replay<C extends Resident>(draft: Draft, { collection, before, after }:
   if (current) draft.put(collection, { ...current, ...differences(before, after) });
 }
 
-export function takeBack(draft: Draft, step: Step): void {
-  for (const edit of reversed(step.edits)) {
+export function takeBack(draft: Draft, change: Change): void {
+  for (const edit of reversed(change.edits)) {
     if (edit.collection === "purchases" || edit.collection === "confirmedChecks") draft.log(edit);
     else replay(draft, edit);
   }
-  if (step.settingsAfter !== step.settingsBefore) {
-    draft.configure(differences(step.settingsAfter, step.settingsBefore));
+  if (change.settingsAfter !== change.settingsBefore) {
+    draft.configure(differences(change.settingsAfter, change.settingsBefore));
   }
 }

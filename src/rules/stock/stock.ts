@@ -3,7 +3,7 @@ import { daysBetween, earlierDay, laterDay, shiftDay } from "../text/days";
 import type { Draft } from "../model/draft";
 import { daysElapsed, outlookAfter, outlookOn } from "./estimate";
 import { KEPT_ABSENCES, KEPT_COUNTS } from "../model/limits";
-import type { Consumption, Day, DayRange, Stock, Terms } from "../model";
+import type { Consumption, Day, DayRange, Stock, PurchaseDetails } from "../model";
 
 /** `includesCheck` is the shopper's answer to "is the purchase on the check part of this?". */
 export function countStock(draft: Draft, itemId: string, quantity: number, includesCheck = false) {
@@ -22,9 +22,14 @@ export function countStock(draft: Draft, itemId: string, quantity: number, inclu
   });
 }
 
-export function replenish(draft: Draft, itemId: string, terms: Terms, replacesCheck = false) {
+export function replenish(
+  draft: Draft,
+  itemId: string,
+  details: PurchaseDetails,
+  replacesCheck = false
+) {
   if (replacesCheck) draft.remove("checks", itemId);
-  recordPurchase(draft, itemId, terms, draft.today);
+  recordPurchase(draft, itemId, details, draft.today);
 }
 
 export const lastCountDay = (stock: Stock): Day => stock.counts?.at(-1)?.date ?? stock.baseDate;

@@ -1,7 +1,7 @@
 import { withoutFloatError } from "../stock/estimate";
-import type { Terms } from "../model";
+import type { PurchaseDetails } from "../model";
 
-type Priced = Terms & { total?: number };
+type Priced = PurchaseDetails & { total?: number };
 
 export const toCents = (amount: number): number => Math.round(withoutFloatError(amount * 100));
 
@@ -55,7 +55,7 @@ export const describeTally = (tally: Tally, currency: string): string =>
 
 /** "2 × $6.40", "2 × no price" */
 export const describeQuantityAndPrice = (
-  { quantity, unitPrice }: Terms,
+  { quantity, unitPrice }: PurchaseDetails,
   currency: string
 ): string =>
   `${quantity} × ${unitPrice === undefined ? "no price" : formatPrice(unitPrice, currency)}`;

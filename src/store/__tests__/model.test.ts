@@ -44,15 +44,15 @@ const step = fc.record({
 function perform(phone, { action, name, yes, quantity, cents, amount, daysPerUnit, entry }) {
   const { actions, engine, household } = phone;
   const id = [...household.items.values()].find((item) => item.name === name)?.id ?? "none";
-  const terms = { quantity, unitPrice: cents === undefined ? undefined : cents / 100 };
+  const details = { quantity, unitPrice: cents === undefined ? undefined : cents / 100 };
   const entries = () => (engine.keepUpIfNewDay(), phone.history.slice(entry, entry + 1));
   return {
     add: () => actions.addToCheck([id]),
     step: () => actions.stepCheck(id, yes ? 1 : -1),
-    edit: () => actions.editCheck(id, terms),
+    edit: () => actions.editCheck(id, details),
     confirm: () => actions.confirmChecks(),
     count: () => actions.countStock(id, amount, yes),
-    replenish: () => actions.replenish(id, terms, yes),
+    replenish: () => actions.replenish(id, details, yes),
     notBought: () => actions.markNotBought(entries().map((purchase) => purchase.id)),
     deleteEntry: () => actions.deletePurchases(entries()),
     undo: () => actions.undo(),

@@ -5,10 +5,10 @@ import { dayAfter, openChecks, pantry } from "./support/households";
 import { phoneWith } from "./support/phone";
 
 const TOMORROW = dayAfter(TODAY, 1);
-const TERMS = { quantity: 2, unitPrice: 1.5, shopId: "corner" };
+const DETAILS = { quantity: 2, unitPrice: 1.5, shopId: "corner" };
 
 async function rolledOver() {
-  const phone = await phoneWith({ checks: [aCheck(TERMS)], shops: [aShop()] });
+  const phone = await phoneWith({ checks: [aCheck(DETAILS)], shops: [aShop()] });
   return (await phone.foregroundOn(TOMORROW)).restarted();
 }
 const notBought = (phone) => phone.actions.markNotBought(phone.receiptIds());
@@ -49,7 +49,7 @@ describe('"Not bought yet"', () => {
     await Promise.all([phone.actions.markNotBought(twice), phone.actions.markNotBought(twice)]);
     const data = await phone.data();
     expect(data.stocks).toEqual([aStock()]);
-    expect(data.checks).toMatchObject([{ ...TERMS, createdDate: TOMORROW }]);
+    expect(data.checks).toMatchObject([{ ...DETAILS, createdDate: TOMORROW }]);
     expect(data.ledgers).toEqual({ purchases: [], confirmedChecks: [] });
   });
 
@@ -57,7 +57,7 @@ describe('"Not bought yet"', () => {
     const phone = await rolledOver();
     await phone.actions.addToCheck(["rice"]);
     await notBought(phone);
-    expect(phone.shown().checks).toMatchObject([{ ...TERMS, quantity: 3 }]);
+    expect(phone.shown().checks).toMatchObject([{ ...DETAILS, quantity: 3 }]);
   });
 
   it("takes two purchases of one item off its stock in turn", async () => {

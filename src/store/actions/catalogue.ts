@@ -45,7 +45,7 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
   return {
     addItem: (details: ItemDetails, haveNow: number) =>
       swapImage(itemImage(), details.imageUri, (imageUri) =>
-        engine.settle((draft) => {
+        engine.changeForGood((draft) => {
           if (!findByName(draft.household.items.values(), details.name)) {
             createItem(draft, { ...details, imageUri }, haveNow);
           }
@@ -59,14 +59,14 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
           engine.notify({ message: `Another item is called ${details.name}.`, isError: true });
           return false;
         }
-        return engine.settle((draft) => {
+        return engine.changeForGood((draft) => {
           updateItem(draft, id, { ...details, imageUri });
           return `${details.name} saved`;
         });
       }),
 
     deactivateItem: (id: string) =>
-      engine.act((draft) => {
+      engine.changeWithUndo((draft) => {
         updateItem(draft, id, { active: false });
         return `${nameOf(draft, id)} is inactive`;
       }),
@@ -77,7 +77,7 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
           engine,
           (itemId) => itemId === id,
           (past) =>
-            engine.settle((draft) => {
+            engine.changeForGood((draft) => {
               const message = `${nameOf(draft, id)} deleted`;
               deleteItem(draft, id, past);
               return message;
@@ -87,7 +87,7 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
 
     saveShop: (id: string | undefined, details: ShopDetails) =>
       swapImage(shopImage(id), details.imageUri, (imageUri) =>
-        engine.settle((draft) => {
+        engine.changeForGood((draft) => {
           saveShop(draft, id, { ...details, imageUri });
           return `${details.name} saved`;
         })
@@ -95,7 +95,7 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
 
     deleteShop: (id: string) =>
       swapImage(shopImage(id), undefined, () =>
-        engine.settle((draft) => {
+        engine.changeForGood((draft) => {
           const message = `${draft.household.shops.get(id)?.name} deleted`;
           deleteShop(draft, id);
           return message;
@@ -103,14 +103,14 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
       ),
 
     configure: (settings: Partial<Settings>, message: string) =>
-      engine.act((draft) => {
+      engine.changeWithUndo((draft) => {
         draft.configure(settings);
         return message;
       }),
 
     setBackground: (dataUri: string | undefined) =>
       swapImage(background, dataUri, (backgroundUri) =>
-        engine.settle((draft) => {
+        engine.changeForGood((draft) => {
           draft.configure({ backgroundUri });
           return backgroundUri ? "Background set" : "Background cleared";
         })

@@ -2,7 +2,7 @@ import { addCheck, editCheck, stepCheck } from "@/rules/checks/checks";
 import { confirmAll } from "@/rules/checks/confirm";
 import type { Draft } from "@/rules/model/draft";
 import { createItem, STARTER_DETAILS } from "@/rules/items";
-import type { CheckOrder, PurchaseCheck, Terms } from "@/rules/model";
+import type { CheckOrder, PurchaseCheck, PurchaseDetails } from "@/rules/model";
 import { findByName } from "@/rules/text/names";
 import { adoptLikelierQuantities, dismissReceipt, markNotBought } from "@/rules/checks/receipt";
 import { hasPlace, nearbyShop, nearestFirst } from "@/rules/shops";
@@ -30,7 +30,7 @@ export function checkActions(engine: Engine, locator: Locator) {
     const here = await locate();
     const undecided = checks.filter(({ id }) => awaitingFix.delete(id));
     if (!here) return;
-    await engine.quietly((draft) => {
+    await engine.changeUnannounced((draft) => {
       const { shops, settings } = draft.household;
       const shop = nearbyShop(nearestFirst(shops.values(), here), settings.nearbyMeters);
       for (const { id, itemId } of undecided) {
@@ -40,22 +40,22 @@ export function checkActions(engine: Engine, locator: Locator) {
     });
   }
 
-  function chooseTerms(draft: Draft, itemId: string, terms: Partial<Terms>) {
-    if ("shopId" in terms) awaitingFix.delete(draft.household.checks.get(itemId)?.id ?? "");
-    editCheck(draft, itemId, terms);
+  function chooseDetails(draft: Draft, itemId: string, details: Partial<PurchaseDetails>) {
+    if ("shopId" in details) awaitingFix.delete(draft.household.checks.get(itemId)?.id ?? "");
+    editCheck(draft, itemId, details);
   }
 
   /** The undo on offer, if all that it would do is put back this item's removed row. */
   function undoOfRemoval(itemId: string | undefined) {
     const { undo } = getState();
-    const [edit, ...others] = undo?.steps.flatMap((step) => step.edits) ?? [];
+    const [edit, ...others] = undo?.changes.flatMap((change) => change.edits) ?? [];
     const removed = edit?.collection === "checks" && !edit.after ? edit.before : undefined;
     return removed && removed.itemId === itemId && others.length === 0 ? undo : undefined;
   }
 
   function add(itemIdsOf: (draft: Draft) => readonly string[], keepUndo?: { message: string }) {
     let checks: PurchaseCheck[] = [];
-    const saved = engine.act(
+    const saved = engine.changeWithUndo(
       (draft) => {
         checks = itemIdsOf(draft).flatMap((itemId) => addCheck(draft, itemId) ?? []);
         const [only, second] = checks;
@@ -81,52 +81,52 @@ export function checkActions(engine: Engine, locator: Locator) {
       }),
 
     stepCheck: (itemId: string, step: 1 | -1) =>
-      engine.act((draft) => {
+      engine.changeWithUndo((draft) => {
         stepCheck(draft, itemId, step);
         const check = draft.household.checks.get(itemId);
         return `${nameOf(draft, itemId)}${check ? `: ${check.quantity}` : " removed"}`;
       }),
 
     /** Leave `shopId` out unless the shopper has chosen. */
-    editCheck: (itemId: string, terms: Partial<Terms>) =>
-      engine.act((draft) => {
-        chooseTerms(draft, itemId, terms);
+    editCheck: (itemId: string, details: Partial<PurchaseDetails>) =>
+      engine.changeWithUndo((draft) => {
+        chooseDetails(draft, itemId, details);
         return `${nameOf(draft, itemId)} updated`;
       }),
 
     removeCheck: (itemId: string) =>
-      engine.act((draft) => {
+      engine.changeWithUndo((draft) => {
         draft.remove("checks", itemId);
         return `${nameOf(draft, itemId)} removed`;
       }),
 
     setShopOnChecks: (shopId: string | undefined, rows: "all" | "blank") =>
-      engine.act((draft) => {
+      engine.changeWithUndo((draft) => {
         const checks = [...draft.household.checks.values()].filter(
           (check) => rows === "all" || check.shopId === undefined
         );
-        for (const { itemId } of checks) chooseTerms(draft, itemId, { shopId });
+        for (const { itemId } of checks) chooseDetails(draft, itemId, { shopId });
         const name = draft.household.shops.get(shopId ?? "")?.name ?? "No shop";
         return `${name} set on ${counted(checks.length, "row")}`;
       }),
 
     orderChecks: (checkOrder: CheckOrder) =>
-      engine.quietly((draft) => draft.configure({ checkOrder })),
+      engine.changeUnannounced((draft) => draft.configure({ checkOrder })),
 
     markFlickLearned: () =>
-      engine.quietly((draft) => {
+      engine.changeUnannounced((draft) => {
         if (!draft.household.settings.flickLearned) draft.configure({ flickLearned: true });
       }),
 
     confirmChecks: () =>
-      engine.act((draft) => {
+      engine.changeWithUndo((draft) => {
         const count = draft.household.checks.size;
         confirmAll(draft);
         return `${counted(count, "check")} confirmed`;
       }),
 
     markNotBought: (purchaseIds: readonly string[]) =>
-      engine.act((draft) => {
+      engine.changeWithUndo((draft) => {
         const { reopened, leftAlone } = markNotBought(draft, purchaseIds);
         const back = `${counted(reopened, "item")} back on the check`;
         const [first, second] = leftAlone;
@@ -139,13 +139,13 @@ export function checkActions(engine: Engine, locator: Locator) {
       }),
 
     adoptLikelierQuantities: (purchaseIds: readonly string[]) =>
-      engine.act((draft) => {
+      engine.changeWithUndo((draft) => {
         adoptLikelierQuantities(draft, purchaseIds);
         return "Stock corrected for the days since";
       }),
 
     dismissReceipt: () =>
-      engine.act((draft) => {
+      engine.changeWithUndo((draft) => {
         dismissReceipt(draft);
         return "Receipt dismissed";
       }),

@@ -7,7 +7,7 @@ import { withLedgers } from "../withLedgers";
 
 export const historyActions = (engine: Engine) => ({
   deletePurchases: (chosen: readonly Purchase[]) =>
-    engine.act((draft) => {
+    engine.changeWithUndo((draft) => {
       const { index } = engine.store.getState().history;
       const purchases = [...new Map(chosen.map((entry) => [entry.id, entry])).values()].filter(
         (entry) => index.has(entry)
@@ -26,7 +26,7 @@ export const historyActions = (engine: Engine) => ({
       engine,
       (_, date, today) => date > today,
       (future) =>
-        engine.act((draft) => {
+        engine.changeWithUndo((draft) => {
           bringDatesBack(draft, future);
           return "Dates brought back to today";
         })

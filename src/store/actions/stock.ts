@@ -1,4 +1,4 @@
-import type { DayRange, Terms } from "@/rules/model";
+import type { DayRange, PurchaseDetails } from "@/rules/model";
 import { countStock, giveBackAbsence, replenish } from "@/rules/stock/stock";
 import {
   applySuggestion,
@@ -11,31 +11,31 @@ import { nameOf } from "./nameOf";
 
 export const stockActions = (engine: Engine) => ({
   countStock: (itemId: string, quantity: number, includesCheck = false) =>
-    engine.act((draft) => {
+    engine.changeWithUndo((draft) => {
       countStock(draft, itemId, quantity, includesCheck);
       return `${nameOf(draft, itemId)} counted: ${oneDecimal(quantity)}`;
     }),
 
-  replenish: (itemId: string, terms: Terms, replacesCheck = false) =>
-    engine.act((draft) => {
-      replenish(draft, itemId, terms, replacesCheck);
-      return `${nameOf(draft, itemId)}: ${terms.quantity} added to stock`;
+  replenish: (itemId: string, details: PurchaseDetails, replacesCheck = false) =>
+    engine.changeWithUndo((draft) => {
+      replenish(draft, itemId, details, replacesCheck);
+      return `${nameOf(draft, itemId)}: ${details.quantity} added to stock`;
     }),
 
   giveBackAbsence: (itemIds: readonly string[], away: DayRange) =>
-    engine.act((draft) => {
+    engine.changeWithUndo((draft) => {
       const corrected = giveBackAbsence(draft, itemIds, away);
       return `Days away given back to ${counted(corrected, "item")}`;
     }),
 
   applySuggestion: (itemId: string, suggestion: RateSuggestion) =>
-    engine.act((draft) => {
+    engine.changeWithUndo((draft) => {
       applySuggestion(draft, itemId, suggestion);
       return `${nameOf(draft, itemId)}: rate changed`;
     }),
 
   dismissSuggestion: (itemId: string, suggestion: RateSuggestion) =>
-    engine.act((draft) => {
+    engine.changeWithUndo((draft) => {
       dismissSuggestion(draft, itemId, suggestion);
       return "Suggestion dismissed";
     }),

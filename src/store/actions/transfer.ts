@@ -43,7 +43,7 @@ export function transferActions(
     },
 
     applyImport: (plan: ImportPlan, keepCounts: boolean) =>
-      engine.settle((draft) => {
+      engine.changeForGood((draft) => {
         plan.apply(draft, keepCounts);
         return `Imported: ${plan.added} new, ${plan.updated} updated, ${plan.skipped.length} skipped`;
       }),
@@ -68,7 +68,8 @@ export function transferActions(
       return { chunks, warnings: [...missing, ...kept.warnings] };
     },
 
-    markBackedUp: () => engine.quietly((draft) => draft.configure({ lastBackupDate: draft.today })),
+    markBackedUp: () =>
+      engine.changeUnannounced((draft) => draft.configure({ lastBackupDate: draft.today })),
 
     readBackup: (bytes: Uint8Array, onProgress?: OnProgress) =>
       inSlices(readBackup(bytes), onProgress),

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { Glide } from "./Glide";
 import { useHeld } from "./heldRow";
 import type { RowKind, RowProps } from "./rowKind";
-import type { Step } from "./swipes";
+import type { FlickDirection } from "./swipes";
 import type { Pull } from "./useSectionGesture";
 
 interface SlotState {
@@ -12,7 +12,7 @@ interface SlotState {
   /** On the page in view. Rows of other pages only peek in. */
   active: boolean;
   /** The step that letting go would take. */
-  armed: Step;
+  armed: FlickDirection;
 }
 
 export const SlotContext = createContext<SlotState | undefined>(undefined);

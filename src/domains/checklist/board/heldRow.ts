@@ -1,13 +1,13 @@
 import { createStore } from "zustand";
 import { useStoreSoon } from "@/store/useStoreSoon";
 import type { SectionName } from "./layout";
-import type { Step } from "./swipes";
+import type { FlickDirection } from "./swipes";
 
 interface Held {
   section: SectionName;
   id: string;
   /** What letting go would do, once the row has moved. */
-  step: Step | undefined;
+  step: FlickDirection | undefined;
 }
 
 /** The row under the finger. A store, so that holding a row renders no other. */

@@ -4,7 +4,7 @@ const FLICK_TRAVEL = 16;
 const PAGE_TRAVEL = 48;
 const FLING_SPEED = 300;
 
-export type Step = -1 | 0 | 1;
+export type FlickDirection = -1 | 0 | 1;
 
 /** What a section has in view, as its gesture needs to know it. */
 export interface Board {
@@ -22,7 +22,7 @@ export interface Board {
 }
 
 /** 1 or -1 when a release has gone far enough, or fast enough in the same direction. */
-function stepOf(travel: number, speed: number, enough: number): Step {
+function stepOf(travel: number, speed: number, enough: number): FlickDirection {
   "worklet";
   const direction = travel > 0 ? 1 : -1;
   const fast = travel !== 0 && speed * direction >= FLING_SPEED;
@@ -30,7 +30,7 @@ function stepOf(travel: number, speed: number, enough: number): Step {
 }
 
 /** Down is 1. One gesture is one step, however long or fast. */
-export function flickStep(travel: number, speed: number, canGoUp: boolean): Step {
+export function flickStep(travel: number, speed: number, canGoUp: boolean): FlickDirection {
   "worklet";
   return travel < 0 && !canGoUp ? 0 : stepOf(travel, speed, FLICK_TRAVEL);
 }

@@ -7,7 +7,15 @@ import { MOTION } from "@/theme";
 import { holdRow, releaseRow } from "./heldRow";
 import type { RowKind } from "./rowKind";
 import { isSettling, justFlickedId, noteFlick } from "./settling";
-import { type Board, flickStep, hasPageToward, pageAfter, rowAt, SLOP, type Step } from "./swipes";
+import {
+  type Board,
+  flickStep,
+  hasPageToward,
+  pageAfter,
+  rowAt,
+  SLOP,
+  type FlickDirection,
+} from "./swipes";
 
 /** How far a row can be pulled from its place. */
 const REACH = 44;
@@ -32,7 +40,7 @@ export function useSectionGesture(
 ) {
   const start = useSharedValue({ x: 0, y: 0, rowTop: 0, id: "" });
   const owner = useSharedValue<"row" | "pages" | undefined>(undefined);
-  const shownStep = useSharedValue<Step | undefined>(undefined);
+  const shownStep = useSharedValue<FlickDirection | undefined>(undefined);
   const pulledId = useSharedValue<string | undefined>(undefined);
   const offset = useSharedValue(0);
   const pageOffset = useSharedValue(0);
@@ -53,10 +61,10 @@ export function useSectionGesture(
   useEffect(() => () => releaseRow(name), [name]);
 
   const gesture = useMemo(() => {
-    function hold(id: string, step?: Step) {
+    function hold(id: string, step?: FlickDirection) {
       startTransition(() => holdRow({ section: name, id, step }));
     }
-    function finish(id: string, step: Step) {
+    function finish(id: string, step: FlickDirection) {
       // Only the flicked row reads the store urgently. The rest of Home follows once it is painted.
       startTransition(() => {
         if (step !== 0) flick(id, step);
@@ -104,7 +112,7 @@ export function useSectionGesture(
       .onFinalize((event, finished) => {
         const { dx, dy, upright } = travelOf(event);
         const { id, rowTop } = start.get();
-        let step: Step = 0;
+        let step: FlickDirection = 0;
         if (owner.get() === "pages") {
           const { page } = board.get();
           const to = finished && !upright ? pageAfter(board.get(), dx, event.velocityX) : page;

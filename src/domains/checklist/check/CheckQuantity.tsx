@@ -1,10 +1,10 @@
 import { Label } from "@/components/Label";
-import { FIRST_TERMS } from "@/rules/checks/checks";
+import { ONE_UNIT } from "@/rules/checks/checks";
 import { useShopper, useShopperSoon } from "@/store";
 
 export function CheckQuantity({ itemId }: { itemId: string }) {
   const quantity = useShopper(
-    ({ household }) => (household.checks.get(itemId) ?? FIRST_TERMS).quantity
+    ({ household }) => (household.checks.get(itemId) ?? ONE_UNIT).quantity
   );
   const checked = useShopperSoon(({ household }) => household.checks.has(itemId));
   return (

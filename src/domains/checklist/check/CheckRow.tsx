@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
-import { FIRST_TERMS } from "@/rules/checks/checks";
+import { ONE_UNIT } from "@/rules/checks/checks";
 import { MAX_BOUGHT } from "@/rules/model/limits";
 import { formatCents, formatPrice, lineCents } from "@/rules/text/money";
 import { lastPriced } from "@/rules/history/prices";
@@ -23,8 +23,8 @@ export const CheckRow = memo(function CheckRow({ itemId, narrow, metrics }: RowP
   const { quantity, unitPrice, shopId } = useShopperSoon(
     useShallow(({ household }) => {
       // A row that is about to land has no check yet.
-      const terms = household.checks.get(itemId) ?? FIRST_TERMS;
-      return { quantity: terms.quantity, unitPrice: terms.unitPrice, shopId: terms.shopId };
+      const details = household.checks.get(itemId) ?? ONE_UNIT;
+      return { quantity: details.quantity, unitPrice: details.unitPrice, shopId: details.shopId };
     })
   );
   const shop = useShop(shopId);

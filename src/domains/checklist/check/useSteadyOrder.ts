@@ -3,7 +3,7 @@ import { useShopperSoon } from "@/store";
 import type { ShopperState, Undo } from "@/store/state";
 
 const choosesShop = (action: Undo | undefined) =>
-  action?.steps.some(({ edits }) =>
+  action?.changes.some(({ edits }) =>
     edits.some((edit) => edit.collection === "checks" && edit.before?.shopId !== edit.after?.shopId)
   );
 

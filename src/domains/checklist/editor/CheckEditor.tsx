@@ -3,19 +3,19 @@ import type { Item, PurchaseCheck } from "@/rules/model";
 import { actions } from "@/store";
 import { submit } from "../../shared/forms/formValues";
 import { SheetScreen } from "../../shared/sheets/SheetScreen";
-import { TermsFields, typedTerms, useTermsForm } from "../../shared/forms/PurchaseFields";
+import { PurchaseFields, typedDetails, usePurchaseForm } from "../../shared/forms/PurchaseFields";
 import { useLeave } from "../../shared/sheets/useLeave";
 import { useShopChoice } from "../../shared/pickers/useShopChoice";
 
 export function CheckEditor({ item, check }: { item: Item; check: PurchaseCheck }) {
   const { leaveOnceSaved } = useLeave();
   const shop = useShopChoice(check.shopId);
-  const form = useTermsForm(check);
+  const form = usePurchaseForm(check);
 
   const save = () =>
     submit(form, (values) => {
-      const terms = { ...typedTerms(values), ...(shop.decided && { shopId: shop.shopId }) };
-      return leaveOnceSaved(actions.editCheck(item.id, terms));
+      const details = { ...typedDetails(values), ...(shop.decided && { shopId: shop.shopId }) };
+      return leaveOnceSaved(actions.editCheck(item.id, details));
     });
 
   return (
@@ -34,7 +34,7 @@ export function CheckEditor({ item, check }: { item: Item; check: PurchaseCheck 
         </>
       }
     >
-      <TermsFields item={item} form={form} shop={shop} />
+      <PurchaseFields item={item} form={form} shop={shop} />
     </SheetScreen>
   );
 }

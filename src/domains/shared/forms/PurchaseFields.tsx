@@ -5,7 +5,7 @@ import { Row } from "@/components/layout/Row";
 import { outlookOn, runOutDay } from "@/rules/stock/estimate";
 import { FIELD } from "@/rules/model/fields";
 import { MAX_BOUGHT } from "@/rules/model/limits";
-import type { Item, Terms } from "@/rules/model";
+import type { Item, PurchaseDetails } from "@/rules/model";
 import { formatCents, formatPrice, lineCents } from "@/rules/text/money";
 import { cheapestRecent, lastPriced, usualQuantity } from "@/rules/history/prices";
 import { dotted, shortDay } from "@/rules/text/wording";
@@ -18,14 +18,17 @@ import { fill, type QuantityForm, StepperEntry } from "./StepperEntry";
 import type { ShopChoice } from "../pickers/useShopChoice";
 
 /** Starts from the item's open check, if it has one, so that its price is not typed twice. */
-export const useTermsForm = (check: Terms | undefined): QuantityForm =>
+export const usePurchaseForm = (check: PurchaseDetails | undefined): QuantityForm =>
   useForm({
     mode: "onTouched",
     resetOptions: { keepDirtyValues: true },
     values: { quantity: asTyped(check?.quantity ?? 1), unitPrice: priceAsTyped(check?.unitPrice) },
   });
 
-export function typedTerms(values: { quantity: string; unitPrice: string }): Terms | undefined {
+export function typedDetails(values: {
+  quantity: string;
+  unitPrice: string;
+}): PurchaseDetails | undefined {
   const quantity = typedNumber(values.quantity, FIELD.boughtQuantity);
   const unitPrice = typedNumber(values.unitPrice, FIELD.typedPrice);
   return quantity === undefined ? undefined : { quantity, unitPrice };
@@ -38,7 +41,7 @@ interface Props {
 }
 
 /** Quantity, price and shop, for a check or a replenishment. */
-export function TermsFields({ item, form, shop }: Props) {
+export function PurchaseFields({ item, form, shop }: Props) {
   const stacked = useStacked();
   const today = useToday();
   const currency = useCurrency();
@@ -49,16 +52,16 @@ export function TermsFields({ item, form, shop }: Props) {
     name: ["quantity", "unitPrice"],
   });
 
-  const terms = typedTerms({ quantity, unitPrice });
-  const cents = terms && lineCents(terms);
+  const details = typedDetails({ quantity, unitPrice });
+  const cents = details && lineCents(details);
   const usual = usualQuantity(purchases);
   const last = lastPriced(purchases);
   const cheapest = cheapestRecent(purchases, today);
   const lastsUntil =
-    terms &&
+    details &&
     stock &&
     runOutDay(item, {
-      baseQuantity: outlookOn(item, stock, today).estimate + terms.quantity,
+      baseQuantity: outlookOn(item, stock, today).estimate + details.quantity,
       baseDate: today,
     });
 

@@ -35,14 +35,14 @@ const ACTIONS = {
     ),
   shop: (draft, { name, amount, imageUri }) =>
     saveShop(draft, undefined, { name, note: name, lat: amount / 2, lng: -amount, imageUri }),
-  closeShop: (draft, { terms }) => deleteShop(draft, terms.shopId),
-  check: (draft, { itemId, terms }) => addCheck(draft, itemId, terms),
-  price: (draft, { itemId, terms }) => editCheck(draft, itemId, terms),
+  closeShop: (draft, { details }) => deleteShop(draft, details.shopId),
+  check: (draft, { itemId, details }) => addCheck(draft, itemId, details),
+  price: (draft, { itemId, details }) => editCheck(draft, itemId, details),
   flickUp: (draft, { itemId }) => stepCheck(draft, itemId, -1),
   confirm: confirmAll,
-  buy: (draft, { itemId, terms }) => addCheck(draft, itemId, terms) && confirmAll(draft),
+  buy: (draft, { itemId, details }) => addCheck(draft, itemId, details) && confirmAll(draft),
   count: (draft, { itemId, amount }) => countStock(draft, itemId, amount, amount > 50),
-  replenish: (draft, { itemId, terms, amount }) => replenish(draft, itemId, terms, amount > 50),
+  replenish: (draft, { itemId, details, amount }) => replenish(draft, itemId, details, amount > 50),
   away: (draft, { itemId }) =>
     giveBackAbsence(draft, [itemId], { from: shiftDay(draft.today, -3), to: draft.today }),
   notBought: (draft, { pick }) => markNotBought(draft, pick(draft.household.receipt.keys())),
@@ -93,8 +93,10 @@ function snapshotAfter(moves) {
     commit(rollOver);
     const pick = (options) => [...options].filter((_, at, all) => at === choice % all.length);
     const [itemId] = pick(household.items.keys());
-    const terms = { quantity, unitPrice, shopId: pick(household.shops.keys())[0] };
-    commit((draft) => ACTIONS[action](draft, { ...given, itemId, terms, pick, ledgers, lastStep }));
+    const details = { quantity, unitPrice, shopId: pick(household.shops.keys())[0] };
+    commit((draft) =>
+      ACTIONS[action](draft, { ...given, itemId, details, pick, ledgers, lastStep })
+    );
   }
   const everything = ledgersWhere(ledgers, () => true);
   everything.purchases.sort((a, b) => a.date.localeCompare(b.date) || a.sequence - b.sequence);

@@ -8,7 +8,7 @@ const IDS = ["rice", "milk", "tea"];
 const nth = (list, n) => list[n % list.length];
 const itemId = (phone, n) => nth([...phone.household.items.keys()], n) ?? "gone";
 const shopId = (phone, n) => nth([...phone.household.shops.keys(), undefined], n);
-const terms = (phone, n) => ({
+const details = (phone, n) => ({
   quantity: 1 + (n % 7),
   unitPrice: n % 3 ? n / 100 : undefined,
   shopId: shopId(phone, n >> 2),
@@ -24,7 +24,7 @@ export const UNDOABLE = {
   add: (p, n) => p.actions.addToCheck(someOf([...p.household.items.keys()], n)),
   addNew: (p, n) => p.actions.addNewItemToCheck(`New ${n % 4}`),
   step: (p, n) => p.actions.stepCheck(itemId(p, n), n & 8 ? 1 : -1),
-  edit: (p, n) => p.actions.editCheck(itemId(p, n), terms(p, n)),
+  edit: (p, n) => p.actions.editCheck(itemId(p, n), details(p, n)),
   remove: (p, n) => p.actions.removeCheck(itemId(p, n)),
   setShop: (p, n) => p.actions.setShopOnChecks(shopId(p, n), n & 8 ? "all" : "blank"),
   confirm: (p) => p.actions.confirmChecks(),
@@ -32,7 +32,7 @@ export const UNDOABLE = {
   adoptLikelier: (p) => p.actions.adoptLikelierQuantities(p.receiptIds()),
   dismissReceipt: (p) => p.actions.dismissReceipt(),
   count: (p, n) => p.actions.countStock(itemId(p, n), n / 70, Boolean(n & 8)),
-  replenish: (p, n) => p.actions.replenish(itemId(p, n), terms(p, n), Boolean(n & 8)),
+  replenish: (p, n) => p.actions.replenish(itemId(p, n), details(p, n), Boolean(n & 8)),
   away: (p, n) =>
     p.actions.giveBackAbsence([itemId(p, n)], {
       from: dayAfter(p.state.today, -(n % 9)),
