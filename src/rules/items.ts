@@ -25,10 +25,13 @@ export function createItem(draft: Draft, details: ItemDetails, haveNow: number):
   return item;
 }
 
-/** Keeping a name is never a clash, as a restored backup may hold the same one twice. */
-export function renameClashes(items: Household["items"], id: string, name: string): boolean {
-  const item = items.get(id);
-  return !!item && !findByName([item], name) && !!findByName(items.values(), name);
+/**
+ * The other item that has this name. `id` is that of the item being renamed. Keeping a name is never
+ * a clash, as a restored backup may hold the same one twice.
+ */
+export function nameTakenBy(items: Household["items"], name: string, id?: string) {
+  const item = items.get(id ?? "");
+  return item && findByName([item], name) ? undefined : findByName(items.values(), name);
 }
 
 export function updateItem(draft: Draft, id: string, details: Partial<ItemDetails>): void {

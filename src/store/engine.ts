@@ -7,6 +7,7 @@ import type { Household, Snapshot } from "@/rules/model";
 import { reversed, changeOf, takeBack } from "@/rules/model/undo";
 import { OutdatedError, UncertainError, UnreadableError } from "@/services/storage/errors";
 import type { Repository } from "@/services/storage/repository";
+import { createTurns } from "@/services/turns";
 import { HistoryIndex } from "./historyIndex";
 import { warmFigures } from "./selectors";
 import { inSlices, nextTask, pacer } from "./slices";
@@ -45,15 +46,9 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
 
   let unsaved: Unsaved[] = [];
   /** Saving, loading and replacing take turns. */
-  let turn: Promise<unknown> = Promise.resolve();
+  const { inTurn, whenIdle } = createTurns();
   let indexing: Promise<void> = Promise.resolve();
   let reopening: Promise<void> | undefined;
-
-  function inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const mine = turn.then(work);
-    turn = mine.catch(() => undefined);
-    return mine;
-  }
 
   const notify = (notice: Notice | undefined) => setState({ notice });
 
@@ -231,11 +226,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
       }),
 
     /** Resolves to the screen's state at a moment when all of it is stored. */
-    async whenSaved(): Promise<ShopperState> {
-      let awaited;
-      while (awaited !== turn) await (awaited = turn);
-      return getState();
-    },
+    whenSaved: (): Promise<ShopperState> => whenIdle(getState),
 
     whenIndexed: (): Promise<void> => indexing,
   };

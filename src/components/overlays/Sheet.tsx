@@ -11,8 +11,6 @@ import { Row } from "../layout/Row";
 export interface SheetProps {
   title: string;
   onClose: () => void;
-  /** A tap outside the sheet. It closes the sheet when left out. */
-  onPressOutside?: () => void;
   /** Beside the title. */
   badge?: ReactNode;
   /** Pinned at the foot, above the keyboard. */
@@ -24,20 +22,11 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({
-  title,
-  onClose,
-  onPressOutside = onClose,
-  badge,
-  footer,
-  toast,
-  tall,
-  children,
-}: SheetProps) {
+export function Sheet({ title, onClose, badge, footer, toast, tall, children }: SheetProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Backdrop place="flex-end" onPress={onPressOutside}>
+    <Backdrop place="flex-end" onPress={onClose}>
       <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
         <Row style={styles.head}>
           <Row wrap justify="space-between" style={styles.heading}>

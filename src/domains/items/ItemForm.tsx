@@ -5,7 +5,7 @@ import { Dialog } from "@/components/overlays/Dialog";
 import { Row } from "@/components/layout/Row";
 import { Toggle } from "@/components/controls/Toggle";
 import { FIELD, problemWith } from "@/rules/model/fields";
-import { findByName, nameKey } from "@/rules/text/names";
+import { nameTakenBy } from "@/rules/items";
 import type { StockLine } from "@/rules/stock/overview";
 import { describeEstimate } from "@/rules/text/wording";
 import { actions, useShopper } from "@/store";
@@ -16,7 +16,6 @@ import { goTo } from "../shared/navigation";
 import { NumberEntry } from "../shared/forms/NumberEntry";
 import { SheetScreen } from "../shared/sheets/SheetScreen";
 import { TextEntry } from "../shared/forms/TextEntry";
-import { useDiscardPrompt } from "../shared/sheets/useDiscardPrompt";
 import { useLeave } from "../shared/sheets/useLeave";
 import { DeleteItemDialog } from "./DeleteItemDialog";
 import { toDetails, toValues } from "./itemValues";
@@ -28,12 +27,10 @@ export function ItemForm({ line }: { line: StockLine | undefined }) {
   const items = useShopper((state) => state.household.items);
   const form = useForm({ defaultValues: toValues(item) });
   const { control } = form;
-  const { prompt, allowExit } = useDiscardPrompt(form.formState.isDirty);
   const [asking, setAsking] = useState<"delete" | "count">();
 
   function nameProblem(text: string) {
-    const unchanged = item && nameKey(text) === nameKey(item.name);
-    const taken = !unchanged && findByName(items.values(), text);
+    const taken = nameTakenBy(items, text, item?.id);
     return (
       problemWith(FIELD.name, text.trim()) ?? (taken ? `is taken by “${taken.name}”` : undefined)
     );
@@ -53,7 +50,6 @@ export function ItemForm({ line }: { line: StockLine | undefined }) {
         setTimeout(() => form.setFocus("name"));
         return true;
       }
-      allowExit();
       if (item && !item.active && details.active) setAsking("count");
       else leave();
       return true;
@@ -62,6 +58,7 @@ export function ItemForm({ line }: { line: StockLine | undefined }) {
   return (
     <SheetScreen
       title={item ? "Edit item" : "New item"}
+      unsaved={form.formState.isDirty && asking !== "count"}
       footer={
         <>
           {!item && (
@@ -129,16 +126,8 @@ export function ItemForm({ line }: { line: StockLine | undefined }) {
           />
         </Row>
       )}
-      {prompt}
       {item && asking === "delete" && (
-        <DeleteItemDialog
-          item={item}
-          onClose={() => setAsking(undefined)}
-          onSaved={() => {
-            allowExit();
-            leave();
-          }}
-        />
+        <DeleteItemDialog item={item} onClose={() => setAsking(undefined)} onSaved={leave} />
       )}
       {line && asking === "count" && (
         <Dialog

@@ -10,7 +10,6 @@ import { submit } from "../shared/forms/formValues";
 import { ImageEntry } from "../shared/forms/ImageEntry";
 import { SheetScreen } from "../shared/sheets/SheetScreen";
 import { TextEntry } from "../shared/forms/TextEntry";
-import { useDiscardPrompt } from "../shared/sheets/useDiscardPrompt";
 import { useLeave } from "../shared/sheets/useLeave";
 import { PlaceFields } from "./PlaceFields";
 import { toValues, typedPlace } from "./shopValues";
@@ -19,7 +18,6 @@ export function ShopForm({ shop }: { shop: Shop | undefined }) {
   const { leave } = useLeave();
   const form = useForm({ defaultValues: toValues(shop) });
   const { control } = form;
-  const { prompt, allowExit } = useDiscardPrompt(form.formState.isDirty);
   const [deleting, setDeleting] = useState(false);
 
   const save = () =>
@@ -34,7 +32,6 @@ export function ShopForm({ shop }: { shop: Shop | undefined }) {
         actions.saveShop(shop?.id, details)
       );
       if (!saved) return false;
-      allowExit();
       leave();
       return true;
     });
@@ -42,6 +39,7 @@ export function ShopForm({ shop }: { shop: Shop | undefined }) {
   return (
     <SheetScreen
       title={shop ? "Edit shop" : "New shop"}
+      unsaved={form.formState.isDirty}
       footer={<Button grow label="Save" testID="sheet-save" onPress={save} />}
     >
       <TextEntry
@@ -69,7 +67,6 @@ export function ShopForm({ shop }: { shop: Shop | undefined }) {
           onPress={() => setDeleting(true)}
         />
       )}
-      {prompt}
       {shop && deleting && (
         <DangerDialog
           title={`Delete ${shop.name}?`}

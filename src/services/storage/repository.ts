@@ -9,6 +9,7 @@ import type {
   Resident,
   Snapshot,
 } from "@/rules/model";
+import { createTurns } from "../turns";
 import {
   commit,
   discard,
@@ -51,13 +52,7 @@ export function createRepository(
   let swept = false;
   let ledgerReaders = 0;
   let keptForReaders: string[] = [];
-  let queue: Promise<unknown> = Promise.resolve();
-
-  function inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const turn = queue.then(work);
-    queue = turn.catch(() => undefined);
-    return turn;
-  }
+  const { inTurn } = createTurns();
 
   const ownKeys = async () =>
     (await store.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));

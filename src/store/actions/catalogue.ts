@@ -1,6 +1,6 @@
-import { createItem, deleteItem, type ItemDetails, renameClashes, updateItem } from "@/rules/items";
+import { createItem, deleteItem, type ItemDetails, nameTakenBy, updateItem } from "@/rules/items";
 import type { Settings } from "@/rules/model";
-import { findByName } from "@/rules/text/names";
+import type { Draft } from "@/rules/model/draft";
 import { deleteShop, saveShop, type ShopDetails } from "@/rules/shops";
 import type { ImageFiles } from "@/services/imageFiles";
 import type { Engine } from "../engine";
@@ -42,28 +42,28 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
   const shopImage = (id?: string) => () => household().shops.get(id ?? "")?.imageUri;
   const background = () => household().settings.backgroundUri;
 
+  const saveItem = (
+    id: string | undefined,
+    details: ItemDetails,
+    write: (draft: Draft, details: ItemDetails) => void
+  ) =>
+    swapImage(itemImage(id), details.imageUri, async (imageUri) => {
+      if (nameTakenBy(household().items, details.name, id)) {
+        engine.notify({ message: `Another item is called ${details.name}.`, isError: true });
+        return false;
+      }
+      return engine.changeForGood((draft) => {
+        write(draft, { ...details, imageUri });
+        return `${details.name} saved`;
+      });
+    });
+
   return {
     addItem: (details: ItemDetails, haveNow: number) =>
-      swapImage(itemImage(), details.imageUri, (imageUri) =>
-        engine.changeForGood((draft) => {
-          if (!findByName(draft.household.items.values(), details.name)) {
-            createItem(draft, { ...details, imageUri }, haveNow);
-          }
-          return `${details.name} saved`;
-        })
-      ),
+      saveItem(undefined, details, (draft, saved) => createItem(draft, saved, haveNow)),
 
     editItem: (id: string, details: ItemDetails) =>
-      swapImage(itemImage(id), details.imageUri, async (imageUri) => {
-        if (renameClashes(household().items, id, details.name)) {
-          engine.notify({ message: `Another item is called ${details.name}.`, isError: true });
-          return false;
-        }
-        return engine.changeForGood((draft) => {
-          updateItem(draft, id, { ...details, imageUri });
-          return `${details.name} saved`;
-        });
-      }),
+      saveItem(id, details, (draft, saved) => updateItem(draft, id, saved)),
 
     deactivateItem: (id: string) =>
       engine.changeWithUndo((draft) => {

@@ -1,37 +1,31 @@
-import { useCallback, useLayoutEffect, useState } from "react";
+import { useLayoutEffect } from "react";
 import { StyleSheet } from "react-native";
 import { RouteOverlay } from "@/components/overlays/RouteOverlay";
 import { Sheet, type SheetProps } from "@/components/overlays/Sheet";
 import { actions } from "@/store";
 import { SIZE, SPACE } from "@/theme";
-import { DiscardDialog } from "./DiscardDialog";
+import { DiscardGuard } from "./DiscardGuard";
 import { NoticeToast } from "../NoticeToast";
-import { useBackButton } from "./useBackButton";
 import { useLeave } from "./useLeave";
 
-interface Props extends Omit<SheetProps, "onClose" | "onPressOutside" | "toast"> {
-  /** A figure has been entered, which only the Close button may drop without asking. */
+interface Props extends Omit<SheetProps, "onClose" | "toast"> {
+  /** Something has been entered, so every way out asks first. */
   unsaved?: boolean;
 }
 
 /** A sheet that is a route of its own. */
 export function SheetScreen({ unsaved = false, ...props }: Props) {
-  const { leave } = useLeave();
-  const [asking, setAsking] = useState(false);
-  const ask = useCallback(() => setAsking(true), []);
-  const dismiss = unsaved ? ask : leave;
-  useBackButton(unsaved, ask);
+  const { close } = useLeave();
   // An Undo for something done behind the sheet would read as being about the sheet.
   useLayoutEffect(() => actions.dismissToast(), []);
   return (
-    <RouteOverlay label={props.title} onClose={dismiss}>
+    <RouteOverlay label={props.title} onClose={close}>
       <Sheet
         {...props}
-        onClose={leave}
-        onPressOutside={dismiss}
+        onClose={close}
         toast={<NoticeToast style={styles.toast} errorStyle={styles.error} />}
       />
-      {asking && <DiscardDialog onDiscard={leave} onKeep={() => setAsking(false)} />}
+      {unsaved && <DiscardGuard />}
     </RouteOverlay>
   );
 }

@@ -1,18 +1,29 @@
 import { useNavigation } from "expo-router";
-import { useCallback } from "react";
+import { useMemo } from "react";
 
-/** Closes this route's sheet. A second call does nothing, so it can never close what lies behind. */
+/** Marks an exit that the discard guard lets through. */
+export const NOTHING_TO_LOSE = {};
+
+/** The ways to close this route's sheet. A second call does nothing, so it spares what lies behind. */
 export function useLeave() {
   const navigation = useNavigation();
-  const leave = useCallback(() => {
-    if (navigation.isFocused()) navigation.goBack();
-  }, [navigation]);
+  return useMemo(() => {
+    function goBack(payload?: object) {
+      if (navigation.isFocused()) navigation.dispatch({ type: "GO_BACK", payload });
+    }
+    return {
+      /** The shopper wants out, and is asked first if something is unsaved. */
+      close: () => goBack(),
 
-  /** A sheet stays open, with what was typed, when its save fails. */
-  async function leaveOnceSaved(saving: Promise<boolean | undefined>): Promise<boolean> {
-    const saved = (await saving) === true;
-    if (saved) leave();
-    return saved;
-  }
-  return { leave, leaveOnceSaved };
+      /** The sheet's work is done. */
+      leave: () => goBack(NOTHING_TO_LOSE),
+
+      /** A sheet stays open, with what was typed, when its save fails. */
+      async leaveOnceSaved(saving: Promise<boolean | undefined>): Promise<boolean> {
+        const saved = (await saving) === true;
+        if (saved) goBack(NOTHING_TO_LOSE);
+        return saved;
+      },
+    };
+  }, [navigation]);
 }
