@@ -8,7 +8,8 @@ import { keepEmbeddedImages } from "./images";
 import { type BackupLists, verifyLinks } from "./links";
 import { numberChecks, orderPurchases } from "./order";
 import { type BackupList, badBackup, badRecord } from "./refusal";
-import { BACKUP_VERSION, isRecord, OUTLINE_SCHEMA, RECORD_SCHEMA } from "./schema";
+import { isRecord } from "../model/schemas/parts";
+import { BACKUP_VERSION, OUTLINE_SCHEMA, RECORD_SCHEMA } from "./schema";
 
 const NOT_A_BACKUP = "This file is not a backup made by this app.";
 

@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from "../model/limits";
 import { Refusal } from "../work";
-import { isRecord, type RECORD_SCHEMA } from "./schema";
+import { isRecord } from "../model/schemas/parts";
+import type { RECORD_SCHEMA } from "./schema";
 
 export type BackupList = keyof typeof RECORD_SCHEMA;
 

@@ -1,115 +1,40 @@
+import type { output } from "zod/mini";
+import type { CHECK } from "./schemas/check";
+import type { ITEM } from "./schemas/item";
+import type { DAY_RANGE } from "./schemas/parts";
+import type { PURCHASE } from "./schemas/purchase";
+import type { RECEIPT_LINE } from "./schemas/receipt";
+import type { SETTINGS } from "./schemas/settings";
+import type { SHOP } from "./schemas/shop";
+import type { STOCK } from "./schemas/stock";
+
+// Each record's type comes from its schema, so no field can be stored that Restore would drop.
+
+export type Item = output<typeof ITEM>;
+export type Stock = output<typeof STOCK>;
+export type PurchaseCheck = output<typeof CHECK>;
+export type Purchase = output<typeof PURCHASE>;
+export type ReceiptLine = output<typeof RECEIPT_LINE>;
+export type Shop = output<typeof SHOP>;
+export type Settings = output<typeof SETTINGS>;
+
 /** A local calendar day as YYYY-MM-DD. Days compare correctly as strings. */
 export type Day = string;
 
 /** Both ends are included. */
-export interface DayRange {
-  from: Day;
-  to: Day;
-}
+export type DayRange = output<typeof DAY_RANGE>;
 
-export interface Position {
-  lat: number;
-  lng: number;
-}
-
-export type ConsumptionMode = "daysPerUnit" | "usesPerDay";
-
-export interface Consumption {
-  consumptionMode: ConsumptionMode;
-  consumptionValue: number;
-  usesPerUnit: number;
-}
-
-export interface Item extends Consumption {
-  id: string;
-  name: string;
-  category?: string;
-  imageUri?: string;
-  unitLabel: string;
-  active: boolean;
-  createdAt: string;
-  updatedAt: string;
-}
-
-/** Checks, purchases and counts draw on one rising counter, which orders events within a day. */
-interface Sequenced {
-  sequence: number;
-}
-
-export interface Count extends Sequenced {
-  date: Day;
-  quantity: number;
-}
+export type Position = Required<Pick<Shop, "lat" | "lng">>;
+export type Consumption = Pick<Item, "consumptionMode" | "consumptionValue" | "usesPerUnit">;
+export type ConsumptionMode = Item["consumptionMode"];
+export type CheckOrder = NonNullable<Settings["checkOrder"]>;
+export type Count = NonNullable<Stock["counts"]>[number];
 
 /** The part of a stock record that a purchase changes. */
-export interface StockLevel {
-  baseQuantity: number;
-  baseDate: Day;
-  lastPurchaseDate?: Day;
-}
-
-export interface Stock extends StockLevel {
-  itemId: string;
-  /** The most recent counts, oldest first. */
-  counts?: Count[];
-  /** The most recent stretches when nobody was home to use the item. */
-  absences?: DayRange[];
-  /** The suggested rate, in units a day, that the shopper turned down. */
-  dismissedRate?: number;
-}
+export type StockLevel = Pick<Stock, "baseQuantity" | "baseDate" | "lastPurchaseDate">;
 
 /** What the shopper says about something bought or to be bought. */
-export interface PurchaseDetails {
-  quantity: number;
-  unitPrice?: number;
-  shopId?: string;
-}
-
-export interface PurchaseCheck extends PurchaseDetails, Sequenced {
-  id: string;
-  itemId: string;
-  createdDate: Day;
-  status: "open" | "confirmed";
-}
-
-export interface Purchase extends PurchaseDetails, Sequenced {
-  id: string;
-  itemId: string;
-  itemName: string;
-  date: Day;
-  total?: number;
-  shopName?: string;
-}
-
-/** All that is needed to take one confirmation back without reading history. */
-export interface ReceiptLine {
-  purchase: Purchase;
-  check: PurchaseCheck;
-  before: StockLevel;
-  after: StockLevel;
-}
-
-export interface Shop extends Partial<Position> {
-  id: string;
-  name: string;
-  imageUri?: string;
-  note?: string;
-  createdAt: string;
-}
-
-export type CheckOrder = "added" | "shop" | "category";
-
-export interface Settings {
-  zoom: number;
-  nearbyMeters: number;
-  termDays: number;
-  currency: string;
-  backgroundUri?: string;
-  lastRolloverDate: Day;
-  lastBackupDate?: Day;
-  checkOrder?: CheckOrder;
-  flickLearned?: boolean;
-}
+export type PurchaseDetails = Pick<Purchase, "quantity" | "unitPrice" | "shopId">;
 
 /** The record that each collection holds. `checks` holds the open ones. */
 export interface Records {

@@ -1,0 +1,17 @@
+import * as z from "zod/mini";
+import { CONSUMPTION_MODES, FIELD } from "../fields";
+import { flag, id, imageUri, instant, oneOf, recordOf } from "./parts";
+
+export const ITEM = recordOf({
+  id,
+  name: FIELD.name,
+  category: z.optional(FIELD.category),
+  imageUri,
+  consumptionMode: oneOf(...CONSUMPTION_MODES),
+  consumptionValue: FIELD.consumptionValue,
+  usesPerUnit: z._default(FIELD.usesPerUnit, 1),
+  unitLabel: FIELD.unitLabel,
+  active: flag,
+  createdAt: instant,
+  updatedAt: instant,
+});

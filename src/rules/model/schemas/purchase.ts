@@ -1,0 +1,12 @@
+import * as z from "zod/mini";
+import { FIELD } from "../fields";
+import { amount, day, itemLine, recordOf } from "./parts";
+
+export const PURCHASE = recordOf({
+  ...itemLine,
+  itemName: FIELD.name,
+  date: day,
+  quantity: FIELD.boughtQuantity,
+  total: z.optional(amount.check(z.lte(Number.MAX_SAFE_INTEGER / 100, "is too large"))),
+  shopName: z.optional(FIELD.name),
+});
