@@ -1,7 +1,9 @@
 import type { Draft } from "./model/draft";
-import type { Documents, Household, Item, Ledger } from "./model";
+import type { Household, Item } from "./model";
+import { LEDGERS } from "./model/ledgers";
+import { recordFact } from "./stock/journal/write";
 import { findByName } from "./text/names";
-import { countStock } from "./stock/stock";
+import { followItemEdit } from "./stock/rates";
 
 export type ItemDetails = Omit<Item, "id" | "createdAt" | "updatedAt">;
 
@@ -19,9 +21,9 @@ export function createItem(draft: Draft, details: ItemDetails, haveNow: number):
   const { now, newId } = draft.moment;
   const item: Item = { id: newId(), ...details, createdAt: now, updatedAt: now };
   draft.put("items", item);
-  draft.put("stocks", { itemId: item.id, baseQuantity: 0, baseDate: draft.today });
-  // Zero is also what an untouched field says, so it is no evidence of use.
-  if (haveNow > 0) countStock(draft, item.id, haveNow);
+  // Zero is also what an untouched field says, so it is no count, and overrides no past shop.
+  const kind = haveNow > 0 ? "count" : "rate";
+  recordFact(draft, item.id, { kind, date: draft.today, quantity: haveNow });
   return item;
 }
 
@@ -36,15 +38,18 @@ export function nameTakenBy(items: Household["items"], name: string, id?: string
 
 export function updateItem(draft: Draft, id: string, details: Partial<ItemDetails>): void {
   const item = draft.household.items.get(id);
-  if (item) draft.put("items", { ...item, ...details, updatedAt: draft.moment.now });
+  if (!item) return;
+  const updated = { ...item, ...details, updatedAt: draft.moment.now };
+  draft.put("items", updated);
+  followItemEdit(draft, item, updated);
 }
 
-/** `past` holds the item's own purchases and confirmed checks. */
-export function deleteItem(draft: Draft, id: string, past: Pick<Documents, Ledger>): void {
-  for (const before of past.purchases) draft.log({ collection: "purchases", before });
-  for (const before of past.confirmedChecks) draft.log({ collection: "confirmedChecks", before });
-  for (const { purchase } of [...draft.household.receipt.values()]) {
-    if (purchase.itemId === id) draft.remove("receipt", purchase.id);
+export function deleteItem(draft: Draft, id: string): void {
+  for (const collection of LEDGERS) {
+    for (const before of draft.recordsOf(collection, id)) draft.log({ collection, before });
+  }
+  for (const line of [...draft.household.receipt.values()]) {
+    if (line.itemId === id) draft.remove("receipt", line.purchaseId);
   }
   draft.remove("checks", id);
   draft.remove("stocks", id);

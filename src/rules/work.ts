@@ -4,6 +4,14 @@
  */
 export type Work<Result> = Generator<number, Result, void>;
 
+/** Runs work to its end with no pause. */
+export function finish<Result>(work: Work<Result>): Result {
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+  }
+}
+
 /** A file or value that the app will not take. The message is for the shopper. */
 export class Refusal extends Error {
   override name = "Refusal";

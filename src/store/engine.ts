@@ -1,16 +1,18 @@
 import { createStore } from "zustand/vanilla";
 import { rollOver } from "@/rules/checks/confirm";
+import type { Household, Ledger, Snapshot } from "@/rules/model";
+import { todayBy } from "@/rules/model/calendar";
+import { Draft, type Edit, type Rule } from "@/rules/model/draft";
+import { toHousehold, toSnapshot } from "@/rules/model/household";
+import { applyToLedgers, LEDGERS, StillLoading } from "@/rules/model/ledgers";
+import { afterRollover, changeOf, reversed, takeBack } from "@/rules/model/undo";
 import { dayOf } from "@/rules/text/days";
-import { Draft, type Rule } from "@/rules/model/draft";
-import { toHousehold } from "@/rules/model/household";
-import type { Household, Snapshot } from "@/rules/model";
-import { reversed, changeOf, takeBack } from "@/rules/model/undo";
 import { OutdatedError, UncertainError, UnreadableError } from "@/services/storage/errors";
 import type { Repository } from "@/services/storage/repository";
 import { createTurns } from "@/services/turns";
-import { HistoryIndex } from "./historyIndex";
-import { warmFigures } from "./selectors";
-import { inSlices, nextTask, pacer } from "./slices";
+import { warmFigures } from "./figures";
+import { loadLedgers, unloadedLedgers } from "./ledgerLoading";
+import { inSlices, pacer } from "./slices";
 import type { Notice, ShopperState } from "./state";
 
 export interface EngineServices {
@@ -39,14 +41,16 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
   const store = createStore<ShopperState>(() => ({
     status: "opening",
     household: toHousehold(blank()),
+    clockDay: dayOf(now()),
     today: dayOf(now()),
-    history: { index: new HistoryIndex() },
+    ...unloadedLedgers(),
   }));
   const { getState, setState } = store;
 
   let unsaved: Unsaved[] = [];
   /** Saving, loading and replacing take turns. */
   const { inTurn, whenIdle } = createTurns();
+  let loading: Record<Ledger, Promise<void>> | undefined;
   let indexing: Promise<void> = Promise.resolve();
   let reopening: Promise<void> | undefined;
 
@@ -58,15 +62,25 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     return notice?.isError ? notice : undefined;
   }
 
+  /** The state that shows this household, once its edits are in the ledgers. */
+  function showing(household: Household, edits: readonly Edit[]) {
+    const { ledgers, history, clockDay } = getState();
+    const historyChanged = applyToLedgers(ledgers, edits).includes("purchases");
+    return {
+      household,
+      today: todayBy(household.settings, clockDay),
+      history: historyChanged ? { ...history } : history,
+    };
+  }
+
   /** Goes back to the last saved state, dropping every change made since. */
   function dropUnsaved(message: string): void {
     const [oldest] = unsaved;
     if (!oldest) return;
-    const { index } = getState().history;
-    index.apply(reversed(unsaved.flatMap(({ draft }) => draft.edits)));
+    const edits = reversed(unsaved.flatMap(({ draft }) => draft.edits));
     const worthSaying = message === NOT_SAVED || unsaved.some(({ asked }) => asked);
     const notice = worthSaying ? { message, isError: true } : standingError();
-    setState({ household: oldest.draft.original, history: { index }, undo: undefined, notice });
+    setState({ ...showing(oldest.draft.original, edits), undo: undefined, notice });
     for (const { resolve } of unsaved.splice(0)) resolve(false);
   }
 
@@ -77,41 +91,30 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     setState({ status: "unreadable", fault, undo: undefined, notice: undefined });
   }
 
-  async function buildIndex(index: HistoryIndex): Promise<void> {
-    const pause = pacer();
-    const isCurrent = () => getState().history.index === index;
-    const publish = () => isCurrent() && setState({ history: { index } });
-    let firstPage = true;
-    try {
-      await repository.loadLedger("purchases", async (page) => {
-        if (!isCurrent()) return;
-        // The first page waits for Home to paint, and is all that History needs to open.
-        if (firstPage) await nextTask();
-        index.addStoredPage(page);
-        if (firstPage) publish();
-        firstPage = false;
-        await pause();
-      });
-      index.finishLoading();
-      publish();
-      await inSlices(warmFigures(getState));
-    } catch (error) {
-      if (isCurrent()) onReadFault(error);
-    }
+  async function fillLedgers(): Promise<void> {
+    const { ledgers } = getState();
+    loading = loadLedgers(repository, ledgers, {
+      stillWanted: () => getState().ledgers === ledgers,
+      onGrown: (ledger) =>
+        setState(ledger === "purchases" ? { history: { ...getState().history } } : {}),
+      onFault: onReadFault,
+    });
+    await Promise.all(Object.values(loading));
+    await inSlices(warmFigures(getState)).catch(onReadFault);
   }
 
   function adopt(household: Household, whyDropped = CHANGED_ELSEWHERE): void {
     dropUnsaved(whyDropped);
-    const index = new HistoryIndex();
     setState({
       status: "ready",
       fault: undefined,
       household,
-      history: { index },
+      today: todayBy(household.settings, getState().clockDay),
+      ...unloadedLedgers(),
       undo: undefined,
       notice: standingError(),
     });
-    indexing = buildIndex(index);
+    indexing = fillLedgers();
     keepUp();
   }
 
@@ -139,20 +142,41 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     }
   }
 
+  /** The rule's outcome, or the ledger that it has to wait for. */
+  function attempt<T>(rule: Rule<T>): { draft: Draft; result: T } | StillLoading {
+    const { household, ledgers, clockDay } = getState();
+    const draft = new Draft(household, ledgers, { clockDay, now: now().toISOString(), newId });
+    try {
+      return { draft, result: rule(draft) };
+    } catch (error) {
+      if (error instanceof StillLoading) return error;
+      throw error;
+    }
+  }
+
   /** Resolves to whether the change was saved. `extras` is published along with it. */
-  function run<T>(rule: Rule<T>, extras: (draft: Draft, result: T) => Partial<ShopperState>) {
-    const { status, household, today, history } = getState();
-    if (status !== "ready") return Promise.resolve(false);
-    const draft = new Draft(household, { today, now: now().toISOString(), newId });
-    const result = rule(draft);
-    if (!draft.changed) return Promise.resolve(true);
+  async function run<T>(
+    rule: Rule<T>,
+    extras: (draft: Draft, result: T) => Partial<ShopperState>
+  ): Promise<boolean> {
+    const { status, ledgers } = getState();
+    if (status !== "ready") return false;
+    const outcome = attempt(rule);
+    if (outcome instanceof StillLoading) {
+      await loading?.[outcome.ledger];
+      if (getState().ledgers === ledgers && ledgers[outcome.ledger].complete)
+        return run(rule, extras);
+      if (getState().status === "ready") notify({ message: CHANGED_ELSEWHERE, isError: true });
+      return false;
+    }
+    const { draft, result } = outcome;
+    if (!draft.changed) return true;
 
     const published = extras(draft, result);
     const asked = published.notice !== undefined && !published.notice.isError;
     const saved = new Promise<boolean>((resolve) => unsaved.push({ draft, asked, resolve }));
     setState({
-      household: draft.household,
-      history: history.index.apply(draft.edits) ? { index: history.index } : history,
+      ...showing(draft.household, draft.edits),
       ...published,
     });
     void inTurn(flush);
@@ -161,12 +185,19 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
 
   /** Reads the clock, and rolls over if the date has moved on. */
   function keepUp(): void {
-    setState({ today: dayOf(now()) });
-    void run(rollOver, () => ({ undo: undefined, notice: standingError() }));
+    const clockDay = dayOf(now());
+    setState({ clockDay, today: todayBy(getState().household.settings, clockDay) });
+    void run(rollOver, () => {
+      const { undo } = getState();
+      const changes = undo && afterRollover(undo.changes);
+      return changes
+        ? { undo: { ...undo, changes } }
+        : { undo: undefined, notice: standingError() };
+    });
   }
 
   function keepUpIfNewDay(): void {
-    if (dayOf(now()) !== getState().today) keepUp();
+    if (dayOf(now()) !== getState().clockDay) keepUp();
   }
 
   return {
@@ -200,6 +231,12 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     /** A change that the shopper did not ask for. It leaves the toast and the undo alone. */
     changeUnannounced: (rule: Rule): Promise<boolean> => run(rule, () => ({})),
 
+    /** What a rule would do, with nothing changed. None while a ledger that it needs is loading. */
+    preview<T>(rule: Rule<T>) {
+      const outcome = attempt(rule);
+      return outcome instanceof StillLoading ? undefined : outcome;
+    },
+
     undo(): Promise<boolean> {
       keepUpIfNewDay();
       const { changes = [], message } = getState().undo ?? {};
@@ -227,6 +264,24 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
 
     /** Resolves to the screen's state at a moment when all of it is stored. */
     whenSaved: (): Promise<ShopperState> => whenIdle(getState),
+
+    /** All that the screens show, with the ledgers oldest first. */
+    async snapshot(): Promise<Snapshot> {
+      for (;;) {
+        await indexing;
+        const snapshot = await whenIdle(() => {
+          const { status, fault, household, ledgers } = getState();
+          if (status !== "ready") throw new UnreadableError(fault);
+          if (LEDGERS.some((ledger) => !ledgers[ledger].complete)) return undefined;
+          return toSnapshot(household, {
+            events: ledgers.events.entries.slice().reverse(),
+            purchases: ledgers.purchases.entries.slice().reverse(),
+            confirmedChecks: ledgers.confirmedChecks.entries.slice().reverse(),
+          });
+        });
+        if (snapshot) return snapshot;
+      }
+    },
 
     whenIndexed: (): Promise<void> => indexing,
   };

@@ -3,4 +3,6 @@ import { toSnapshot } from "@/rules/model/household";
 import type { Household } from "@/rules/model";
 
 export const imagesInUse = (household: Household): string[] =>
-  imageOwners(toSnapshot(household, { purchases: [], confirmedChecks: [] })).map(({ uri }) => uri);
+  imageOwners(toSnapshot(household, { events: [], purchases: [], confirmedChecks: [] })).map(
+    ({ uri }) => uri
+  );

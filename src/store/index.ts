@@ -1,11 +1,16 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { useMemo } from "react";
 import { useStore } from "zustand";
+import type { Rule } from "@/rules/model/draft";
+import { LEDGERS } from "@/rules/model/ledgers";
+import type { Journal } from "@/rules/stock/journal/replay";
 import { reportCrash } from "@/services/crashReports";
 import { newId } from "@/services/ids";
 import { imageFiles } from "@/services/imageFiles";
 import { localCurrency } from "@/services/locale";
 import { deviceLocator } from "@/services/location";
 import { writeLock } from "@/services/storage/otherWriters";
+import { rememberLast } from "./selectors";
 import { createShopper } from "./shopper";
 import type { ShopperState } from "./state";
 import { useStoreSoon } from "./useStoreSoon";
@@ -46,3 +51,21 @@ export const useOpenCheck = (itemId: string) =>
 /** Newest first. Empty until history has loaded. */
 export const usePurchasesOf = (itemId: string | undefined) =>
   useShopper((state) => state.history.index.ofItem(itemId ?? ""));
+
+/** Oldest first. Empty until the journals have loaded. */
+export function useJournal(itemId: string): Journal {
+  const events = useShopper((state) => state.ledgers.events.ofItem(itemId));
+  return useMemo(() => events.slice().reverse(), [events]);
+}
+
+const ledgersLoaded = ({ ledgers }: ShopperState) =>
+  LEDGERS.filter((name) => ledgers[name].complete).length;
+
+/** What a rule would return if it ran now. It runs again when the data or the function changes. */
+export function usePreview<T>(rule: Rule<T>): T | undefined {
+  const preview = useMemo(
+    () => rememberLast((..._sources: unknown[]) => engine.preview(rule)?.result),
+    [rule]
+  );
+  return useShopper((state) => preview(state.household, state.clockDay, ledgersLoaded(state)));
+}

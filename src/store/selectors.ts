@@ -1,5 +1,4 @@
-import { type PurchaseCycle, purchaseCycle } from "@/rules/stock/cycle";
-import type { Household, Item, Purchase, Stock } from "@/rules/model";
+import type { Household } from "@/rules/model";
 import {
   inNameOrder,
   lowLines,
@@ -7,9 +6,7 @@ import {
   type StockLine,
   stockLines,
 } from "@/rules/stock/overview";
-import { receiptDays } from "@/rules/checks/receipt";
-import { type RateSuggestion, suggestRate } from "@/rules/stock/tips/suggestion";
-import type { Work } from "@/rules/work";
+import { receiptOf } from "@/rules/checks/receipt";
 import type { ShopperState } from "./state";
 
 /** Remembers the last result, so that an unrelated change recomputes and re-renders nothing. */
@@ -26,7 +23,7 @@ const sortedShops = rememberLast((shops: Household["shops"]) => inNameOrder(shop
 const lines = rememberLast(stockLines);
 const soonest = rememberLast(soonestOutFirst);
 const low = rememberLast(lowLines);
-const days = rememberLast(receiptDays);
+const receipt = rememberLast(receiptOf);
 
 let lastUnchecked: readonly StockLine[] = [];
 const unchecked = rememberLast((all: readonly StockLine[], checks: Household["checks"]) => {
@@ -53,40 +50,4 @@ export const allLowLines = (state: ShopperState) =>
 export const lowLinesToCheck = (state: ShopperState) =>
   unchecked(allLowLines(state), state.household.checks);
 
-export const receiptByDay = ({ household }: ShopperState) => days(household.receipt);
-
-interface ItemFigures {
-  cycle?: PurchaseCycle;
-  suggestion?: RateSuggestion;
-}
-
-const NO_FIGURES: ItemFigures = {};
-const figureCache = new WeakMap<
-  Stock,
-  { item: Item; purchases: readonly Purchase[]; figures: ItemFigures }
->();
-
-/** What history says about an item. Empty until the history index is complete. */
-export function figuresOf({ household, history }: ShopperState, itemId: string): ItemFigures {
-  const item = household.items.get(itemId);
-  const stock = household.stocks.get(itemId);
-  if (!item || !stock || !history.index.complete) return NO_FIGURES;
-  const purchases = history.index.ofItem(itemId);
-  const cached = figureCache.get(stock);
-  if (cached?.item === item && cached.purchases === purchases) return cached.figures;
-  const figures = {
-    cycle: purchaseCycle(purchases),
-    suggestion: suggestRate(item, stock, purchases),
-  };
-  figureCache.set(stock, { item, purchases, figures });
-  return figures;
-}
-
-/** Works out every item's figures ahead of need, so that no Stock row waits for its own. */
-export function* warmFigures(getState: () => ShopperState): Work<void> {
-  const itemIds = [...getState().household.items.keys()];
-  for (const [at, itemId] of itemIds.entries()) {
-    figuresOf(getState(), itemId);
-    yield at / itemIds.length;
-  }
-}
+export const latestReceipt = ({ household }: ShopperState) => receipt(household.receipt);

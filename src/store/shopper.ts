@@ -7,7 +7,9 @@ import { createRepository } from "@/services/storage/repository";
 import { catalogueActions } from "./actions/catalogue";
 import { checkActions } from "./actions/checks";
 import { historyActions } from "./actions/history";
+import { purchaseActions } from "./actions/purchases";
 import { stockActions } from "./actions/stock";
+import { tipActions } from "./actions/tips";
 import { transferActions } from "./actions/transfer";
 import { createEngine, type EngineServices } from "./engine";
 
@@ -36,6 +38,8 @@ export function createShopper(given: ShopperServices) {
     defaultSettings: defaults,
     ...checkActions(engine, given.locator),
     ...stockActions(engine),
+    ...tipActions(engine),
+    ...purchaseActions(engine),
     ...historyActions(engine),
     ...catalogueActions(engine, given.images),
     ...transferActions(engine, services),

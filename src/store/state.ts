@@ -1,4 +1,5 @@
 import type { Day, Household } from "@/rules/model";
+import type { Ledgers } from "@/rules/model/ledgers";
 import type { Change } from "@/rules/model/undo";
 import type { HistoryIndex } from "./historyIndex";
 
@@ -10,8 +11,6 @@ export interface Notice {
   held?: boolean;
   /** Whether the toast offers the current undo. */
   undoable?: boolean;
-  /** Offers to correct this item's stock, or with an empty id to open the Stock tab. */
-  correctItemId?: string;
 }
 
 export interface Undo {
@@ -25,8 +24,13 @@ export interface ShopperState {
   /** Why the data cannot be read. */
   fault?: string;
   household: Household;
+  /** The date on the phone. */
+  clockDay: Day;
+  /** The same, except while the phone's date looks wrong. */
   today: Day;
-  /** A new object whenever the index has changed. */
+  /** They load after Home has shown, and are changed in place. */
+  ledgers: Ledgers;
+  /** The ledger of purchases, in a new object whenever it has changed. */
   history: { index: HistoryIndex };
   /** The last change, for as long as nothing has come after it. */
   undo?: Undo;

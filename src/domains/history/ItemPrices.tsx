@@ -7,7 +7,7 @@ import type { HistoryDay } from "@/rules/history/historyQuery";
 import { formatCents, formatPrice } from "@/rules/text/money";
 import { priceSummary } from "@/rules/history/prices";
 import { useCurrency, useShopper } from "@/store";
-import { figuresOf } from "@/store/selectors";
+import { figuresOf } from "@/store/figures";
 import { PriceChart } from "./PriceChart";
 
 /** What one item has cost, over the entries that are shown. */

@@ -4,7 +4,6 @@ import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
 import { Toast } from "@/components/overlays/Toast";
 import { actions } from "@/store";
-import { goTo } from "./navigation";
 import { useNotice } from "./useNotice";
 
 const undo = () => void actions.undo();
@@ -22,19 +21,11 @@ export function NoticeToast({
   const inFront = useIsFocused();
   if (!notice || !inFront) return null;
 
-  const { message, isError, undoable, correctItemId, held } = notice;
-  function correctStock() {
-    dismiss();
-    if (correctItemId) goTo.stockSheet(correctItemId);
-    else goTo.stock();
-  }
+  const { message, isError, undoable, held } = notice;
 
   return (
     <View style={isError ? errorStyle : style}>
       <Toast message={message} isError={isError}>
-        {correctItemId !== undefined && (
-          <Button kind="link" label="Correct stock" onPress={correctStock} />
-        )}
         {undoable && <Button kind="link" label="Undo" testID="toast-undo" onPress={undo} />}
         {(isError || held) && (
           <IconButton icon="close" label="Dismiss" color="secondary" onPress={dismiss} />

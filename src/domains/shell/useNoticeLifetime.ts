@@ -22,7 +22,7 @@ export function useNoticeLifetime(): void {
 
     const unsubscribe = engine.store.subscribe(({ notice, household }, earlier) => {
       // A rollover shows a receipt and no toast, so it is spoken here.
-      const booked = household.receipt.size - earlier.household.receipt.size;
+      const booked = household.receipt === earlier.household.receipt ? 0 : household.receipt.size;
       if (booked > 0 && !notice && earlier.status === "ready")
         announce(`${counted(booked, "item")} added to stock`);
       if (notice === earlier.notice) return;

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 import { millisecondsToMidnight } from "@/rules/text/days";
 import { watchOtherWriters } from "@/services/storage/otherWriters";
-import { engine } from "@/store";
+import { actions, engine } from "@/store";
 
 /** The clock or the time zone can be changed while the app is open. */
 const LONGEST_WAIT_MS = 60_000;
@@ -14,6 +14,7 @@ export function useStoreLifecycle(): void {
     const stopWatching = watchOtherWriters(() => void engine.open());
     const foreground = AppState.addEventListener("change", (state) => {
       if (state === "active") engine.keepUp();
+      if (state === "background") void actions.foldJournals();
     });
 
     let timer: ReturnType<typeof setTimeout>;

@@ -1,14 +1,15 @@
-import { useMemo, useState } from "react";
+import { useCallback, useState } from "react";
 import { Button } from "@/components/controls/Button";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
 import { Toggle } from "@/components/controls/Toggle";
 import { daysBetween } from "@/rules/text/days";
 import type { DayRange } from "@/rules/model";
-import { absenceEffect } from "@/rules/stock/stock";
+import type { Draft } from "@/rules/model/draft";
+import { estimatesChangedBy } from "@/rules/stock/overview";
+import { addTrip } from "@/rules/stock/trips";
 import { counted, describeRange, dotted, oneDecimal } from "@/rules/text/wording";
-import { actions, useShopper, useToday } from "@/store";
-import { linesByName } from "@/store/selectors";
+import { actions, usePreview, useToday } from "@/store";
 import { PageList } from "../shared/lists/PageList";
 import { RangeCalendar } from "../shared/pickers/RangeCalendar";
 import { SheetScreen } from "../shared/sheets/SheetScreen";
@@ -17,22 +18,21 @@ import { useLeave } from "../shared/sheets/useLeave";
 export function AwayScreen() {
   const { leaveOnceSaved } = useLeave();
   const today = useToday();
-  const lines = useShopper(linesByName);
   const [range, setRange] = useState<DayRange>();
   const [leftOut, setLeftOut] = useState<ReadonlySet<string>>(new Set());
 
-  const effects = useMemo(
-    () =>
-      range
-        ? lines
-            .filter((line) => line.item.active)
-            .map(({ item, stock }) => ({ item, ...absenceEffect(item, stock, range, today) }))
-            .sort((a, b) => Number(b.days > 0) - Number(a.days > 0))
-        : [],
-    [lines, range, today]
-  );
+  const effects =
+    usePreview(
+      useCallback(
+        (draft: Draft) => {
+          if (range) addTrip(draft, range);
+          return estimatesChangedBy(draft);
+        },
+        [range]
+      )
+    ) ?? [];
   const chosen = effects.filter(({ item }) => !leftOut.has(item.id));
-  const raised = chosen.filter(({ days }) => days > 0).length;
+  const raised = chosen.length;
 
   function toggle(id: string) {
     const next = new Set(leftOut);
@@ -44,10 +44,7 @@ export function AwayScreen() {
   const save = () =>
     range &&
     leaveOnceSaved(
-      actions.giveBackAbsence(
-        chosen.map(({ item }) => item.id),
-        range
-      )
+      actions.addTrip({ ...range, stillUsed: leftOut.size > 0 ? [...leftOut] : undefined })
     );
 
   return (
@@ -59,7 +56,7 @@ export function AwayScreen() {
           grow
           label={raised > 0 ? `Give back to ${counted(raised, "item")}` : "Save days away"}
           testID="sheet-save"
-          disabled={chosen.length === 0}
+          disabled={!range}
           onPress={save}
         />
       }
@@ -89,15 +86,11 @@ export function AwayScreen() {
             )}
           </>
         }
-        renderItem={({ item: { item, days, before, after } }) => (
+        renderItem={({ item: { item, before, after } }) => (
           <Toggle
             testID="away-row"
             label={item.name}
-            hint={
-              days === 0
-                ? "No change: its stock was set after these days"
-                : `${oneDecimal(before)} becomes ${oneDecimal(after)}, ${counted(days, "day")} back`
-            }
+            hint={`${oneDecimal(before)} becomes ${oneDecimal(after)}`}
             value={!leftOut.has(item.id)}
             onChange={() => toggle(item.id)}
           />

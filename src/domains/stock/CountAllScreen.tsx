@@ -14,11 +14,11 @@ import { CountStep } from "./CountStep";
 function planWalk() {
   const state = engine.store.getState();
   const due = linesByName(state).filter(
-    ({ item, stock }) => item.active && stock.counts?.at(-1)?.date !== state.today
+    ({ item, stock }) => item.active && stock.lastCountDate !== state.today
   );
   return {
     ids: oldestCountFirst(due).map((line) => line.item.id),
-    since: state.household.lastSequence,
+    since: state.today,
   };
 }
 
@@ -30,7 +30,7 @@ export function CountAllScreen() {
   const stocks = useShopper((state) => state.household.stocks);
   const at = ids.findIndex((id) => {
     const stock = stocks.get(id);
-    return stock && !skipped.has(id) && (stock.counts?.at(-1)?.sequence ?? 0) <= since;
+    return stock && !skipped.has(id) && (stock.lastCountDate ?? "") < since;
   });
   const line = useStockLine(ids[at]);
 

@@ -4,7 +4,7 @@ import { IconButton } from "@/components/controls/IconButton";
 import type { Item } from "@/rules/model";
 import { describeSuggestion } from "@/rules/stock/tips/suggestion";
 import { actions, useShopper } from "@/store";
-import { figuresOf } from "@/store/selectors";
+import { figuresOf } from "@/store/figures";
 
 export function RateTip({ item }: { item: Item }) {
   const { suggestion } = useShopper((state) => figuresOf(state, item.id));

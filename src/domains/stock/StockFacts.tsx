@@ -4,7 +4,7 @@ import { Row } from "@/components/layout/Row";
 import { describeCycle } from "@/rules/stock/cycle";
 import { shortDay } from "@/rules/text/wording";
 import { useShopper, useToday } from "@/store";
-import { figuresOf } from "@/store/selectors";
+import { figuresOf } from "@/store/figures";
 import { goTo } from "../shared/navigation";
 
 /** The purchase cycle with the dates behind it, and the ways on from here. */

@@ -12,7 +12,7 @@ import {
   shortDay,
 } from "@/rules/text/wording";
 import { useShopper, useTermDays, useToday } from "@/store";
-import { figuresOf } from "@/store/selectors";
+import { figuresOf } from "@/store/figures";
 import { ListCard } from "../shared/lists/ListCard";
 import { goTo } from "../shared/navigation";
 import { urgencyTone } from "../shared/UrgencyPill";

@@ -1,5 +1,10 @@
+import { migrate } from "../migrate/migrate";
 import { Draft } from "../model/draft";
 import { defaultSettings, emptySnapshot, toHousehold } from "../model/household";
+import { applyToLedgers, emptyLedgers, LEDGERS } from "../model/ledgers";
+import { finish } from "../work";
+
+export { finish };
 
 export const TODAY = "2027-01-06";
 
@@ -51,32 +56,49 @@ export const aShop = (fields = {}) => ({
 });
 
 /** The specification's Rice, 0.2 bag and 2 days left on TODAY, unless told otherwise. */
-export const aSnapshot = ({ settings = {}, ...documents } = {}) => ({
-  ...emptySnapshot({ ...defaultSettings(TODAY, "$"), ...settings }),
-  lastSequence: 1000,
-  items: [anItem()],
-  stocks: [aStock()],
-  ...documents,
-});
+export const aSnapshot = ({ settings = {}, ...documents } = {}) =>
+  finish(
+    migrate({
+      ...emptySnapshot({ ...defaultSettings(TODAY, "$"), ...settings }),
+      lastSequence: 1000,
+      items: [anItem()],
+      stocks: [aStock()],
+      firstReceipt: [],
+      ...documents,
+      purchases: (documents.purchases ?? []).map((purchase) => ({ ...purchase })),
+    })
+  );
 
-export const aHousehold = (documents = {}) => toHousehold(aSnapshot(documents));
+/** The ledger edits that led to each household, so that any of them can be gone on from. */
+const pasts = new WeakMap();
+
+export function aHousehold(documents = {}) {
+  const snapshot = aSnapshot(documents);
+  const household = toHousehold(snapshot);
+  pasts.set(
+    household,
+    LEDGERS.flatMap((collection) => snapshot[collection].map((after) => ({ collection, after })))
+  );
+  return household;
+}
 
 let ids = 0;
 
-/** Runs a rule and returns its draft. */
-export function run(household, rule, today = TODAY) {
+/** Runs a rule and returns its draft. `household` comes from `aHousehold` or an earlier draft. */
+export function run(household, rule, clockDay = TODAY) {
   const newId = () => `id-${++ids}`;
-  const draft = new Draft(household, { today, now: `${today}T12:00:00.000Z`, newId });
+  const past = pasts.get(household) ?? [];
+  const ledgers = emptyLedgers();
+  applyToLedgers(ledgers, past);
+  const draft = new Draft(household, ledgers, {
+    clockDay,
+    now: `${clockDay}T12:00:00.000Z`,
+    newId,
+  });
   rule(draft);
+  pasts.set(draft.household, past.concat(draft.edits));
   return draft;
 }
 
 export const added = (draft, collection) =>
   draft.edits.filter((edit) => edit.collection === collection && edit.after).map((e) => e.after);
-
-export function finish(work) {
-  for (;;) {
-    const step = work.next();
-    if (step.done) return step.value;
-  }
-}

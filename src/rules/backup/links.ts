@@ -1,17 +1,8 @@
-import type { Item, Purchase, PurchaseCheck, ReceiptLine, Shop, Stock } from "../model";
+import type { Item, Purchase, PurchaseCheck } from "../model";
 import { stretch, visitEach } from "../progress";
 import type { Work } from "../work";
-import { type BackupList, badRecord } from "./refusal";
-
-/** The file's lists, with every record valid by itself. `checks` holds open and confirmed. */
-export interface BackupLists {
-  items: Item[];
-  stocks: Stock[];
-  shops: Shop[];
-  checks: PurchaseCheck[];
-  purchases: Purchase[];
-  receipt: ReceiptLine[];
-}
+import { badRecord } from "./refusal";
+import type { BackupList, BackupLists } from "./schema";
 
 function* uniquelyKeyed<T>(
   list: BackupList,
@@ -28,12 +19,6 @@ function* uniquelyKeyed<T>(
   return byKey;
 }
 
-/** Sequences are left out, since a restore may number them afresh. */
-function differingField<T extends object>(copy: T, original: T): string | undefined {
-  const fields = Object.keys({ ...copy, ...original }) as (keyof T & string)[];
-  return fields.find((field) => field !== "sequence" && copy[field] !== original[field]);
-}
-
 function* verifyChecks(checks: readonly PurchaseCheck[], items: Map<string, Item>): Work<void> {
   const withOpenCheck = new Set<Item>();
   yield* visitEach(checks, (check, index) => {
@@ -47,43 +32,43 @@ function* verifyChecks(checks: readonly PurchaseCheck[], items: Map<string, Item
   });
 }
 
-/**
- * Refuses lists that contradict each other. Returns the receipt with each line pointing at the
- * lists' own purchase and check.
- */
-export function* verifyLinks(lists: BackupLists): Work<ReceiptLine[]> {
+/** A `checkId` is only a link, so one that leads to no confirmed check of its own is dropped. */
+const dropStrayCheckIds = (purchases: Purchase[], unclaimed: Map<string, PurchaseCheck>) =>
+  visitEach(purchases, (purchase) => {
+    if (purchase.checkId === undefined) return;
+    const check = unclaimed.get(purchase.checkId);
+    if (check?.status === "confirmed" && check.itemId === purchase.itemId)
+      unclaimed.delete(check.id);
+    else delete purchase.checkId;
+  });
+
+/** Refuses lists that contradict each other. */
+export function* verifyLinks(lists: BackupLists): Work<void> {
   const byId = <T extends { id: string }>(list: BackupList, records: T[]) =>
     uniquelyKeyed(list, records, "id", (record) => record.id);
 
   const items = yield* stretch(0, 0.1, byId("items", lists.items));
   yield* stretch(0.1, 0.1, byId("shops", lists.shops));
+  yield* stretch(0.1, 0.1, byId("trips", lists.trips));
   const purchases = yield* stretch(0.1, 0.4, byId("purchases", lists.purchases));
-  const checks = yield* stretch(0.4, 0.7, byId("checks", lists.checks));
-  yield* stretch(0.7, 0.9, verifyChecks(lists.checks, items));
+  const checks = yield* stretch(0.4, 0.6, byId("checks", lists.checks));
+  yield* stretch(0.6, 0.7, verifyChecks(lists.checks, items));
+  yield* stretch(0.7, 0.8, dropStrayCheckIds(lists.purchases, checks));
 
-  const stockKey = (stock: Stock, index: number) => {
-    if (!items.has(stock.itemId)) throw badRecord("stocks", index, stock, "itemId matches no item");
-    return stock.itemId;
-  };
-  yield* stretch(0.9, 0.95, uniquelyKeyed("stocks", lists.stocks, "itemId", stockKey));
-
-  const receipt: ReceiptLine[] = [];
-  const lineKey = (line: ReceiptLine, index: number) => {
-    const refusal = (cause: string) => badRecord("receipt", index, line.purchase, cause);
-    const original = <T extends { id: string }>(part: string, copy: T, all: Map<string, T>) => {
-      const found = all.get(copy.id);
-      if (!found) throw refusal(`${part}.id matches no ${part}`);
-      const field = differingField(copy, found);
-      if (field) throw refusal(`${part}.${field} differs from that of the ${part} itself`);
-      return found;
-    };
-    const purchase = original("purchase", line.purchase, purchases);
-    const check = original("check", line.check, checks);
-    if (check.status !== "confirmed") throw refusal("check.status must be confirmed");
-    if (check.itemId !== purchase.itemId) throw refusal("check.itemId differs from the purchase's");
-    receipt.push({ ...line, purchase, check });
-    return purchase.id;
-  };
-  yield* stretch(0.95, 1, uniquelyKeyed("receipt", lists.receipt, "purchase.id", lineKey));
-  return receipt;
+  const ofItems = <T extends { itemId: string }>(
+    list: BackupList,
+    records: T[],
+    key: keyof T & string
+  ) =>
+    uniquelyKeyed(list, records, key, (record, index) => {
+      if (!items.has(record.itemId)) throw badRecord(list, index, record, "itemId matches no item");
+      return String(record[key]);
+    });
+  yield* stretch(0.8, 0.9, ofItems("stocks", lists.stocks, "itemId"));
+  yield* stretch(0.9, 1, ofItems("events", lists.events, "sequence"));
+  yield* stretch(1, 1, ofItems("receiptLines", lists.receiptLines, "purchaseId"));
+  lists.receiptLines.forEach((line, index) => {
+    if (purchases.get(line.purchaseId)?.itemId === line.itemId) return;
+    throw badRecord("receiptLines", index, line, "purchaseId matches no purchase of its item");
+  });
 }

@@ -1,3 +1,4 @@
+import { addToGroup } from "../groups";
 import type { Day, Purchase, PurchaseCheck } from "../model";
 import { visitEach } from "../progress";
 import type { Work } from "../work";
@@ -25,11 +26,7 @@ export function* orderPurchases(purchases: Purchase[]): Work<Purchase[]> {
   if (renumber && runsNewestFirst(purchases)) purchases.reverse();
 
   const byDay = new Map<Day, Purchase[]>();
-  yield* visitEach(purchases, (purchase) => {
-    const sameDay = byDay.get(purchase.date);
-    if (sameDay) sameDay.push(purchase);
-    else byDay.set(purchase.date, [purchase]);
-  });
+  yield* visitEach(purchases, (purchase) => addToGroup(byDay, purchase.date, purchase));
 
   const ordered: Purchase[] = [];
   yield* visitEach([...byDay.keys()].sort(), (day) => {

@@ -1,15 +1,22 @@
 import * as z from "zod/mini";
 import { fileText } from "../text/fileText";
 import { MAX_BACKUP_BYTES } from "../model/limits";
-import type { PurchaseCheck, Settings, Snapshot, Stock } from "../model";
+import type { PurchaseCheck, Snapshot } from "../model";
+import { migrate } from "../migrate/migrate";
 import { stretch, visitEach } from "../progress";
 import { Refusal, type Work } from "../work";
 import { keepEmbeddedImages } from "./images";
-import { type BackupLists, verifyLinks } from "./links";
+import { verifyLinks } from "./links";
 import { numberChecks, orderPurchases } from "./order";
-import { type BackupList, badBackup, badRecord } from "./refusal";
+import { badBackup, badRecord } from "./refusal";
 import { isRecord } from "../model/schemas/parts";
-import { BACKUP_VERSION, OUTLINE_SCHEMA, RECORD_SCHEMA } from "./schema";
+import {
+  BACKUP_VERSION,
+  type BackupList,
+  type BackupLists,
+  OUTLINE_SCHEMA,
+  RECORD_SCHEMA,
+} from "./schema";
 
 const NOT_A_BACKUP = "This file is not a backup made by this app.";
 
@@ -68,16 +75,11 @@ function* readLists(unchecked: Record<BackupList, unknown[]>): Work<BackupLists>
     shops: yield* read("shops", RECORD_SCHEMA.shops),
     checks: yield* read("checks", RECORD_SCHEMA.checks),
     purchases: yield* read("purchases", RECORD_SCHEMA.purchases),
+    events: yield* read("events", RECORD_SCHEMA.events),
+    trips: yield* read("trips", RECORD_SCHEMA.trips),
+    receiptLines: yield* read("receiptLines", RECORD_SCHEMA.receiptLines),
     receipt: yield* read("receipt", RECORD_SCHEMA.receipt),
   };
-}
-
-function stockForEveryItem({ items, stocks }: BackupLists, settings: Settings): Stock[] {
-  const stocked = new Set(stocks.map((stock) => stock.itemId));
-  const empty = items
-    .filter((item) => !stocked.has(item.id))
-    .map((item) => ({ itemId: item.id, baseQuantity: 0, baseDate: settings.lastRolloverDate }));
-  return stocks.concat(empty);
 }
 
 function openChecks({ checks, shops }: BackupLists): PurchaseCheck[] {
@@ -87,10 +89,9 @@ function openChecks({ checks, shops }: BackupLists): PurchaseCheck[] {
     .map((check) => (shopIds.has(check.shopId) ? check : { ...check, shopId: undefined }));
 }
 
-function highestSequence({ checks, purchases, stocks }: BackupLists, floor: number): number {
-  const counts = stocks.flatMap((stock) => stock.counts ?? []);
+function highestSequence({ checks, purchases, events }: BackupLists, floor: number): number {
   let highest = floor;
-  for (const records of [checks, purchases, counts]) {
+  for (const records of [checks, purchases, events]) {
     for (const { sequence } of records) if (sequence > highest) highest = sequence;
   }
   return highest;
@@ -101,20 +102,20 @@ export function* readBackup(
   bytes: Uint8Array
 ): Work<{ snapshot: Snapshot; exportedAt: string; warnings: string[] }> {
   const { exportedAt, settings, lastSequence, ...unchecked } = readOutline(bytes);
-  const lists = yield* stretch(0.1, 0.8, readLists(unchecked));
-  const receipt = yield* stretch(0.8, 0.9, verifyLinks(lists));
-  yield* stretch(0.9, 0.9, numberChecks(lists.checks));
-  const purchases = yield* stretch(0.9, 0.9, orderPurchases(lists.purchases));
-  const snapshot: Snapshot = {
+  const lists = yield* stretch(0.1, 0.7, readLists(unchecked));
+  yield* stretch(0.7, 0.8, verifyLinks(lists));
+  yield* stretch(0.8, 0.8, numberChecks(lists.checks));
+  const purchases = yield* stretch(0.8, 0.8, orderPurchases(lists.purchases));
+  const migration = migrate({
+    ...lists,
     settings,
     lastSequence: highestSequence(lists, lastSequence),
-    items: lists.items,
-    stocks: stockForEveryItem(lists, settings),
-    shops: lists.shops,
     checks: openChecks(lists),
-    receipt,
+    receipt: lists.receiptLines,
+    firstReceipt: lists.receipt,
     purchases,
     confirmedChecks: lists.checks.filter((check) => check.status === "confirmed"),
-  };
+  });
+  const snapshot = yield* stretch(0.8, 0.9, migration);
   return { exportedAt, ...(yield* stretch(0.9, 1, keepEmbeddedImages(snapshot))) };
 }

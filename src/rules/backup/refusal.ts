@@ -1,9 +1,7 @@
 import { MAX_NAME_LENGTH } from "../model/limits";
 import { Refusal } from "../work";
 import { isRecord } from "../model/schemas/parts";
-import type { RECORD_SCHEMA } from "./schema";
-
-export type BackupList = keyof typeof RECORD_SCHEMA;
+import type { BackupList } from "./schema";
 
 const RECORD_NOUN: Record<BackupList, string> = {
   items: "Item",
@@ -11,6 +9,9 @@ const RECORD_NOUN: Record<BackupList, string> = {
   shops: "Shop",
   checks: "Check",
   purchases: "Purchase",
+  events: "Stock event",
+  trips: "Trip",
+  receiptLines: "Receipt line",
   receipt: "Receipt line",
 };
 

@@ -1,6 +1,8 @@
 import { inMegabytes } from "../text/fileText";
 import { MAX_BACKUP_BYTES } from "../model/limits";
 import type { Snapshot } from "../model";
+import { confirmedCheckOf } from "../checks/confirmedChecks";
+import { stretch, visitEach } from "../progress";
 import { Refusal, type Work } from "../work";
 import { BACKUP_VERSION } from "./schema";
 
@@ -8,9 +10,18 @@ const CHUNK_LENGTH = 50_000;
 
 /** The file's text in chunks, one record a line. Images must already be `data:` URIs. */
 export function* writeBackup(snapshot: Snapshot, exportedAt: string): Work<string[]> {
-  const { items, stocks, purchases, shops, receipt, settings, lastSequence } = snapshot;
-  const checks = snapshot.confirmedChecks.concat(snapshot.checks);
-  const lists = Object.entries({ items, stocks, checks, purchases, shops, receipt });
+  const { settings, lastSequence, confirmedChecks, receipt, ...documents } = snapshot;
+  const checks = confirmedChecks.slice();
+  const spellOut = visitEach(documents.purchases, (purchase) => {
+    const check = confirmedCheckOf(purchase);
+    if (check) checks.push(check);
+  });
+  yield* stretch(0, 0, spellOut);
+  const lists = Object.entries({
+    ...documents,
+    checks: checks.concat(documents.checks),
+    receiptLines: receipt,
+  });
   const total = lists.reduce((sum, [, records]) => sum + records.length, 0);
 
   const encoder = new TextEncoder();

@@ -8,7 +8,7 @@ export const ONE_UNIT: PurchaseDetails = { quantity: 1 };
 export function addCheck(
   draft: Draft,
   itemId: string,
-  details = ONE_UNIT
+  details: PurchaseDetails & Pick<PurchaseCheck, "planned" | "note"> = ONE_UNIT
 ): PurchaseCheck | undefined {
   if (draft.household.checks.has(itemId) || !draft.household.items.has(itemId)) return undefined;
   const check: PurchaseCheck = {

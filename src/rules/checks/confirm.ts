@@ -1,76 +1,57 @@
-import { inOrderAdded } from "./checks";
+import type { Purchase, PurchaseCheck, ReceiptLine } from "../model";
+import { clockJumpsOn } from "../model/calendar";
 import type { Draft } from "../model/draft";
-import { outlookOn } from "../stock/estimate";
-import type {
-  Day,
-  Purchase,
-  PurchaseCheck,
-  ReceiptLine,
-  Stock,
-  StockLevel,
-  PurchaseDetails,
-} from "../model";
-import { lineCents } from "../text/money";
+import { recordPurchase } from "../stock/purchases";
+import { passDaysAway } from "../stock/trips";
+import { inOrderAdded } from "./checks";
+import { dismissReceipt, receiptOf } from "./receipt";
 
-const levelOf = ({ baseQuantity, baseDate, lastPurchaseDate }: Stock): StockLevel => ({
-  baseQuantity,
-  baseDate,
-  lastPurchaseDate,
-});
-
-/** Adds a purchase to the stock, dated today, and to history, dated `date`. */
-export function recordPurchase(
-  draft: Draft,
-  itemId: string,
-  { quantity, unitPrice, shopId }: PurchaseDetails,
-  date: Day
-): Omit<ReceiptLine, "check"> | undefined {
-  const { items, stocks, shops } = draft.household;
-  const item = items.get(itemId);
-  const stock = stocks.get(itemId);
-  if (!item || !stock) return undefined;
-
-  const after: StockLevel = {
-    baseQuantity: outlookOn(item, stock, draft.today).estimate + quantity,
-    baseDate: draft.today,
-    lastPurchaseDate: date,
-  };
-  const cents = lineCents({ quantity, unitPrice });
-  const shop = shopId === undefined ? undefined : shops.get(shopId);
-  const purchase: Purchase = {
-    id: draft.moment.newId(),
-    itemId,
-    itemName: item.name,
-    date,
-    quantity,
-    unitPrice,
-    total: cents === undefined ? undefined : cents / 100,
-    shopId: shop?.id,
-    shopName: shop?.name,
-    sequence: draft.nextSequence(),
-  };
-  draft.put("stocks", { ...stock, ...after });
-  draft.log({ collection: "purchases", after: purchase });
-  return { purchase, before: levelOf(stock), after };
-}
-
-export function confirmCheck(draft: Draft, open: PurchaseCheck): void {
+/** The purchase is also the record that the check was confirmed. */
+export function confirmCheck(draft: Draft, open: PurchaseCheck): Purchase | undefined {
   draft.remove("checks", open.itemId);
-  const bought = open.quantity > 0 && recordPurchase(draft, open.itemId, open, open.createdDate);
-  if (!bought) return;
-  const check: PurchaseCheck = { ...open, status: "confirmed" };
-  draft.log({ collection: "confirmedChecks", after: check });
-  draft.put("receipt", { ...bought, check });
+  if (open.quantity === 0) return undefined;
+  return recordPurchase(
+    draft,
+    open.itemId,
+    open,
+    open.planned ? draft.today : open.createdDate,
+    open.id
+  );
 }
 
-export function confirmAll(draft: Draft): void {
-  for (const check of inOrderAdded(draft.household.checks)) confirmCheck(draft, check);
+/** One booking, whose receipt replaces the last. */
+function book(draft: Draft, checks: readonly PurchaseCheck[], bookedBy: ReceiptLine["bookedBy"]) {
+  if (checks.some((check) => check.quantity > 0)) dismissReceipt(draft);
+  for (const check of checks) {
+    const purchase = confirmCheck(draft, check);
+    if (!purchase) continue;
+    const { id: purchaseId, itemId, sequence } = purchase;
+    draft.put("receipt", {
+      purchaseId,
+      itemId,
+      sequence,
+      bookedOn: draft.today,
+      bookedBy,
+      note: check.note,
+    });
+  }
 }
+
+const tickedLines = (draft: Draft) =>
+  inOrderAdded(draft.household.checks).filter((check) => !check.planned);
+
+export const confirmAll = (draft: Draft): void => book(draft, tickedLines(draft), "hand");
 
 export function rollOver(draft: Draft): void {
-  if (draft.today <= draft.household.settings.lastRolloverDate) return;
-  for (const check of inOrderAdded(draft.household.checks)) {
-    if (check.createdDate < draft.today) confirmCheck(draft, check);
-  }
-  draft.configure({ lastRolloverDate: draft.today });
+  const { today } = draft;
+  const { settings, receipt } = draft.household;
+  if (today <= settings.lastRolloverDate) return;
+  passDaysAway(draft, settings.lastRolloverDate);
+  if (receiptOf(receipt)?.bookedBy === "hand") dismissReceipt(draft);
+  book(
+    draft,
+    tickedLines(draft).filter((check) => check.createdDate < today),
+    "rollover"
+  );
+  draft.configure({ lastRolloverDate: today, clockJumps: clockJumpsOn(settings, today) });
 }

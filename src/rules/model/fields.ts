@@ -55,6 +55,7 @@ export const FIELD = {
   category: text({ min: 0, max: MAX_NAME_LENGTH }),
   unitLabel: text({ min: 0, max: MAX_UNIT_LENGTH }),
   note: text({ min: 0, max: MAX_NOTE_LENGTH }),
+  lineNote: text({ min: 0, max: MAX_NAME_LENGTH }),
   consumptionValue: rate,
   usesPerUnit: rate,
   countedQuantity: decimal({ min: 0, max: MAX_COUNTED }),

@@ -15,7 +15,8 @@ export const RESIDENT_KEY: { [C in Resident]: (record: Records[C]) => string } =
   stocks: (stock) => stock.itemId,
   shops: (shop) => shop.id,
   checks: (check) => check.itemId,
-  receipt: (line) => line.purchase.id,
+  receipt: (line) => line.purchaseId,
+  trips: (trip) => trip.id,
 };
 
 export function defaultSettings(today: Day, currency: string): Settings {
@@ -31,6 +32,8 @@ export function emptySnapshot(settings: Settings): Snapshot {
     shops: [],
     checks: [],
     receipt: [],
+    trips: [],
+    events: [],
     purchases: [],
     confirmedChecks: [],
   };
@@ -49,6 +52,7 @@ export function toHousehold(source: Preamble & Pick<Documents, Resident>): House
     shops: keyed("shops", source.shops),
     checks: keyed("checks", source.checks),
     receipt: keyed("receipt", source.receipt),
+    trips: keyed("trips", source.trips),
   };
 }
 
@@ -61,6 +65,7 @@ export function toSnapshot(household: Household, ledgers: Pick<Documents, Ledger
     shops: [...household.shops.values()],
     checks: [...household.checks.values()],
     receipt: [...household.receipt.values()],
+    trips: [...household.trips.values()],
     ...ledgers,
   };
 }

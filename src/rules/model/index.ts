@@ -1,5 +1,7 @@
 import type { output } from "zod/mini";
 import type { CHECK } from "./schemas/check";
+import type { STOCK_EVENT } from "./schemas/event";
+import type { HABIT } from "./schemas/habit";
 import type { ITEM } from "./schemas/item";
 import type { DAY_RANGE } from "./schemas/parts";
 import type { PURCHASE } from "./schemas/purchase";
@@ -7,11 +9,15 @@ import type { RECEIPT_LINE } from "./schemas/receipt";
 import type { SETTINGS } from "./schemas/settings";
 import type { SHOP } from "./schemas/shop";
 import type { STOCK } from "./schemas/stock";
+import type { TRIP } from "./schemas/trip";
 
 // Each record's type comes from its schema, so no field can be stored that Restore would drop.
 
 export type Item = output<typeof ITEM>;
 export type Stock = output<typeof STOCK>;
+export type StockEvent = output<typeof STOCK_EVENT>;
+export type Habit = output<typeof HABIT>;
+export type Trip = output<typeof TRIP>;
 export type PurchaseCheck = output<typeof CHECK>;
 export type Purchase = output<typeof PURCHASE>;
 export type ReceiptLine = output<typeof RECEIPT_LINE>;
@@ -28,7 +34,6 @@ export type Position = Required<Pick<Shop, "lat" | "lng">>;
 export type Consumption = Pick<Item, "consumptionMode" | "consumptionValue" | "usesPerUnit">;
 export type ConsumptionMode = Item["consumptionMode"];
 export type CheckOrder = NonNullable<Settings["checkOrder"]>;
-export type Count = NonNullable<Stock["counts"]>[number];
 
 /** The part of a stock record that a purchase changes. */
 export type StockLevel = Pick<Stock, "baseQuantity" | "baseDate" | "lastPurchaseDate">;
@@ -43,13 +48,16 @@ export interface Records {
   shops: Shop;
   checks: PurchaseCheck;
   receipt: ReceiptLine;
+  trips: Trip;
+  events: StockEvent;
   purchases: Purchase;
+  /** Those that have no entry in history. Any other is its purchase's `checkId`. */
   confirmedChecks: PurchaseCheck;
 }
 
 export type Collection = keyof Records;
-/** The collections that grow for ever. Home never waits for them. */
-export type Ledger = "purchases" | "confirmedChecks";
+/** The collections that grow with use. Home never waits for them. */
+export type Ledger = "events" | "purchases" | "confirmedChecks";
 export type Resident = Exclude<Collection, Ledger>;
 
 export type ResidentMaps = { readonly [C in Resident]: ReadonlyMap<string, Records[C]> };

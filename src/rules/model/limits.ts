@@ -14,9 +14,6 @@ export const SETTING_RANGES = {
   termDays: { min: 1, max: 90 },
 };
 
-export const KEPT_COUNTS = 12;
-export const KEPT_ABSENCES = 6;
-
 export const MAX_CSV_BYTES = 5 * MEGABYTE;
 export const MAX_CSV_ROWS = 20_000;
 export const MAX_BACKUP_BYTES = 200 * MEGABYTE;

@@ -23,12 +23,17 @@ export function dailyRate({ consumptionMode, consumptionValue, usesPerUnit }: Co
 export const daysElapsed = (stock: StockLevel, today: Day): number =>
   Math.max(0, daysBetween(stock.baseDate, today));
 
+export function leftAfter(quantity: number, rate: number, days: number): number {
+  if (days <= 0 || rate === 0) return quantity;
+  const left = quantity - rate * days;
+  // What subtraction leaves of a used-up stock is float error.
+  return withoutFloatError(left / rate) > 0 ? left : 0;
+}
+
 export function outlookAfter(item: Consumption, quantity: number, days: number): Outlook {
   const rate = dailyRate(item);
-  const left = Math.max(0, quantity - rate * days);
-  const daysLeft = rate === 0 ? Infinity : withoutFloatError(left / rate);
-  // What subtraction leaves of a used-up stock is float error. With no days, nothing was taken.
-  return { estimate: daysLeft === 0 && days > 0 ? 0 : left, daysLeft };
+  const estimate = leftAfter(quantity, rate, days);
+  return { estimate, daysLeft: rate === 0 ? Infinity : withoutFloatError(estimate / rate) };
 }
 
 export const outlookOn = (item: Consumption, stock: StockLevel, today: Day): Outlook =>

@@ -1,6 +1,8 @@
 import { shiftDay } from "../text/days";
 import { HORIZON_DAYS, isLow, type Outlook, outlookOn } from "./estimate";
 import type { Day, Household, Item, Stock } from "../model";
+import type { Draft } from "../model/draft";
+import { oneDecimal } from "../text/wording";
 import { compareNames, nameKey } from "../text/names";
 import { searchByName } from "../text/search";
 import { lastCountDay } from "./stock";
@@ -61,4 +63,22 @@ export function searchLines(lines: readonly StockLine[], query: string): readonl
   if (query === "") return lines;
   const lineOf = new Map(lines.map((line) => [line.item, line]));
   return searchByName([...lineOf.keys()], query).flatMap((item) => lineOf.get(item) ?? []);
+}
+
+/** The items whose estimate reads differently after this draft, in name order. */
+export function estimatesChangedBy({ original, household, edits, today }: Draft) {
+  const estimateIn = ({ items, stocks }: Household, id: string) => {
+    const [item, stock] = [items.get(id), stocks.get(id)];
+    return item && stock ? outlookOn(item, stock, today).estimate : 0;
+  };
+  const touched = edits.flatMap(
+    (edit) => (edit.collection === "stocks" && household.items.get(edit.after?.itemId ?? "")) || []
+  );
+  return inNameOrder(new Set(touched))
+    .map((item) => ({
+      item,
+      before: estimateIn(original, item.id),
+      after: estimateIn(household, item.id),
+    }))
+    .filter(({ before, after }) => oneDecimal(before) !== oneDecimal(after));
 }

@@ -1,7 +1,7 @@
 import type { EditOf } from "@/rules/model/draft";
 import type { Collection, Preamble } from "@/rules/model";
 import { UncertainError } from "./errors";
-import { decodePage, encodeIndex, encodeRoot, keyOf, type Root, ROOT_KEY } from "./format";
+import { decodePage, encodeIndex, encodeRoot, FORMAT, keyOf, type Root, ROOT_KEY } from "./format";
 import type { KeyValueStore } from "./keyValue";
 import { COLLECTIONS, editPages, noPages, type Page, type Pages, type PageShelf } from "./pages";
 
@@ -102,7 +102,7 @@ export async function commit(
     }
     const checks = paged ? [] : (pages.checks[0]?.records ?? []);
     const { settings, lastSequence } = preamble;
-    const root: Root = { revision, settings, lastSequence, index, checks };
+    const root: Root = { format: FORMAT, revision, settings, lastSequence, index, checks };
     rootText = encodeRoot(root);
     await store.setItem(ROOT_KEY, rootText);
   } catch (error) {

@@ -2,7 +2,7 @@ import type { Collection, Preamble, PurchaseCheck } from "@/rules/model";
 import { UnreadableError } from "./errors";
 import { COLLECTIONS, noPages, type Page, type Pages } from "./pages";
 
-const FORMAT = 1;
+export const FORMAT = 2;
 
 export const KEY_PREFIX = "household/";
 export const ROOT_KEY = `${KEY_PREFIX}root`;
@@ -17,6 +17,7 @@ const MIN_ROOT_LENGTH = 1100;
 
 /** The one value that is ever overwritten, and so the commit point of every save. */
 export interface Root extends Preamble {
+  format: number;
   revision: number;
   /** The id of the list of pages. None while there are no pages. */
   index?: string;
@@ -37,16 +38,15 @@ function parse(text: string | null, what: string): unknown {
   }
 }
 
-export const encodeRoot = (root: Root): string =>
-  JSON.stringify({ format: FORMAT, ...root }).padEnd(MIN_ROOT_LENGTH);
+export const encodeRoot = (root: Root): string => JSON.stringify(root).padEnd(MIN_ROOT_LENGTH);
 
 export function decodeRoot(text: string | null): Root {
-  const root = parse(text, "The main record") as (Partial<Root> & { format?: number }) | null;
+  const root = parse(text, "The main record") as Partial<Root> | null;
   if (typeof root?.format === "number" && root.format > FORMAT) {
     throw new UnreadableError("It was saved by a newer version of the app.");
   }
   const whole =
-    root?.format === FORMAT &&
+    (root?.format === FORMAT || root?.format === 1) &&
     Number.isInteger(root.revision) &&
     Number.isInteger(root.lastSequence) &&
     typeof root.settings?.lastRolloverDate === "string" &&
@@ -64,10 +64,11 @@ export function encodeIndex(pages: Pages): string {
   );
 }
 
-export function decodeIndex(text: string | null): Pages {
+/** `collections` are those that its format has. */
+export function decodeIndex(text: string | null, collections: readonly Collection[]): Pages {
   const index = parse(text, "The list of records") as Record<Collection, IndexEntry[]> | null;
   const pages = noPages();
-  for (const name of COLLECTIONS) {
+  for (const name of collections) {
     const entries = index?.[name];
     if (!Array.isArray(entries) || !entries.every(Array.isArray)) {
       throw new UnreadableError("The list of records is damaged.");

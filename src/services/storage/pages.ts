@@ -1,6 +1,7 @@
 import type { EditOf } from "@/rules/model/draft";
 import { RESIDENT_KEY } from "@/rules/model/household";
-import type { Collection, Records } from "@/rules/model";
+import type { Collection, Ledger, Records } from "@/rules/model";
+import { LEDGER_DATE } from "@/rules/model/ledgers";
 
 const MAX_PAGE_RECORDS = 500;
 const MAX_PAGE_CHARACTERS = 300_000;
@@ -19,15 +20,16 @@ export interface Page<C extends Collection = Collection> {
 
 export type Pages = { [C in Collection]: readonly Page<C>[] };
 
-const inDateOrder = (day: string, sequence: number) =>
-  `${day}/${String(sequence).padStart(SEQUENCE_DIGITS, "0")}`;
+const inDateOrder =
+  <L extends Ledger>(ledger: L) =>
+  (record: Records[L]) =>
+    `${LEDGER_DATE[ledger](record)}/${String(record.sequence).padStart(SEQUENCE_DIGITS, "0")}`;
 
 const SORT_KEY: { [C in Collection]: (record: Records[C]) => string } = {
   ...RESIDENT_KEY,
-  // By date, so that a confirm rewrites one page of a receipt that is never dismissed.
-  receipt: ({ purchase }) => SORT_KEY.purchases(purchase),
-  purchases: (purchase) => inDateOrder(purchase.date, purchase.sequence),
-  confirmedChecks: (check) => inDateOrder(check.createdDate, check.sequence),
+  events: inDateOrder("events"),
+  purchases: inDateOrder("purchases"),
+  confirmedChecks: inDateOrder("confirmedChecks"),
 };
 
 export const COLLECTIONS = Object.keys(SORT_KEY) as Collection[];

@@ -1,14 +1,8 @@
+import { type DataOfAnyFormat, migrate } from "@/rules/migrate/migrate";
 import type { Edit, EditOf } from "@/rules/model/draft";
 import { toHousehold } from "@/rules/model/household";
-import type {
-  Collection,
-  Household,
-  Ledger,
-  Preamble,
-  Records,
-  Resident,
-  Snapshot,
-} from "@/rules/model";
+import type { Collection, Household, Ledger, Preamble, Records, Snapshot } from "@/rules/model";
+import { finish } from "@/rules/work";
 import { createTurns } from "../turns";
 import {
   commit,
@@ -20,10 +14,12 @@ import {
   type Stored,
 } from "./commit";
 import { OutdatedError, UnreadableError } from "./errors";
-import { decodeIndex, decodeRoot, KEY_PREFIX, keyOf, revisionOf, ROOT_KEY } from "./format";
+import { decodeRoot, FORMAT, KEY_PREFIX, revisionOf, ROOT_KEY } from "./format";
 import type { KeyValueStore, WriteLock } from "./keyValue";
-import { COLLECTIONS, noPages, type Page, type Pages } from "./pages";
+import { COLLECTIONS, type Page } from "./pages";
+import { readFirstFormat, readIndex, readResidents } from "./read";
 
+type OnProgress = (fraction: number) => Promise<void>;
 type PageReader<L extends Ledger> = (records: readonly Records[L][]) => Promise<void> | void;
 
 /** Calls take effect in the order in which they were made. */
@@ -33,7 +29,7 @@ export interface Repository {
   /** A ledger as it stands at this call, newest page first. Writes go on meanwhile. */
   loadLedger<L extends Ledger>(ledger: L, onPage: PageReader<L>): Promise<void>;
   /** Replaces all data, readable or not, wholly or not at all. */
-  save(snapshot: Snapshot, onProgress?: (fraction: number) => Promise<void>): Promise<void>;
+  save(snapshot: Snapshot, onProgress?: OnProgress): Promise<void>;
   /** Applies the edits wholly or not at all. */
   transaction(preamble: Preamble, edits: readonly Edit[]): Promise<void>;
   /** Every stored value as it is, for rescue by hand. */
@@ -74,27 +70,38 @@ export function createRepository(
     throw error;
   }
 
-  async function readHousehold(rootText: string | null): Promise<Household> {
-    const root = decodeRoot(rootText);
-    const pages: Pages =
-      root.index === undefined ? noPages() : decodeIndex(await store.getItem(keyOf(root.index)));
-    if (root.checks.length > 0) {
-      pages.checks = [{ id: "root", first: "", count: root.checks.length, records: root.checks }];
+  async function readHousehold(): Promise<Household> {
+    const rootText = await store.getItem(ROOT_KEY);
+    if (rootText === null && (await ownKeys()).length === 0) {
+      stored = NOTHING_STORED;
+      return toHousehold(blank());
     }
-    const hold = async <C extends Resident>(name: C) => {
-      const list: readonly Page<C>[] = pages[name];
-      const runs = list.map(async (page) => (page.records = await readPage(store, page)));
-      return (await Promise.all(runs)).flat() as Records[C][];
-    };
-    const [items, stocks, shops, checks, receipt] = await Promise.all([
-      hold("items"),
-      hold("stocks"),
-      hold("shops"),
-      hold("checks"),
-      hold("receipt"),
-    ]);
-    stored = { rootText, revision: root.revision, index: root.index, pages };
-    return toHousehold({ ...root, items, stocks, shops, checks, receipt });
+    try {
+      const root = decodeRoot(rootText);
+      const pages = await readIndex(store, root);
+      const found = { rootText, revision: root.revision, index: root.index, pages };
+      if (root.format !== FORMAT)
+        return await upgrade(found, await readFirstFormat(store, root, pages));
+      const household = toHousehold(await readResidents(store, root, pages));
+      stored = found;
+      return household;
+    } catch (error) {
+      return explain(error, rootText);
+    }
+  }
+
+  /** One commit like any other, so the earlier format stands until the new one is whole. */
+  async function upgrade(old: Stored, data: DataOfAnyFormat): Promise<Household> {
+    const snapshot = finish(migrate(data));
+    await lock(async () => {
+      if ((await store.getItem(ROOT_KEY)) !== old.rootText) throw new OutdatedError();
+      await replace(old, snapshot).catch(() => {
+        throw new UnreadableError(
+          "It could not be updated for this version of the app. Storage may be full."
+        );
+      });
+    });
+    return toHousehold(snapshot);
   }
 
   /** A root comes before any page, so pages with no root always mean that it was lost. */
@@ -119,17 +126,35 @@ export function createRepository(
     return { ...base, revision: await highestRevision(base.revision) };
   }
 
+  /** Without `old`, a readable and up-to-date root, there is no telling which pages are leftovers. */
+  async function replace(old: Stored | undefined, snapshot: Snapshot, onProgress?: OnProgress) {
+    if (old) await discard(store, await unusedKeys(old));
+    swept = false;
+    const revision = await highestRevision((old ?? stored)?.revision ?? 0);
+    const total = COLLECTIONS.reduce((sum, name) => sum + snapshot[name].length, 0);
+    let written = 0;
+    const editsBy = <C extends Collection>(collection: C) =>
+      (snapshot[collection] as readonly Records[C][]).map((after): EditOf<C> => ({
+        collection,
+        after,
+      }));
+    const done = await commit(
+      store,
+      { ...NOTHING_STORED, revision },
+      snapshot,
+      editsBy,
+      async (count) => onProgress?.((written += count) / total)
+    );
+    stored = done.stored;
+    await release(await unusedKeys(stored).catch(() => []));
+  }
+
   return {
     load: () =>
       inTurn(async () => {
         stored = undefined;
         swept = false;
-        const rootText = await store.getItem(ROOT_KEY);
-        if (rootText === null && (await ownKeys()).length === 0) {
-          stored = NOTHING_STORED;
-          return toHousehold(blank());
-        }
-        return readHousehold(rootText).catch((error: unknown) => explain(error, rootText));
+        return readHousehold();
       }),
 
     async loadLedger<L extends Ledger>(ledger: L, onPage: PageReader<L>) {
@@ -170,27 +195,7 @@ export function createRepository(
       inTurn(() =>
         lock(async () => {
           if ((await ownKeys()).length === 0) await rooted(NOTHING_STORED);
-          // Without a readable, up-to-date root there is no telling which pages are leftovers.
-          const old = await current().catch(() => undefined);
-          if (old) await discard(store, await unusedKeys(old));
-          swept = false;
-          const revision = await highestRevision(stored?.revision ?? 0);
-          const total = COLLECTIONS.reduce((sum, name) => sum + snapshot[name].length, 0);
-          let written = 0;
-          const editsBy = <C extends Collection>(collection: C) =>
-            (snapshot[collection] as readonly Records[C][]).map((after): EditOf<C> => ({
-              collection,
-              after,
-            }));
-          const done = await commit(
-            store,
-            { ...NOTHING_STORED, revision },
-            snapshot,
-            editsBy,
-            async (count) => onProgress?.((written += count) / total)
-          );
-          stored = done.stored;
-          await release(await unusedKeys(stored).catch(() => []));
+          await replace(await current().catch(() => undefined), snapshot, onProgress);
         })
       ),
 

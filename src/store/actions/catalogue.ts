@@ -5,7 +5,6 @@ import { deleteShop, saveShop, type ShopDetails } from "@/rules/shops";
 import type { ImageFiles } from "@/services/imageFiles";
 import type { Engine } from "../engine";
 import { imagesInUse } from "../imagesInUse";
-import { withLedgers } from "../withLedgers";
 import { nameOf } from "./nameOf";
 
 /** Items, shops and settings: what the shopper keeps by form. */
@@ -73,16 +72,11 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
 
     deleteItem: (id: string) =>
       swapImage(itemImage(id), undefined, () =>
-        withLedgers(
-          engine,
-          (itemId) => itemId === id,
-          (past) =>
-            engine.changeForGood((draft) => {
-              const message = `${nameOf(draft, id)} deleted`;
-              deleteItem(draft, id, past);
-              return message;
-            })
-        )
+        engine.changeForGood((draft) => {
+          const message = `${nameOf(draft, id)} deleted`;
+          deleteItem(draft, id);
+          return message;
+        })
       ),
 
     saveShop: (id: string | undefined, details: ShopDetails) =>

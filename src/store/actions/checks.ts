@@ -4,7 +4,6 @@ import type { Draft } from "@/rules/model/draft";
 import { createItem, STARTER_DETAILS } from "@/rules/items";
 import type { CheckOrder, PurchaseCheck, PurchaseDetails } from "@/rules/model";
 import { findByName } from "@/rules/text/names";
-import { adoptLikelierQuantities, dismissReceipt, markNotBought } from "@/rules/checks/receipt";
 import { hasPlace, nearbyShop, nearestFirst } from "@/rules/shops";
 import { counted } from "@/rules/text/wording";
 import type { Locator } from "@/services/location";
@@ -123,31 +122,6 @@ export function checkActions(engine: Engine, locator: Locator) {
         const count = draft.household.checks.size;
         confirmAll(draft);
         return `${counted(count, "check")} confirmed`;
-      }),
-
-    markNotBought: (purchaseIds: readonly string[]) =>
-      engine.changeWithUndo((draft) => {
-        const { reopened, leftAlone } = markNotBought(draft, purchaseIds);
-        const back = `${counted(reopened, "item")} back on the check`;
-        const [first, second] = leftAlone;
-        if (first === undefined) return back;
-        const which = second ? counted(leftAlone.length, "item") : nameOf(draft, first);
-        return {
-          message: `${back}. Stock left alone for ${which}: it has changed since`,
-          correctItemId: second ? "" : first,
-        };
-      }),
-
-    adoptLikelierQuantities: (purchaseIds: readonly string[]) =>
-      engine.changeWithUndo((draft) => {
-        adoptLikelierQuantities(draft, purchaseIds);
-        return "Stock corrected for the days since";
-      }),
-
-    dismissReceipt: () =>
-      engine.changeWithUndo((draft) => {
-        dismissReceipt(draft);
-        return "Receipt dismissed";
       }),
   };
 }

@@ -1,11 +1,11 @@
-import type { DayRange, PurchaseDetails } from "@/rules/model";
-import { countStock, giveBackAbsence, replenish } from "@/rules/stock/stock";
-import {
-  applySuggestion,
-  dismissSuggestion,
-  type RateSuggestion,
-} from "@/rules/stock/tips/suggestion";
-import { counted, oneDecimal } from "@/rules/text/wording";
+import type { PurchaseDetails, Trip } from "@/rules/model";
+import { isLedgerEdit } from "@/rules/model/draft";
+import { bringDatesBack } from "@/rules/stock/clock";
+import { foldJournals } from "@/rules/stock/journal/write";
+import { adoptLikelierStock } from "@/rules/stock/lateBooking";
+import { countStock, replenish } from "@/rules/stock/stock";
+import { addTrip, removeTrip } from "@/rules/stock/trips";
+import { oneDecimal } from "@/rules/text/wording";
 import type { Engine } from "../engine";
 import { nameOf } from "./nameOf";
 
@@ -22,21 +22,37 @@ export const stockActions = (engine: Engine) => ({
       return `${nameOf(draft, itemId)}: ${details.quantity} added to stock`;
     }),
 
-  giveBackAbsence: (itemIds: readonly string[], away: DayRange) =>
+  addTrip: (trip: Omit<Trip, "id">) =>
     engine.changeWithUndo((draft) => {
-      const corrected = giveBackAbsence(draft, itemIds, away);
-      return `Days away given back to ${counted(corrected, "item")}`;
+      addTrip(draft, trip);
+      return "Days away saved";
     }),
 
-  applySuggestion: (itemId: string, suggestion: RateSuggestion) =>
+  removeTrip: (id: string) =>
     engine.changeWithUndo((draft) => {
-      applySuggestion(draft, itemId, suggestion);
-      return `${nameOf(draft, itemId)}: rate changed`;
+      removeTrip(draft, id);
+      return "Days away removed";
     }),
 
-  dismissSuggestion: (itemId: string, suggestion: RateSuggestion) =>
+  adoptLikelierStock: (itemIds: readonly string[]) =>
     engine.changeWithUndo((draft) => {
-      dismissSuggestion(draft, itemId, suggestion);
-      return "Suggestion dismissed";
+      adoptLikelierStock(draft, itemIds);
+      return "Stock corrected for the days since";
+    }),
+
+  /** For when the app leaves the screen. An item that Undo could still change is left for later. */
+  foldJournals: () =>
+    engine.changeUnannounced((draft) => {
+      const edits = engine.store.getState().undo?.changes.flatMap((change) => change.edits) ?? [];
+      const itemIds = edits
+        .filter(isLedgerEdit)
+        .map((edit) => (edit.before ?? edit.after)?.itemId ?? "");
+      foldJournals(draft, new Set(itemIds));
+    }),
+
+  bringDatesBack: () =>
+    engine.changeWithUndo((draft) => {
+      bringDatesBack(draft);
+      return "Dates brought back to today";
     }),
 });

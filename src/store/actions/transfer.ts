@@ -5,13 +5,11 @@ import { writeHistoryCsv } from "@/rules/csv/export";
 import { planItemImport } from "@/rules/csv/items";
 import type { ImportPlan } from "@/rules/csv/plan";
 import { planShopImport } from "@/rules/csv/shops";
-import { toSnapshot } from "@/rules/model/household";
 import type { Purchase, Snapshot } from "@/rules/model";
 import type { ImageFiles } from "@/services/imageFiles";
 import { UncertainError } from "@/services/storage/errors";
 import type { Engine, EngineServices } from "../engine";
 import { inSlices } from "../slices";
-import { withLedgers } from "../withLedgers";
 
 type OnProgress = (fraction: number) => void;
 
@@ -51,11 +49,7 @@ export function transferActions(
     exportHistory: (purchases: readonly Purchase[]) => inSlices(writeHistoryCsv(purchases)),
 
     async writeBackup(onProgress?: OnProgress) {
-      const snapshot = await withLedgers(
-        engine,
-        () => true,
-        (ledgers) => toSnapshot(household(), ledgers)
-      );
+      const snapshot = await engine.snapshot();
       const dataUris: (string | undefined)[] = [];
       const missing: string[] = [];
       for (const { uri, owner } of imageOwners(snapshot)) {

@@ -6,7 +6,7 @@ import { Dialog } from "@/components/overlays/Dialog";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
-import { hasFutureDates } from "@/rules/stock/clock";
+import { clockTrouble } from "@/rules/model/calendar";
 import { formatDay } from "@/rules/text/days";
 import { actions, useShopper } from "@/store";
 import { SPACE } from "@/theme";
@@ -16,8 +16,8 @@ export function ClockNotice() {
   const { surface } = useCardStyles();
   const [asking, setAsking] = useState(false);
   const ahead = useShopper(
-    ({ household: { settings }, today }) =>
-      hasFutureDates(settings, today) && settings.lastRolloverDate
+    ({ household: { settings }, clockDay }) =>
+      clockTrouble(settings, clockDay) && settings.lastRolloverDate
   );
   if (!ahead) return null;
 

@@ -10,25 +10,25 @@ import { Row } from "@/components/layout/Row";
 import { Touchable } from "@/components/controls/Touchable";
 import { describeTally, tallyOf } from "@/rules/text/money";
 import { counted, dotted, shortDay, whenPhrase } from "@/rules/text/wording";
-import { actions, useCurrency, useShopper, useToday } from "@/store";
-import { receiptByDay } from "@/store/selectors";
+import { actions, useCurrency, useToday } from "@/store";
 import { SIZE, SPACE, themed, useStacked } from "@/theme";
 import { goTo } from "../../shared/navigation";
-import { LateOffer } from "./LateOffer";
+import { LateOffer } from "../../shared/LateOffer";
+import { useReceipt } from "./useReceipt";
 
-/** The latest day's confirmations. `brief` fits them on one line. */
+/** The latest booking. `brief` fits it on one line. */
 export const Receipt = memo(function Receipt({ brief }: { brief: boolean }) {
   const styles = useStyles();
   const { surface } = useCardStyles();
   const stacked = useStacked();
   const today = useToday();
   const currency = useCurrency();
-  const days = useShopper(receiptByDay);
-  const [latest] = days;
-  if (!latest) return null;
+  const receipt = useReceipt();
+  if (!receipt) return null;
 
-  const { date, lines } = latest;
-  const notBought = () => actions.markNotBought(lines.map((line) => line.purchase.id));
+  const { bookedOn, lines, purchases, itemIds } = receipt;
+  const date = purchases[0]?.date ?? bookedOn;
+  const notBought = () => actions.markNotBought(lines.map((line) => line.purchaseId));
   const dismiss = (
     <IconButton
       icon="close"
@@ -39,8 +39,7 @@ export const Receipt = memo(function Receipt({ brief }: { brief: boolean }) {
     />
   );
 
-  // An old day looks different, so that one which takes a newer day's place is not undone with it.
-  if (brief || lines.every(({ after }) => after.baseDate < today)) {
+  if (brief || bookedOn < today) {
     return (
       <View testID="receipt" style={[surface, styles.receipt]}>
         <Row style={styles.line}>
@@ -60,7 +59,7 @@ export const Receipt = memo(function Receipt({ brief }: { brief: boolean }) {
           )}
           {dismiss}
         </Row>
-        {!stacked && <LateOffer lines={lines} style={styles.late} />}
+        {!stacked && <LateOffer itemIds={itemIds} style={styles.late} />}
       </View>
     );
   }
@@ -76,8 +75,7 @@ export const Receipt = memo(function Receipt({ brief }: { brief: boolean }) {
           <Label type="meta" color="secondary">
             {dotted(
               `Checked ${whenPhrase(date, today)}`,
-              describeTally(tallyOf(lines.map((line) => line.purchase)), currency),
-              days.length > 1 && counted(days.length - 1, "earlier day")
+              describeTally(tallyOf(purchases), currency)
             )}
           </Label>
         </View>
@@ -88,7 +86,7 @@ export const Receipt = memo(function Receipt({ brief }: { brief: boolean }) {
           <Chip label="Review" onPress={goTo.receiptReview} />
           <Chip accent label="Not bought yet" testID="receipt-undo" onPress={notBought} />
         </Row>
-        <LateOffer lines={lines} />
+        <LateOffer itemIds={itemIds} />
       </View>
     </View>
   );

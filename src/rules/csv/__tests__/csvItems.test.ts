@@ -23,7 +23,7 @@ function imported(file) {
 }
 
 test("the example file imports whole", () => {
-  const { rows, skipped } = imported(readFileSync(`${__dirname}/../../../examples/items.csv`));
+  const { rows, skipped } = imported(readFileSync(`${__dirname}/../../../../examples/items.csv`));
   expect([rows.length, skipped]).toEqual([12, []]);
   expect(rows[8]).toEqual({
     name: "Shampoo",

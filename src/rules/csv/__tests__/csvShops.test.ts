@@ -13,7 +13,7 @@ function imported(file, existing = []) {
 }
 
 test("the example file imports whole", () => {
-  const { shops, skipped } = imported(readFileSync(`${__dirname}/../../../examples/shops.csv`));
+  const { shops, skipped } = imported(readFileSync(`${__dirname}/../../../../examples/shops.csv`));
   expect(skipped).toEqual([]);
   expect(shops).toMatchObject([
     { name: "Corner Market", lat: 51.5007, lng: -0.1246, note: "Open late, cash only" },

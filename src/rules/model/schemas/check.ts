@@ -1,10 +1,14 @@
-import { whole } from "../fields";
+import * as z from "zod/mini";
+import { FIELD, whole } from "../fields";
 import { MAX_BOUGHT } from "../limits";
-import { day, itemLine, oneOf, recordOf } from "./parts";
+import { day, flag, itemLine, oneOf, recordOf } from "./parts";
 
 export const CHECK = recordOf({
   ...itemLine,
   quantity: whole({ min: 0, max: MAX_BOUGHT }),
   createdDate: day,
   status: oneOf("open", "confirmed"),
+  /** Unticked: only on a list, and never booked by itself. */
+  planned: z.optional(flag),
+  note: z.optional(FIELD.lineNote),
 });

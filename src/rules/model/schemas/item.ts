@@ -12,6 +12,8 @@ export const ITEM = recordOf({
   usesPerUnit: z._default(FIELD.usesPerUnit, 1),
   unitLabel: FIELD.unitLabel,
   active: flag,
+  /** It goes off, so days away give nothing back. */
+  perishable: z.optional(flag),
   createdAt: instant,
   updatedAt: instant,
 });

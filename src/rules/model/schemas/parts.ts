@@ -21,6 +21,13 @@ function withoutNulls(value: unknown): unknown {
 export const recordOf = <Shape extends z.core.$ZodShape>(shape: Shape) =>
   z.pipe(z.transform(withoutNulls), z.object(shape, "must be a record"));
 
+/** The end of a list, cut before it is checked, so that a huge list costs nothing. */
+export const latest = <Entry extends z.ZodMiniType>(kept: number, entry: Entry) =>
+  z.pipe(
+    z.transform((list: unknown) => (Array.isArray(list) ? list.slice(-kept) : list)),
+    z.array(entry, "must be a list")
+  );
+
 const textThat = (holds: (text: string) => boolean, message: string) =>
   z.string(message).check(z.refine(holds, message));
 
@@ -46,7 +53,7 @@ export const flag = z.boolean("must be true or false");
 export const imageUri = z.optional(z.string("must be text"));
 
 /**
- * Checks, purchases and counts draw on one rising counter, which orders them within a day. Records
+ * Checks, purchases and events draw on one rising counter, which orders them within a day. Records
  * that lack one all get 0, and so are numbered like any others that clash.
  */
 export const sequence = z._default(whole({ min: 0, max: MAX_SEQUENCE }), 0);

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 import { FIELD } from "../fields";
-import { amount, day, itemLine, recordOf } from "./parts";
+import { amount, day, id, itemLine, recordOf } from "./parts";
 
 export const PURCHASE = recordOf({
   ...itemLine,
@@ -9,4 +9,6 @@ export const PURCHASE = recordOf({
   quantity: FIELD.boughtQuantity,
   total: z.optional(amount.check(z.lte(Number.MAX_SAFE_INTEGER / 100, "is too large"))),
   shopName: z.optional(FIELD.name),
+  /** The check that it confirmed. */
+  checkId: z.optional(id),
 });

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 import { FIELD } from "../fields";
-import { day, flag, imageUri, oneOf, recordOf } from "./parts";
+import { day, DAY_RANGE, flag, imageUri, latest, oneOf, recordOf } from "./parts";
 
 export const SETTINGS = recordOf({
   zoom: FIELD.zoom,
@@ -9,6 +9,8 @@ export const SETTINGS = recordOf({
   currency: FIELD.currency,
   backgroundUri: imageUri,
   lastRolloverDate: day,
+  /** Gaps between days seen that could yet prove to be a wrong clock. */
+  clockJumps: z.optional(latest(32, DAY_RANGE)),
   lastBackupDate: z.optional(day),
   checkOrder: z.optional(oneOf("added", "shop", "category")),
   flickLearned: z.optional(flag),

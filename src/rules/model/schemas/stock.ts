@@ -1,17 +1,21 @@
 import * as z from "zod/mini";
-import { KEPT_ABSENCES, KEPT_COUNTS } from "../limits";
-import { amount, day, DAY_RANGE, id, recordOf, sequence } from "./parts";
+import { HABIT } from "./habit";
+import { amount, day, id, recordOf } from "./parts";
 
-const latest = <Entry extends z.ZodMiniType>(kept: number, entry: Entry) =>
-  z.array(entry, "must be a list").check(z.overwrite((entries) => entries.slice(-kept)));
+/** What an item's events say beyond its quantity. It stands beside the stock, so Home has it at once. */
+export const recollection = {
+  lastPurchaseDate: z.optional(day),
+  lastCountDate: z.optional(day),
+  habit: z.optional(HABIT),
+};
 
-export const level = { baseQuantity: amount, baseDate: day, lastPurchaseDate: z.optional(day) };
-
-export const STOCK = recordOf({
+export const stockFields = {
   itemId: id,
-  ...level,
-  counts: z.optional(latest(KEPT_COUNTS, recordOf({ date: day, quantity: amount, sequence }))),
-  absences: z.optional(latest(KEPT_ABSENCES, DAY_RANGE)),
+  baseQuantity: amount,
+  baseDate: day,
+  ...recollection,
   /** The suggested rate, in units a day, that the shopper turned down. */
   dismissedRate: z.optional(amount),
-});
+};
+
+export const STOCK = recordOf(stockFields);

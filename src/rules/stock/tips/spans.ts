@@ -1,7 +1,28 @@
-import { absencesOf, daysAtHome } from "../absences";
+import { daysAtHome } from "../journal/daysAway";
+import { boughtOnOf, type Journal } from "../journal/replay";
 import { daysBetween, earlierDay, laterDay } from "../../text/days";
 import { withoutFloatError } from "../estimate";
-import type { Count, DayRange, Purchase, Stock } from "../../model";
+import type { DayRange, Stock, StockEvent } from "../../model";
+
+type Count = Pick<StockEvent, "date" | "quantity" | "sequence">;
+export type Purchase = Count;
+
+/** Counts are oldest first. */
+export type Counted = Pick<Stock, "dismissedRate"> & { counts?: Count[]; absences?: DayRange[] };
+
+/** What a journal says of use. Purchases are newest first. */
+export function readJournal(journal: Journal, away: readonly DayRange[]) {
+  const facts = journal.map((event, sequence) => ({ ...event, date: boughtOnOf(event), sequence }));
+  const ofKind = (kind: StockEvent["kind"]) => facts.filter((fact) => fact.kind === kind);
+  return {
+    counts: ofKind("count").filter((count, at, all) => all[at + 1]?.date !== count.date),
+    purchases: ofKind("purchase").reverse(),
+    absences: [
+      ...away,
+      ...ofKind("away").map(({ date, until = date }) => ({ from: date, to: until })),
+    ],
+  };
+}
 
 /** A stretch of days at home over which a known amount was used. */
 export interface Span {
@@ -138,9 +159,9 @@ function stillCounted(counts: readonly Count[], purchases: readonly Purchase[]):
 }
 
 /** Spans of use, newest first: from counts while they are enough and current, else purchases. */
-export function gatherEvidence(stock: Stock, history: readonly Purchase[]): UseEvidence {
+export function gatherEvidence(stock: Counted, history: readonly Purchase[]): UseEvidence {
   const purchases = history.slice(0, PURCHASES_READ);
-  const absences = absencesOf(stock);
+  const absences = [...(stock.absences ?? [])].sort((a, b) => daysBetween(b.from, a.from));
   // A count from before the purchases that were read would start a span with some missing.
   const firstUnread = history[PURCHASES_READ]?.sequence ?? -Infinity;
   const counts = (stock.counts ?? []).filter((count) => count.sequence > firstUnread);

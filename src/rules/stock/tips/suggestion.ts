@@ -2,8 +2,17 @@ import type { Draft } from "../../model/draft";
 import { dailyRate } from "../estimate";
 import { updateItem } from "../../items";
 import { RATE_RANGE } from "../../model/limits";
-import type { Item, Purchase, Stock } from "../../model";
-import { gatherEvidence, type Grain, type Span, type SuggestionBasis, totalOf } from "./spans";
+import type { Item } from "../../model";
+import { backdateRate } from "../rates";
+import {
+  type Counted,
+  gatherEvidence,
+  type Purchase,
+  type Grain,
+  type Span,
+  type SuggestionBasis,
+  totalOf,
+} from "./spans";
 import { describeRate } from "../../text/wording";
 
 export interface RateSuggestion {
@@ -85,7 +94,7 @@ function differsClearly(spans: readonly Span[], grain: Grain, rate: number) {
  */
 export function suggestRate(
   item: Item,
-  stock: Stock,
+  stock: Counted,
   purchases: readonly Purchase[]
 ): RateSuggestion | undefined {
   if (!item.active) return undefined;
@@ -105,9 +114,9 @@ export function suggestRate(
   return valid ? { consumptionValue, basis } : undefined;
 }
 
-/** The base stays, so the new rate applies from the base date as any edit of it does. */
 export function applySuggestion(draft: Draft, itemId: string, suggestion: RateSuggestion): void {
   updateItem(draft, itemId, { consumptionValue: suggestion.consumptionValue });
+  backdateRate(draft, itemId);
   const stock = draft.household.stocks.get(itemId);
   if (stock?.dismissedRate === undefined) return;
   const { dismissedRate: _outdated, ...kept } = stock;

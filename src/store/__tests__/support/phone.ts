@@ -1,7 +1,8 @@
 import { aSnapshot, TODAY } from "@/rules/__tests__/support";
 import { toSnapshot } from "@/rules/model/household";
+import { LEDGERS } from "@/rules/model/ledgers";
+import { outlookOn } from "@/rules/stock/estimate";
 import { createShopper } from "../../shopper";
-import { withLedgers } from "../../withLedgers";
 import { MemoryStore } from "./memoryStore";
 
 export const ROOT = "household/root";
@@ -74,6 +75,8 @@ export function aPhone({
       return phone.state.history.index.entries;
     },
     stock: (itemId = "rice") => phone.household.stocks.get(itemId),
+    estimate: (itemId = "rice") =>
+      outlookOn(phone.household.items.get(itemId), phone.stock(itemId), phone.state.today).estimate,
     check: (itemId = "rice") => phone.household.checks.get(itemId),
     receiptIds: () => [...phone.household.receipt.keys()],
 
@@ -107,13 +110,19 @@ export function aPhone({
         shops: inOrderOf((shop) => shop.id, all.shops),
         stocks: inOrderOf((stock) => stock.itemId, all.stocks),
         checks: inOrderOf((check) => check.itemId, all.checks),
-        receipt: inOrderOf((line) => line.purchase.id, all.receipt),
+        receipt: inOrderOf((line) => line.purchaseId, all.receipt),
+        trips: inOrderOf((trip) => trip.id, all.trips),
       });
     },
-    /** What is shown, with both ledgers as they are stored. */
+    /** What is shown, with the ledgers as they are stored. */
     async data() {
       await phone.idle();
-      const ledgers = await withLedgers(engine, () => true, plain);
+      const ledgers = {};
+      for (const ledger of LEDGERS) {
+        const pages = [];
+        await engine.repository.loadLedger(ledger, (page) => void pages.unshift(page));
+        ledgers[ledger] = plain(pages.flat());
+      }
       return { ...phone.shown(), ledgers };
     },
     /** With each image's content in place of its file's name, which a restore changes. */

@@ -1,0 +1,113 @@
+import type { Day, Item, StockEvent } from "../../model";
+import { differences, type Draft } from "../../model/draft";
+import { oldestFirst } from "../../model/ledgers";
+import { earlierDay } from "../../text/days";
+import { dailyRate, withoutFloatError } from "../estimate";
+import { daysAwayOf } from "./daysAway";
+import { folded } from "./fold";
+import { afterEvent, type Journal, pastDaysAway, replay } from "./replay";
+
+// Every change to a stock's quantity goes through here, which keeps it the result of its journal.
+
+type Fact = Pick<StockEvent, "kind" | "date" | "quantity" | "purchaseId" | "boughtOn">;
+
+export const inJournalOrder = oldestFirst("events");
+
+export const journalOf = (draft: Draft, itemId: string): Journal =>
+  draft.recordsOf("events", itemId).slice().reverse();
+
+/** The rate that was set for the stretch in which this place in the journal lies. */
+export const rateInForce = (
+  journal: Journal,
+  item: Item,
+  { date, sequence }: Pick<StockEvent, "date" | "sequence">
+): number =>
+  journal.find(
+    (next) => !next.inBase && (next.date === date ? next.sequence >= sequence : next.date > date)
+  )?.rate ?? dailyRate(item);
+
+/** `change` gives the journal's new events, in any order. The stock is then replayed. */
+export function rewriteJournal(
+  draft: Draft,
+  itemId: string,
+  change: (journal: Journal, item: Item) => Journal = (journal) => journal
+): void {
+  const { items, stocks, trips } = draft.household;
+  const [item, stock] = [items.get(itemId), stocks.get(itemId)];
+  if (!item || !stock) return;
+  const old = journalOf(draft, itemId);
+  let journal = change(old, item);
+  if (journal !== old) {
+    journal = journal.slice().sort(inJournalOrder);
+    const gone = new Set(old);
+    const added = journal.filter((event) => !gone.delete(event));
+    for (const before of gone) draft.log({ collection: "events", before });
+    for (const after of added) draft.log({ collection: "events", after });
+  }
+
+  const away = daysAwayOf(item, trips.values());
+  const replayed = pastDaysAway(
+    { ...stock, ...replay(journal, away) },
+    dailyRate(item),
+    away,
+    draft.today
+  );
+  const drift = withoutFloatError(1000 * (replayed.baseQuantity - stock.baseQuantity));
+  if (drift === 0) replayed.baseQuantity = stock.baseQuantity;
+  if (JSON.stringify(replayed.habit) === JSON.stringify(stock.habit)) replayed.habit = stock.habit;
+  if (differences(stock, replayed)) draft.put("stocks", replayed);
+}
+
+/** Gives today's date to whatever the item's journal dates later. */
+export function bringBackToToday(draft: Draft, itemId: string): void {
+  const { today } = draft;
+  const back = (day: Day | undefined) => day && earlierDay(day, today);
+  rewriteJournal(draft, itemId, (journal) =>
+    journal.map((event) =>
+      event.date > today
+        ? {
+            ...event,
+            date: today,
+            boughtOn: event.boughtOn && event.boughtOn < today ? event.boughtOn : undefined,
+            until: back(event.until),
+            lastPurchaseDate: back(event.lastPurchaseDate),
+            lastCountDate: back(event.lastCountDate),
+            habit: event.habit && event.habit.date <= today ? event.habit : undefined,
+          }
+        : event
+    )
+  );
+}
+
+/** A fact of today follows all others, so it needs only the stock and never waits for the journal. */
+export function recordFact(draft: Draft, itemId: string, fact: Fact): void {
+  const { items, stocks, trips } = draft.household;
+  const item = items.get(itemId);
+  if (!item) return;
+  const event = { itemId, ...fact, sequence: draft.nextSequence(), rate: dailyRate(item) };
+  if (fact.date < draft.today) {
+    rewriteJournal(draft, itemId, (journal) => [
+      ...journal,
+      { ...event, rate: rateInForce(journal, item, event) },
+    ]);
+    return;
+  }
+
+  if ((stocks.get(itemId)?.baseDate ?? "") > draft.today) bringBackToToday(draft, itemId);
+  const stock = draft.household.stocks.get(itemId) ?? {
+    itemId,
+    baseQuantity: 0,
+    baseDate: fact.date,
+  };
+  draft.log({ collection: "events", after: event });
+  draft.put("stocks", { ...stock, ...afterEvent(stock, event, daysAwayOf(item, trips.values())) });
+}
+
+/** Keeps the journals short, so that their cost does not grow with the years. */
+export function foldJournals(draft: Draft, spared: ReadonlySet<string>): void {
+  for (const item of draft.household.items.values()) {
+    const journal = journalOf(draft, item.id);
+    const shorter = folded(journal, daysAwayOf(item, draft.household.trips.values()));
+    if (shorter !== journal && !spared.has(item.id)) rewriteJournal(draft, item.id, () => shorter);
+  }
+}

@@ -1,0 +1,41 @@
+import type { Day, Item, Trip } from "../model";
+import type { Draft } from "../model/draft";
+import { dailyRate } from "./estimate";
+import { daysAwayOf } from "./journal/daysAway";
+import { pastDaysAway } from "./journal/replay";
+import { rewriteJournal } from "./journal/write";
+
+function replayReached(draft: Draft, trip: Trip): void {
+  if (trip.from > draft.household.settings.lastRolloverDate && trip.from > draft.today) return;
+  for (const item of draft.household.items.values()) {
+    if (daysAwayOf(item, [trip]).length > 0) rewriteJournal(draft, item.id);
+  }
+}
+
+export function addTrip(draft: Draft, details: Omit<Trip, "id">): void {
+  const trip = { id: draft.moment.newId(), ...details };
+  draft.put("trips", trip);
+  replayReached(draft, trip);
+}
+
+export function removeTrip(draft: Draft, id: string): void {
+  const trip = draft.household.trips.get(id);
+  if (!trip) return;
+  draft.remove("trips", id);
+  replayReached(draft, trip);
+}
+
+export function catchUpWithTrips(draft: Draft, item: Item): void {
+  const { stocks, trips } = draft.household;
+  const stock = stocks.get(item.id);
+  const moved =
+    stock && pastDaysAway(stock, dailyRate(item), daysAwayOf(item, trips.values()), draft.today);
+  if (moved && moved !== stock) draft.put("stocks", moved);
+}
+
+/** Brings the stocks up to date for the days away that have passed after `since`. */
+export function passDaysAway(draft: Draft, since: Day): void {
+  const { items, trips } = draft.household;
+  if (![...trips.values()].some(({ from, to }) => to > since && from <= draft.today)) return;
+  for (const item of items.values()) catchUpWithTrips(draft, item);
+}

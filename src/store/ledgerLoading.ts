@@ -1,0 +1,53 @@
+import type { Ledger } from "@/rules/model";
+import { LedgerIndex, type Ledgers } from "@/rules/model/ledgers";
+import type { Repository } from "@/services/storage/repository";
+import { HistoryIndex } from "./historyIndex";
+import { nextTask, pacer } from "./slices";
+import type { ShopperState } from "./state";
+
+export function unloadedLedgers(): Pick<ShopperState, "ledgers" | "history"> {
+  const index = new HistoryIndex();
+  const events = new LedgerIndex("events");
+  const confirmedChecks = new LedgerIndex("confirmedChecks");
+  return { ledgers: { events, purchases: index, confirmedChecks }, history: { index } };
+}
+
+interface Watcher {
+  stillWanted: () => boolean;
+  /** After a ledger's first page, and after its last. */
+  onGrown: (ledger: Ledger) => void;
+  onFault: (error: unknown) => void;
+}
+
+/** Fills the ledgers in slices, behind the screen. Each promise resolves when its ledger has ended. */
+export function loadLedgers(
+  repository: Repository,
+  ledgers: Ledgers,
+  { stillWanted, onGrown, onFault }: Watcher
+): Record<Ledger, Promise<void>> {
+  async function load<L extends Ledger>(ledger: L): Promise<void> {
+    const pause = pacer();
+    let firstPage = true;
+    try {
+      await repository.loadLedger(ledger, async (page) => {
+        // The first page waits for Home to paint, and is all that History needs to open.
+        if (firstPage) await nextTask();
+        if (!stillWanted()) return;
+        ledgers[ledger].addStoredPage(page);
+        if (firstPage) onGrown(ledger);
+        firstPage = false;
+        await pause();
+      });
+      if (!stillWanted()) return;
+      ledgers[ledger].finishLoading();
+      onGrown(ledger);
+    } catch (error) {
+      if (stillWanted()) onFault(error);
+    }
+  }
+  return {
+    purchases: load("purchases"),
+    events: load("events"),
+    confirmedChecks: load("confirmedChecks"),
+  };
+}
