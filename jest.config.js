@@ -1,3 +1,5 @@
+const expo = require("jest-expo/jest-preset");
+
 const shared = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   modulePathIgnorePatterns: ["<rootDir>/.build", "<rootDir>/dist"],
@@ -13,12 +15,15 @@ module.exports = {
       testMatch: ["<rootDir>/src/{rules,store,services/storage}/**/*.test.ts"],
       setupFiles: ["<rootDir>/src/__tests__/seed.ts"],
       transform: { "\\.[jt]s$": ["babel-jest", { caller: { name: "metro", platform: "ios" } }] },
-      transformIgnorePatterns: ["/node_modules/(?!expo/)"],
+      transformIgnorePatterns: ["/node_modules/(?!(expo|base32768)/)"],
     },
     {
       ...shared,
       displayName: "app",
       preset: "jest-expo",
+      transformIgnorePatterns: expo.transformIgnorePatterns.map((pattern) =>
+        pattern.replace("|expo|", "|expo|base32768|")
+      ),
       resolver: "react-native-worklets/jest/resolver.js",
       testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
       testPathIgnorePatterns: ["<rootDir>/src/(rules|store|services/storage)/"],

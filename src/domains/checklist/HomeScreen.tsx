@@ -4,7 +4,7 @@ import { useMeasured } from "@/components/layout/useMeasured";
 import { useStacked, useTextScale } from "@/theme";
 import { CheckFooter } from "./check/CheckFooter";
 import { CheckSection } from "./check/CheckSection";
-import { ClockNotice } from "./notices/ClockNotice";
+import { HomeNotice } from "./notices/HomeNotice";
 import {
   holdsBoth,
   landingOf,
@@ -14,7 +14,6 @@ import {
   shareRows,
 } from "./board/layout";
 import { LowSection } from "./low/LowSection";
-import { Receipt } from "./receipt/Receipt";
 import { useLowList } from "./low/useLowList";
 import { useSteadyOrder } from "./check/useSteadyOrder";
 
@@ -55,8 +54,7 @@ export function HomeScreen() {
   return (
     <>
       <View style={styles.body} onLayout={measureBody}>
-        <ClockNotice />
-        <Receipt
+        <HomeNotice
           brief={
             expanded !== undefined || !holdsBoth(body.height - RECEIPT_HEIGHT * scale, metrics)
           }

@@ -20,6 +20,17 @@ export const goTo = {
   settingForm: (name: string) => open("/setting-form", { name }),
   historyEntry: (id: string) => open("/history-entry", { id }),
   historyOf: (itemId: string) => router.dismissTo({ pathname: "/history", params: { itemId } }),
+  pastShop: () => open("/past-shop"),
+  /** With no `source`, the entries last handed to `purchasesToPrice`. */
+  priceShop: (source?: "check" | "receipt") => open("/price-shop", { source }),
+  categoryOrder: () => open("/category-order"),
+  sameAsUsual: () => open("/same-as-usual"),
+  tidyUp: () => open("/tidy-up"),
+  tips: () => open("/tips"),
+  starterList: () => open("/starter-list"),
+  pasteList: (into: "items" | "check") => open("/paste-list", { into }),
+  importFile: (kind: "items" | "shops" | "history") => open("/import-file", { kind }),
+  restore: () => open("/restore"),
   stock: () => open("/stock"),
   home: () => open("/"),
 };

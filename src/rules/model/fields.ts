@@ -55,6 +55,8 @@ export const FIELD = {
   category: text({ min: 0, max: MAX_NAME_LENGTH }),
   unitLabel: text({ min: 0, max: MAX_UNIT_LENGTH }),
   note: text({ min: 0, max: MAX_NOTE_LENGTH }),
+  // One emoji can be a dozen code points joined.
+  emoji: text({ min: 1, max: 16 }),
   lineNote: text({ min: 0, max: MAX_NAME_LENGTH }),
   consumptionValue: rate,
   usesPerUnit: rate,

@@ -6,6 +6,7 @@ export const MAX_PRICE = 999_999_999;
 export const MAX_NAME_LENGTH = 60;
 export const MAX_UNIT_LENGTH = 30;
 export const MAX_NOTE_LENGTH = 1000;
+export const MAX_ORDERED_CATEGORIES = 500;
 export const RATE_RANGE = { min: 0.0001, max: 1_000_000 };
 
 export const SETTING_RANGES = {

@@ -7,6 +7,7 @@ export const ITEM = recordOf({
   name: FIELD.name,
   category: z.optional(FIELD.category),
   imageUri,
+  emoji: z.optional(FIELD.emoji),
   consumptionMode: oneOf(...CONSUMPTION_MODES),
   consumptionValue: FIELD.consumptionValue,
   usesPerUnit: z._default(FIELD.usesPerUnit, 1),
@@ -14,6 +15,8 @@ export const ITEM = recordOf({
   active: flag,
   /** It goes off, so days away give nothing back. */
   perishable: z.optional(flag),
+  /** Bought just this once: untracked, and left out of Items and Stock. */
+  oneOff: z.optional(flag),
   createdAt: instant,
   updatedAt: instant,
 });

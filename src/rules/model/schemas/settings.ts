@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 import { FIELD } from "../fields";
+import { MAX_ORDERED_CATEGORIES } from "../limits";
 import { day, DAY_RANGE, flag, imageUri, latest, oneOf, recordOf } from "./parts";
 
 export const SETTINGS = recordOf({
@@ -13,5 +14,14 @@ export const SETTINGS = recordOf({
   clockJumps: z.optional(latest(32, DAY_RANGE)),
   lastBackupDate: z.optional(day),
   checkOrder: z.optional(oneOf("added", "shop", "category")),
+  /** Categories in the order in which the shop is walked. */
+  categoryOrder: z.optional(latest(MAX_ORDERED_CATEGORIES, FIELD.category)),
+  /** A flick makes an unticked line. */
+  alwaysList: z.optional(flag),
+  /** When Home's question about a stretch with no records was last answered. */
+  lapseAnsweredDate: z.optional(day),
+  /** When Home's reminder to make a backup was last answered. */
+  backupRemindedDate: z.optional(day),
+  installSuggested: z.optional(flag),
   flickLearned: z.optional(flag),
 });
