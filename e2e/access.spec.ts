@@ -1,6 +1,14 @@
+import { readdirSync } from "node:fs";
+import { parse } from "node:path";
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, test } from "./support/test";
-import { tour } from "./support/tour";
+
+/** Each file in `tour` walks the screens of one subject, and calls `look` at each. */
+const TOURS = readdirSync(`${__dirname}/tour`).map((file) => ({
+  subject: parse(file).name,
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The folder is the list.
+  tour: Object.values(require(`./tour/${file}`))[0],
+}));
 
 /** Runs in the page. Lists text that leaves the screen or its row, and targets under 44 points. */
 function layoutFaults() {
@@ -51,15 +59,22 @@ const SETTINGS = [
   { name: "200% text on a small phone", width: 320, height: 568, colorScheme: "light", text: 2 },
 ];
 
-for (const { name, width, height, colorScheme, text, audit } of SETTINGS) {
-  test(`every screen fits and is accessible: ${name}`, async ({ app, page }) => {
-    test.slow();
+const VISITS = TOURS.flatMap((tour) => SETTINGS.map((settings) => ({ ...tour, ...settings })));
+
+for (const { subject, tour, name, width, height, colorScheme, text, audit } of VISITS) {
+  test(`${subject}: every screen fits and is accessible: ${name}`, async ({ app, page }) => {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
     await app.enlargeText(text);
+    await app.open();
     const faults = [];
     await tour(app, async (screen) => {
       await page.waitForTimeout(350);
+      if (process.env.SHOTS) {
+        await page.screenshot({
+          path: `${process.env.SHOTS}/${screen}-${colorScheme}-${text}x.png`,
+        });
+      }
       const found = await page.evaluate(layoutFaults);
       const { violations = [] } = audit
         ? await new AxeBuilder({ page }).setLegacyMode().analyze()

@@ -7,6 +7,7 @@ import { createRepository } from "@/services/storage/repository";
 import { catalogueActions } from "./actions/catalogue";
 import { checkActions } from "./actions/checks";
 import { historyActions } from "./actions/history";
+import { importActions } from "./actions/imports";
 import { purchaseActions } from "./actions/purchases";
 import { stockActions } from "./actions/stock";
 import { tipActions } from "./actions/tips";
@@ -42,6 +43,7 @@ export function createShopper(given: ShopperServices) {
     ...purchaseActions(engine),
     ...historyActions(engine),
     ...catalogueActions(engine, given.images),
+    ...importActions(engine),
     ...transferActions(engine, services),
   };
   return { engine, actions };

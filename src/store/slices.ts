@@ -14,8 +14,10 @@ export function pacer(): () => Promise<void> {
   };
 }
 
+export type OnProgress = (fraction: number) => void;
+
 /** Runs long work without holding up the screen. */
-export async function inSlices<T>(work: Work<T>, onProgress?: (fraction: number) => void) {
+export async function inSlices<T>(work: Work<T>, onProgress?: OnProgress) {
   const pause = pacer();
   for (;;) {
     const step = work.next();

@@ -1,24 +1,16 @@
 import { imageOwners, keepEmbeddedImages, withImages } from "@/rules/backup/images";
 import { readBackup } from "@/rules/backup/read";
 import { writeBackup } from "@/rules/backup/write";
-import { writeHistoryCsv } from "@/rules/csv/export";
-import { planItemImport } from "@/rules/csv/items";
-import type { ImportPlan } from "@/rules/csv/plan";
-import { planShopImport } from "@/rules/csv/shops";
-import type { Purchase, Snapshot } from "@/rules/model";
+import type { Snapshot } from "@/rules/model";
 import type { ImageFiles } from "@/services/imageFiles";
 import { UncertainError } from "@/services/storage/errors";
 import type { Engine, EngineServices } from "../engine";
-import { inSlices } from "../slices";
-
-type OnProgress = (fraction: number) => void;
+import { inSlices, type OnProgress } from "../slices";
 
 export function transferActions(
   engine: Engine,
   { images, blank, now }: EngineServices & { images: ImageFiles }
 ) {
-  const household = () => engine.store.getState().household;
-
   /** Old image files go only once the data that named them is gone. */
   async function replaceAll(snapshot: Snapshot, message: string, onProgress?: OnProgress) {
     const owners = imageOwners(snapshot);
@@ -35,19 +27,6 @@ export function transferActions(
   }
 
   return {
-    planImport(kind: "items" | "shops", bytes: Uint8Array, onProgress?: OnProgress) {
-      const plan = kind === "items" ? planItemImport : planShopImport;
-      return inSlices(plan(bytes, household(), engine.store.getState().today), onProgress);
-    },
-
-    applyImport: (plan: ImportPlan, keepCounts: boolean) =>
-      engine.changeForGood((draft) => {
-        plan.apply(draft, keepCounts);
-        return `Imported: ${plan.added} new, ${plan.updated} updated, ${plan.skipped.length} skipped`;
-      }),
-
-    exportHistory: (purchases: readonly Purchase[]) => inSlices(writeHistoryCsv(purchases)),
-
     async writeBackup(onProgress?: OnProgress) {
       const snapshot = await engine.snapshot();
       const dataUris: (string | undefined)[] = [];
