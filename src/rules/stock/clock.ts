@@ -3,6 +3,7 @@ import { clockTrouble } from "../model/calendar";
 import type { Draft } from "../model/draft";
 import { LEDGER_DATE } from "../model/ledgers";
 import { earlierDay } from "../text/days";
+import { counted } from "../text/wording";
 import { bringBackToToday } from "./journal/write";
 
 /** How much was re-dated, and from how many different days. */
@@ -19,18 +20,52 @@ function datedAfter<L extends Ledger>(draft: Draft, ledger: L, day: Day): readon
   return end < 0 ? newestFirst : newestFirst.slice(0, end);
 }
 
+function recordsAhead(draft: Draft) {
+  const today = draft.moment.clockDay;
+  return {
+    events: datedAfter(draft, "events", today),
+    purchases: datedAfter(draft, "purchases", today),
+    lines: [...draft.household.checks.values()].filter((check) => check.createdDate > today),
+  };
+}
+
+/** What `bringDatesBack` would re-date, without the work of replaying any stock. */
+export function datedAhead(draft: Draft): Redated {
+  const { events, purchases, lines } = recordsAhead(draft);
+  const counts = events.filter((event) => event.kind === "count");
+  const days = new Set(lines.map((line) => line.createdDate));
+  for (const { date } of [...purchases, ...counts]) days.add(date);
+  return {
+    purchases: purchases.length,
+    counts: counts.length,
+    lines: lines.length,
+    days: days.size,
+  };
+}
+
+/** "2 purchases, 1 count and 3 checks". None when there are none. */
+export function describeRedated({ purchases, counts, lines }: Redated): string | undefined {
+  const parts = Object.entries({ purchase: purchases, count: counts, check: lines })
+    .filter(([, number]) => number > 0)
+    .map(([noun, number]) => counted(number, noun));
+  const last = parts.pop();
+  return parts.length > 0 ? `${parts.join(", ")} and ${last}` : last;
+}
+
 /** Takes the phone's date as right, and gives it to every record that is dated later. */
 export function bringDatesBack(draft: Draft): Redated | undefined {
   const today = draft.moment.clockDay;
-  const { stocks, checks, receipt, settings } = draft.household;
+  const { stocks, receipt, settings } = draft.household;
   if (!clockTrouble(settings, today)) return undefined;
-  const events = datedAfter(draft, "events", today);
-  const purchases = datedAfter(draft, "purchases", today);
-  const lines = [...checks.values()].filter((check) => check.createdDate > today);
+  const redated = datedAhead(draft);
+  const { events, purchases, lines } = recordsAhead(draft);
+  const back = (day: Day | undefined) => day && earlierDay(day, today);
   const clockJumps = settings.clockJumps?.filter((jump) => jump.to <= today);
   draft.configure({
     lastRolloverDate: today,
-    lastBackupDate: settings.lastBackupDate && earlierDay(settings.lastBackupDate, today),
+    lastBackupDate: back(settings.lastBackupDate),
+    lapseAnsweredDate: back(settings.lapseAnsweredDate),
+    backupRemindedDate: back(settings.backupRemindedDate),
     clockJumps: clockJumps?.length ? clockJumps : undefined,
   });
 
@@ -48,16 +83,5 @@ export function bringDatesBack(draft: Draft): Redated | undefined {
   for (const line of [...receipt.values()]) {
     if (line.bookedOn > today) draft.put("receipt", { ...line, bookedOn: today });
   }
-
-  const counts = events.filter((event) => event.kind === "count");
-  const days = new Set([
-    ...[...purchases, ...counts].map(({ date }) => date),
-    ...lines.map((line) => line.createdDate),
-  ]);
-  return {
-    purchases: purchases.length,
-    counts: counts.length,
-    lines: lines.length,
-    days: days.size,
-  };
+  return redated;
 }

@@ -1,56 +1,68 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
-import { Button } from "@/components/controls/Button";
-import { useCardStyles } from "@/components/layout/Card";
 import { Dialog } from "@/components/overlays/Dialog";
-import { Icon } from "@/components/Icon";
-import { Label } from "@/components/Label";
-import { Row } from "@/components/layout/Row";
-import { clockTrouble } from "@/rules/model/calendar";
+import type { ClockTrouble } from "@/rules/model/calendar";
+import { datedAhead, describeRedated } from "@/rules/stock/clock";
 import { formatDay } from "@/rules/text/days";
-import { actions, useShopper } from "@/store";
-import { SPACE } from "@/theme";
-import { attempt } from "../../shared/attempt";
+import { counted } from "@/rules/text/wording";
+import { actions, usePreview, useShopper } from "@/store";
+import type { HomeOffer } from "../../shared/homeOffer";
+import { DangerDialog } from "../../shared/sheets/DangerDialog";
+import { NoticeCard } from "./NoticeCard";
 
-export function ClockNotice() {
-  const { surface } = useCardStyles();
+const FULL_DATE = "d MMM yyyy";
+const LOOK = { testID: "clock-notice", icon: "time-outline", tone: "soon" } as const;
+
+export function ClockNotice({ trouble, brief }: { trouble: ClockTrouble; brief: boolean }) {
   const [asking, setAsking] = useState(false);
-  const ahead = useShopper(
-    ({ household: { settings }, clockDay }) =>
-      clockTrouble(settings, clockDay) && settings.lastRolloverDate
+  const ask = () => setAsking(true);
+  const clock = useShopper((state) => formatDay(state.clockDay, FULL_DATE));
+  const latest = useShopper((state) =>
+    formatDay(state.household.settings.lastRolloverDate, FULL_DATE)
   );
-  if (!ahead) return null;
+  const ahead = usePreview(datedAhead);
+  const records = ahead && describeRedated(ahead);
+  const cameBack = trouble === "cameBack";
 
-  const day = formatDay(ahead, "d MMM yyyy");
-  function fix() {
+  // The count keeps a line of its own while the ledgers load, so that its coming moves no row.
+  const toRedate = ahead ? `${records ?? "No purchase or count"} to re-date` : "\u00a0";
+  const offer: HomeOffer = cameBack
+    ? {
+        ...LOOK,
+        title: "The phone's date jumped ahead",
+        detail: `It read ${latest}, and has come back\n${toRedate}`,
+        answers: [{ label: "Fix", onPress: ask }],
+      }
+    : {
+        ...LOOK,
+        title: "The phone's date looks wrong",
+        detail: `It says ${clock}. Until you correct it, what you enter is dated ${latest}.`,
+        answers: [{ label: "The phone's date is right", onPress: ask }],
+        understated: true,
+      };
+
+  function bringBack() {
     setAsking(false);
-    return attempt("The dates could not be changed.", actions.bringDatesBack);
+    return actions.bringDatesBack();
   }
+  const Question = cameBack ? Dialog : DangerDialog;
   return (
-    <Row testID="clock-notice" style={[surface, styles.notice]}>
-      <Icon name="time-outline" color="soon" />
-      <Label type="meta" maxScale={1.3} style={styles.text}>
-        Your data is dated {day}, ahead of the clock
-      </Label>
-      <Button kind="link" label="Fix" onPress={() => setAsking(true)} />
-      {asking && (
-        <Dialog
-          title="Bring future dates back to today?"
-          message={`The app last ran on ${day}, so checks will not be added to stock by themselves until then. If today's date on this phone is the wrong one, correct that instead.`}
-          confirm={{ label: "Bring back", onPress: fix }}
+    <>
+      <NoticeCard offer={offer} brief={brief} />
+      {asking && ahead && (
+        <Question
+          title={`Bring later dates back to ${clock}?`}
+          message={[
+            records
+              ? `${records}, from ${counted(ahead.days, "day")}, will be dated ${clock}, and stock worked out again.`
+              : "No purchase or count is dated later, so none will change.",
+            cameBack
+              ? "You can undo this."
+              : "If today is not that day, correct the phone's date instead.",
+          ].join(" ")}
+          confirm={{ label: "Bring back", onPress: bringBack }}
           onCancel={() => setAsking(false)}
         />
       )}
-    </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: {
-    marginHorizontal: SPACE.md,
-    marginTop: SPACE.sm,
-    paddingLeft: 12,
-    paddingRight: SPACE.xs,
-  },
-  text: { flex: 1 },
-});

@@ -25,20 +25,24 @@ const WEEKDAYS = ["M", "T", "W", "T", "F", "S", "S"];
 interface Props {
   range: DayRange | undefined;
   onChange: (range: DayRange) => void;
+  /** Every tap picks one day, so `from` and `to` are the same. */
+  single?: boolean;
+  /** Days after today can be picked too. */
+  future?: boolean;
 }
 
-/** A month of past days. One tap picks a day, and the next makes it a range. */
-export function RangeCalendar({ range, onChange }: Props) {
+/** A month of days. One tap picks a day, and the next makes it a range. */
+export function RangeCalendar({ range, onChange, single, future }: Props) {
   const styles = useStyles();
   const today = useToday();
   const [month, setMonth] = useState(monthOf(range?.to ?? today));
   const { from, to } = monthRange(month);
   const days = Array.from({ length: daysBetween(from, to) + 1 }, (_, at) => shiftDay(from, at));
-  const atLatest = month >= monthOf(today);
+  const tooLate = (months: number) => !future && shiftMonth(month, months) > monthOf(today);
   const turn = (months: number) => () => setMonth(shiftMonth(month, months));
 
   function pick(day: Day) {
-    const other = range && range.from === range.to ? range.from : day;
+    const other = !single && range && range.from === range.to ? range.from : day;
     onChange({ from: earlierDay(day, other), to: laterDay(day, other) });
   }
 
@@ -53,13 +57,13 @@ export function RangeCalendar({ range, onChange }: Props) {
         <IconButton
           icon="chevron-forward"
           label="Next month"
-          disabled={atLatest}
+          disabled={tooLate(1)}
           onPress={turn(1)}
         />
         <IconButton
           icon="play-forward-outline"
           label="Next year"
-          disabled={shiftMonth(month, 12) > monthOf(today)}
+          disabled={tooLate(12)}
           onPress={turn(12)}
         />
       </Row>
@@ -87,9 +91,15 @@ export function RangeCalendar({ range, onChange }: Props) {
               role="checkbox"
               aria-checked={inside}
               aria-label={formatDay(day, "EEEE d MMMM yyyy")}
-              disabled={day > today}
+              disabled={!future && day > today}
               onPress={() => pick(day)}
-              style={[styles.column, styles.day, inside && styles.inside, isEnd && styles.end]}
+              style={[
+                styles.column,
+                styles.day,
+                day === today && styles.today,
+                inside && styles.inside,
+                isEnd && styles.end,
+              ]}
             >
               <Label
                 type={inside ? "strong" : "body"}
@@ -114,6 +124,7 @@ const useStyles = themed((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap" },
   column: { width: "14.28%" },
   day: { height: SIZE.touch, alignItems: "center", justifyContent: "center" },
+  today: { borderWidth: 1, borderColor: colors.outline, borderRadius: RADIUS.control },
   inside: { backgroundColor: colors.accentTint },
   end: { backgroundColor: colors.accent, borderRadius: RADIUS.control },
 }));

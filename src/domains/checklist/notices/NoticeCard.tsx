@@ -1,0 +1,86 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/controls/Button";
+import { IconButton } from "@/components/controls/IconButton";
+import { Touchable } from "@/components/controls/Touchable";
+import { Icon } from "@/components/Icon";
+import { Label } from "@/components/Label";
+import { Captioned } from "@/components/layout/Captioned";
+import { useCardStyles } from "@/components/layout/Card";
+import { Row } from "@/components/layout/Row";
+import { Overlay } from "@/components/overlays/Overlay";
+import { Sheet } from "@/components/overlays/Sheet";
+import { SIZE, SPACE, useStacked } from "@/theme";
+import type { HomeOffer } from "../../shared/homeOffer";
+import { NoticeAnswers } from "./NoticeAnswers";
+
+/** `brief` fits it on one line, and a tap on that line shows the rest. */
+export function NoticeCard({ offer, brief }: { offer: HomeOffer; brief: boolean }) {
+  const { testID, icon, tone = "accent", title, detail, answers, understated, dismiss } = offer;
+  const { surface } = useCardStyles();
+  const stacked = useStacked();
+  const [reading, setReading] = useState(false);
+  const stopReading = () => setReading(false);
+  const [onlyAnswer] = answers.length === 1 && !understated && !stacked ? answers : [];
+
+  return (
+    <View testID={testID} style={[surface, styles.card]}>
+      <Row style={[styles.head, !dismiss && styles.inset]}>
+        {brief ? (
+          <Touchable onPress={() => setReading(true)} style={styles.summary}>
+            <Icon name={icon} color={tone} />
+            <Label type="strong" maxScale={1.15}>
+              {title}
+            </Label>
+            {!onlyAnswer && <Icon name="chevron-forward" size={16} />}
+          </Touchable>
+        ) : (
+          <View style={[styles.summary, styles.roomy]}>
+            <Icon name={icon} color={tone} />
+            <Captioned caption={detail}>
+              <Label type="strong">{title}</Label>
+            </Captioned>
+          </View>
+        )}
+        {onlyAnswer && <Button kind="link" {...onlyAnswer} />}
+        {dismiss && (
+          <IconButton
+            icon="close"
+            label="Dismiss notice"
+            color="secondary"
+            testID="notice-dismiss"
+            onPress={dismiss}
+          />
+        )}
+      </Row>
+      {!brief && !onlyAnswer && answers.length > 0 && (
+        <View style={styles.answers}>
+          <NoticeAnswers offer={offer} />
+        </View>
+      )}
+      {reading && (
+        <Overlay label={title} onClose={stopReading}>
+          <Sheet title={title} onClose={stopReading}>
+            <Label color="secondary">{detail}</Label>
+            <NoticeAnswers offer={offer} onAnswer={stopReading} />
+          </Sheet>
+        </Overlay>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: SPACE.md, marginTop: SPACE.sm, paddingLeft: 12 },
+  head: { gap: 0 },
+  inset: { paddingRight: SPACE.sm },
+  summary: {
+    flex: 1,
+    minHeight: SIZE.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+  },
+  roomy: { paddingVertical: SPACE.sm },
+  answers: { marginTop: -SPACE.xs, paddingRight: SPACE.xs },
+});
