@@ -9,7 +9,7 @@ import { useShopChoice } from "../../shared/pickers/useShopChoice";
 
 export function CheckEditor({ item, check }: { item: Item; check: PurchaseCheck }) {
   const { leaveOnceSaved } = useLeave();
-  const shop = useShopChoice(check.shopId);
+  const shop = useShopChoice(check);
   const form = usePurchaseForm(check);
 
   const save = () =>
@@ -21,7 +21,7 @@ export function CheckEditor({ item, check }: { item: Item; check: PurchaseCheck 
   return (
     <SheetScreen
       title={item.name}
-      unsaved={form.formState.isDirty}
+      unsaved={form.formState.isDirty || shop.changed}
       footer={
         <>
           <Button

@@ -1,4 +1,10 @@
-import { type UseFormReturn, useWatch } from "react-hook-form";
+import {
+  type FieldPathByValue,
+  type FieldValues,
+  type PathValue,
+  type UseFormReturn,
+  useWatch,
+} from "react-hook-form";
 import { IconButton } from "@/components/controls/IconButton";
 import { withoutFloatError } from "@/rules/stock/estimate";
 import type { FieldRule } from "@/rules/model/fields";
@@ -6,14 +12,21 @@ import { themed } from "@/theme";
 import { asTyped, typedNumber } from "./formValues";
 import { NumberEntry } from "./NumberEntry";
 
-/** The form behind a count or a purchase. A count leaves the price blank. */
 export type QuantityForm = UseFormReturn<{ quantity: string; unitPrice: string }>;
 
-export const fill = (form: QuantityForm, name: "quantity" | "unitPrice", text: string) =>
-  form.setValue(name, text, { shouldDirty: true, shouldValidate: true });
+/** Puts text in a field as if it had been typed. */
+export const fill = <Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  name: FieldPathByValue<Values, string>,
+  text: string
+) =>
+  form.setValue(name, text as PathValue<Values, typeof name>, {
+    shouldDirty: true,
+    shouldValidate: true,
+  });
 
-interface Props {
-  form: QuantityForm;
+interface Props<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
   label: string;
   rule: FieldRule;
   min: number;
@@ -21,16 +34,23 @@ interface Props {
 }
 
 /** A large quantity that can be typed or stepped. Steps land on whole numbers. */
-export function StepperEntry({ form, label, rule, min, max }: Props) {
+export function StepperEntry<Values extends { quantity: string }>({
+  form,
+  label,
+  rule,
+  min,
+  max,
+}: Props<Values>) {
   const styles = useStyles();
-  const quantity = typedNumber(useWatch({ control: form.control, name: "quantity" }), rule);
+  const name = "quantity" as FieldPathByValue<Values, string>;
+  const quantity = typedNumber(useWatch({ control: form.control, name }), rule);
   const exact = withoutFloatError(quantity ?? 0);
-  const set = (next: number) => fill(form, "quantity", asTyped(Math.min(max, Math.max(min, next))));
+  const set = (next: number) => fill(form, name, asTyped(Math.min(max, Math.max(min, next))));
   return (
     <NumberEntry
       figure
       control={form.control}
-      name="quantity"
+      name={name}
       label={label}
       subject="Quantity"
       rule={rule}

@@ -1,0 +1,41 @@
+import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
+import type { PurchaseDetails } from "@/rules/model";
+import { FIELD } from "@/rules/model/fields";
+import { asTyped, typedNumber } from "./formValues";
+import { type PriceInput, unitPriceOf } from "./priceInput";
+
+interface PurchaseValues {
+  quantity: string;
+  price: PriceInput;
+  note: string;
+}
+
+export type PurchaseForm = UseFormReturn<PurchaseValues>;
+
+/** Starts from a check or a purchase. Whatever is untouched follows it when it changes. */
+export const usePurchaseForm = (line: (PurchaseDetails & { note?: string }) | undefined) =>
+  useForm<PurchaseValues>({
+    mode: "onTouched",
+    resetOptions: { keepDirtyValues: true },
+    values: {
+      quantity: asTyped(line?.quantity ?? 1),
+      price: { kept: line?.unitPrice },
+      note: line?.note ?? "",
+    },
+  });
+
+export function typedDetails(values: Omit<PurchaseValues, "note">): PurchaseDetails | undefined {
+  const quantity = typedNumber(values.quantity, FIELD.boughtQuantity);
+  return quantity === undefined
+    ? undefined
+    : { quantity, unitPrice: unitPriceOf(values.price, quantity) };
+}
+
+/** The quantity and price as they now stand in the form. None while the quantity is not valid. */
+export function useTypedDetails({ control }: PurchaseForm): PurchaseDetails | undefined {
+  const [quantity, price] = useWatch({ control, name: ["quantity", "price"] });
+  return typedDetails({ quantity, price });
+}
+
+export const fillPrice = (form: PurchaseForm, unitPrice: number) =>
+  form.setValue("price", { kept: unitPrice }, { shouldDirty: true, shouldValidate: true });
