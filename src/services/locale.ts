@@ -1,4 +1,4 @@
-import { getLocales } from "expo-localization";
+import { getCalendars, getLocales } from "expo-localization";
 import { Platform } from "react-native";
 
 const MAX_SYMBOL_LENGTH = 4;
@@ -46,3 +46,16 @@ export function localCurrency(): string {
 
 export const localDecimalMark = (): "." | "," =>
   getLocales()[0].decimalSeparator === "," ? "," : ".";
+
+export const localeTag = (): string => getLocales()[0].languageTag;
+
+type WeekInfo = { firstDay: number };
+
+/** 0 for Monday to 6 for Sunday, as `weekdayOf` counts. */
+export function firstWeekday(): number {
+  // A phone counts from 1 for Sunday. A browser counts from 1 for Monday, and only tells `Intl`.
+  if (Platform.OS !== "web") return ((getCalendars()[0].firstWeekday ?? 2) + 5) % 7;
+  const locale: Intl.Locale & { getWeekInfo?: () => WeekInfo; weekInfo?: WeekInfo } =
+    new Intl.Locale(localeTag());
+  return ((locale.getWeekInfo?.() ?? locale.weekInfo)?.firstDay ?? 1) - 1;
+}

@@ -1,5 +1,6 @@
 import { withoutFloatError } from "../stock/estimate";
 import type { PurchaseDetails } from "../model";
+import { type MoneyWriter, moneyWriter } from "./moneyStyle";
 
 type Priced = PurchaseDetails & { total?: number };
 
@@ -31,9 +32,19 @@ export function tallyOf(lines: Iterable<Priced>): Tally {
   return tally;
 }
 
+let moneyLocale = "en";
+let writeMoney: MoneyWriter | undefined;
+
+/** Called once at start, with the phone's locale. */
+export function showMoneyAsIn(locale: string): void {
+  moneyLocale = locale;
+  writeMoney = undefined;
+}
+
+/** "$1,234.50", "1.234,50 €". It holds no space at which a line may break. */
 export function formatCents(cents: number, currency: string): string {
-  const digits = (cents / 100).toFixed(2).replace(/\B(?=(\d{3})+\.)/g, ",");
-  return /[A-Za-z]$/.test(currency) ? `${currency}\u00a0${digits}` : currency + digits;
+  writeMoney ??= moneyWriter(moneyLocale);
+  return writeMoney(cents / 100, currency);
 }
 
 export const formatPrice = (amount: number, currency: string): string =>
