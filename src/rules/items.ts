@@ -16,7 +16,7 @@ export const STARTER_DETAILS: Omit<ItemDetails, "name"> = {
   active: true,
 };
 
-/** The caller has made sure that the name is free. */
+/** The caller has made sure that no item, not even a one-off, has the name. */
 export function createItem(draft: Draft, details: ItemDetails, haveNow: number): Item {
   const { now, newId } = draft.moment;
   const item: Item = { id: newId(), ...details, createdAt: now, updatedAt: now };
@@ -27,19 +27,31 @@ export function createItem(draft: Draft, details: ItemDetails, haveNow: number):
   return item;
 }
 
+/** Adds an item whose name is not taken. A one-off of that name becomes it, history and all. */
+export function trackItem(draft: Draft, details: ItemDetails, haveNow: number): void {
+  const oneOff = findByName(draft.household.items.values(), details.name);
+  if (!oneOff) return void createItem(draft, details, haveNow);
+  updateItem(draft, oneOff.id, { ...details, oneOff: undefined });
+  if (haveNow > 0)
+    recordFact(draft, oneOff.id, { kind: "count", date: draft.today, quantity: haveNow });
+}
+
 /**
  * The other item that has this name. `id` is that of the item being renamed. Keeping a name is never
- * a clash, as a restored backup may hold the same one twice.
+ * a clash, as a restored backup may hold the same one twice. Nor is a one-off's name for a new item.
  */
 export function nameTakenBy(items: Household["items"], name: string, id?: string) {
   const item = items.get(id ?? "");
-  return item && findByName([item], name) ? undefined : findByName(items.values(), name);
+  if (item && findByName([item], name)) return undefined;
+  const other = findByName(items.values(), name);
+  return other?.oneOff && !item ? undefined : other;
 }
 
 export function updateItem(draft: Draft, id: string, details: Partial<ItemDetails>): void {
   const item = draft.household.items.get(id);
   if (!item) return;
   const updated = { ...item, ...details, updatedAt: draft.moment.now };
+  if (updated.active) delete updated.oneOff;
   draft.put("items", updated);
   followItemEdit(draft, item, updated);
 }

@@ -6,6 +6,7 @@ import { TYPE, type TypeName } from "./tokens";
 
 export { type ColorName, type Tone, tintOf } from "./colors";
 export { SystemScheme } from "./Scheme";
+export { tileTintOf } from "./tileTint";
 export * from "./tokens";
 export { useTextScale };
 

@@ -25,6 +25,7 @@ export const TYPE = {
   tightTitle: { size: 16, line: 20, font: FONT.strong },
   header: { size: 18, line: 24, font: FONT.strong },
   sheetTitle: { size: 20, line: 28, font: FONT.strong },
+  emoji: { size: 22, line: 30, font: FONT.regular },
   figure: { size: 30, line: 38, font: FONT.strong },
 } as const;
 

@@ -103,6 +103,19 @@ export function ItemForm({ line }: { line: StockLine | undefined }) {
       <ImageEntry control={control} name="imageUri" subjectName={item?.name} />
       <Controller
         control={control}
+        name="perishable"
+        render={({ field }) => (
+          <Toggle
+            testID="field-perishable"
+            label="Goes off"
+            hint="It keeps running down while you are away"
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
         name="active"
         render={({ field }) => (
           <Toggle

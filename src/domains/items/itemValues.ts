@@ -14,6 +14,7 @@ export function toValues(item: Item | undefined) {
     usesPerUnit: asTyped(usesPerUnit),
     unitLabel,
     active,
+    perishable: item?.perishable ?? false,
     quantity: "0",
   };
 }
@@ -35,5 +36,6 @@ export function toDetails(values: ItemValues): ItemDetails | undefined {
     usesPerUnit: usesPerUnit ?? STARTER_DETAILS.usesPerUnit,
     unitLabel: values.unitLabel.trim(),
     active: values.active,
+    perishable: values.perishable || undefined,
   };
 }

@@ -2,30 +2,32 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
-import { RADIUS, SIZE, themed } from "@/theme";
+import type { Item } from "@/rules/model";
+import { emojiOf } from "@/rules/starter/known";
+import { nameKey } from "@/rules/text/names";
+import { initialOf } from "@/rules/text/wording";
+import { RADIUS, SIZE, tileTintOf, useFills } from "@/theme";
 import { StoredImage } from "./StoredImage";
 
-interface Props {
-  name: string;
-  imageUri?: string;
-  large?: boolean;
-}
+/** An item, a shop, or just a name. */
+export type Pictured = Pick<Item, "name" | "imageUri" | "emoji" | "category">;
 
-/** The image, or a tinted tile with the name's first letter. */
-export const Thumb = memo(function Thumb({ name, imageUri, large }: Props) {
-  const styles = useStyles();
-  const [initial = ""] = name.trim();
+/** The photo, else the emoji, else the initial, on a tile tinted by category. */
+export const Thumb = memo(function Thumb(props: Pictured & { large?: boolean }) {
+  const { name, imageUri, category = "", large } = props;
+  const tint = useFills()[tileTintOf(nameKey(category))];
+  const emoji = emojiOf(props);
   return (
-    <View aria-hidden style={[styles.tile, large && styles.large]}>
-      <Label type="title" color="accent" maxScale={1.2}>
-        {initial.toUpperCase() || <Icon name="image-outline" color="accent" />}
+    <View aria-hidden style={[styles.tile, tint, large && styles.large]}>
+      <Label type={emoji ? "emoji" : "title"} maxScale={1.2} numberOfLines={1}>
+        {emoji ?? (initialOf(name) || <Icon name="image-outline" color="accent" />)}
       </Label>
       {imageUri !== undefined && <StoredImage uri={imageUri} style={StyleSheet.absoluteFill} />}
     </View>
   );
 });
 
-const useStyles = themed((colors) => ({
+const styles = StyleSheet.create({
   large: { width: 56, height: 56 },
   tile: {
     width: SIZE.tile,
@@ -34,6 +36,5 @@ const useStyles = themed((colors) => ({
     justifyContent: "center",
     overflow: "hidden",
     borderRadius: RADIUS.tile,
-    backgroundColor: colors.accentTint,
   },
-}));
+});

@@ -6,12 +6,13 @@ type Rated = Consumption & { unitLabel: string };
 
 // A unit is the shopper's own text, so only words known to be English nouns are inflected.
 const TAKE_S =
-  "unit bag bar bottle bulb can capsule carton case egg jar jug litre liter pack packet piece pod pot roll sachet sack sheet stick tablet tin tray tub tube";
+  "unit bag banana bar block bottle bulb can capsule carton case egg head jar jug lemon litre liter pack packet piece pod pot roll sachet sack sheet stick tablet tin tray tub tube";
 const PLURALS = new Map([
   ...TAKE_S.split(" ").map((noun) => [noun, `${noun}s`] as const),
   ...Object.entries({
     battery: "batteries",
     box: "boxes",
+    brush: "brushes",
     bunch: "bunches",
     loaf: "loaves",
     nappy: "nappies",
@@ -107,6 +108,16 @@ export const describeDistance = (meters: number): string =>
   meters < 995 ? `${Math.round(meters / 10) * 10} m` : `${roundTo(meters / 1000, 1)} km`;
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+// Hermes has no Intl.Segmenter. This is a flag, or a character with its marks, skin tone, tags and
+// whatever is joined to it.
+const FIRST_GLYPH =
+  /^(?:[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D.)*)/u;
+
+/** What a reader takes for the first character. */
+const firstGlyph = (text: string): string => FIRST_GLYPH.exec(text.trim())?.[0] ?? "";
+
+export const initialOf = (name: string): string => firstGlyph(name).toUpperCase();
 
 /** Joins the parts that are present with a middle dot. */
 export const dotted = (...parts: (string | false | undefined)[]): string =>

@@ -1,4 +1,4 @@
-import { createItem, deleteItem, type ItemDetails, nameTakenBy, updateItem } from "@/rules/items";
+import { deleteItem, type ItemDetails, nameTakenBy, trackItem, updateItem } from "@/rules/items";
 import type { Settings } from "@/rules/model";
 import type { Draft } from "@/rules/model/draft";
 import { deleteShop, saveShop, type ShopDetails } from "@/rules/shops";
@@ -41,28 +41,42 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
   const shopImage = (id?: string) => () => household().shops.get(id ?? "")?.imageUri;
   const background = () => household().settings.backgroundUri;
 
-  const saveItem = (
-    id: string | undefined,
-    details: ItemDetails,
-    write: (draft: Draft, details: ItemDetails) => void
+  /** Saves `fields`, with the image's file if they name one. Otherwise the image is left alone. */
+  const withImage = <Fields extends { imageUri?: string }>(
+    current: () => string | undefined,
+    fields: Fields,
+    save: (fields: Fields) => Promise<boolean>
   ) =>
-    swapImage(itemImage(id), details.imageUri, async (imageUri) => {
-      if (nameTakenBy(household().items, details.name, id)) {
-        engine.notify({ message: `Another item is called ${details.name}.`, isError: true });
+    "imageUri" in fields
+      ? swapImage(current, fields.imageUri, (imageUri) => save({ ...fields, imageUri }))
+      : save(fields);
+
+  const saveItem = <Fields extends Partial<ItemDetails>>(
+    id: string | undefined,
+    fields: Fields,
+    write: (draft: Draft, fields: Fields) => string
+  ) =>
+    withImage(itemImage(id), fields, async (saved) => {
+      if (saved.name !== undefined && nameTakenBy(household().items, saved.name, id)) {
+        engine.notify({ message: `Another item is called ${saved.name}.`, isError: true });
         return false;
       }
-      return engine.changeForGood((draft) => {
-        write(draft, { ...details, imageUri });
-        return `${details.name} saved`;
-      });
+      return engine.changeForGood((draft) => write(draft, saved));
     });
 
   return {
     addItem: (details: ItemDetails, haveNow: number) =>
-      saveItem(undefined, details, (draft, saved) => createItem(draft, saved, haveNow)),
+      saveItem(undefined, details, (draft, saved) => {
+        trackItem(draft, saved, haveNow);
+        return `${saved.name} saved`;
+      }),
 
-    editItem: (id: string, details: ItemDetails) =>
-      saveItem(id, details, (draft, saved) => updateItem(draft, id, saved)),
+    /** Takes only what changed, so that a form left open undoes nothing done in another tab. */
+    editItem: (id: string, changes: Partial<ItemDetails>) =>
+      saveItem(id, changes, (draft, saved) => {
+        updateItem(draft, id, saved);
+        return `${nameOf(draft, id)} saved`;
+      }),
 
     deactivateItem: (id: string) =>
       engine.changeWithUndo((draft) => {
@@ -79,11 +93,13 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
         })
       ),
 
-    saveShop: (id: string | undefined, details: ShopDetails) =>
-      swapImage(shopImage(id), details.imageUri, (imageUri) =>
+    /** For a shop that exists, takes only what changed. A new one needs a name. */
+    saveShop: (id: string | undefined, changes: Partial<ShopDetails>) =>
+      withImage(shopImage(id), changes, (saved) =>
         engine.changeForGood((draft) => {
-          saveShop(draft, id, { ...details, imageUri });
-          return `${details.name} saved`;
+          const name = saved.name ?? draft.household.shops.get(id ?? "")?.name;
+          if (name !== undefined) saveShop(draft, id, { ...saved, name });
+          return `${name} saved`;
         })
       ),
 

@@ -42,6 +42,11 @@ describe.each(Object.entries(PALETTES))("%s", (_, colors) => {
     expect(contrast(colors[ink], colors[ground])).toBeGreaterThanOrEqual(4.5);
   });
 
+  const tiles = Object.keys(colors).filter((name) => name.startsWith("tile"));
+  test.each(tiles)("an initial on %s reaches 4.5:1", (tile) => {
+    expect(contrast(colors.text, colors[tile])).toBeGreaterThanOrEqual(4.5);
+  });
+
   test("a field's edge reaches 3:1", () => {
     expect(contrast(colors.outline, colors.card)).toBeGreaterThanOrEqual(3);
   });

@@ -6,10 +6,10 @@ import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
 import { Touchable, type TouchableProps } from "@/components/controls/Touchable";
 import { SPACE, useStacked } from "@/theme";
-import { Thumb } from "../Thumb";
+import { type Pictured, Thumb } from "../Thumb";
 
 interface Props extends TouchableProps {
-  subject: { name: string; imageUri?: string };
+  subject: Pictured;
   meta: string;
   badge?: ReactNode;
 }
@@ -20,9 +20,7 @@ export function ListCard({ subject, meta, badge, children, ...rest }: Props) {
   return (
     <Touchable style={[surface, padded, styles.card]} {...rest}>
       <Row style={styles.head}>
-        {(!stacked || subject.imageUri) && (
-          <Thumb name={subject.name} imageUri={subject.imageUri} />
-        )}
+        {(!stacked || subject.imageUri) && <Thumb {...subject} />}
         <View style={styles.text}>
           <Label type="title">{subject.name}</Label>
           <Label type="meta" color="secondary">
