@@ -1,20 +1,32 @@
-import type { Draft } from "../model/draft";
+import { differences, type Draft } from "../model/draft";
 import { MAX_BOUGHT } from "../model/limits";
 import type { Household, PurchaseCheck, PurchaseDetails } from "../model";
 
-export const ONE_UNIT: PurchaseDetails = { quantity: 1 };
+/** What the shopper can say about a line. */
+export type LineDetails = PurchaseDetails & Pick<PurchaseCheck, "note">;
+
+export const ONE_UNIT: LineDetails = { quantity: 1 };
+
+/** Whether a line added now would wait unticked. */
+export function isListing({ checks, settings }: Pick<Household, "checks" | "settings">): boolean {
+  if (settings.alwaysList) return true;
+  for (const check of checks.values()) if (check.planned && !check.leftOver) return true;
+  return false;
+}
 
 /** Does nothing when the item is already on the check. */
 export function addCheck(
   draft: Draft,
   itemId: string,
-  details: PurchaseDetails & Pick<PurchaseCheck, "planned" | "note"> = ONE_UNIT
+  details: LineDetails & Pick<PurchaseCheck, "planned" | "shopChosen"> = ONE_UNIT
 ): PurchaseCheck | undefined {
   if (draft.household.checks.has(itemId) || !draft.household.items.has(itemId)) return undefined;
+  const { planned = isListing(draft.household), ...rest } = details;
   const check: PurchaseCheck = {
     id: draft.moment.newId(),
     itemId,
-    ...details,
+    ...rest,
+    ...(planned && { planned }),
     createdDate: draft.today,
     status: "open",
     sequence: draft.nextSequence(),
@@ -23,12 +35,36 @@ export function addCheck(
   return check;
 }
 
-export function editCheck(draft: Draft, itemId: string, details: Partial<PurchaseDetails>): void {
+/** Writes nothing unless a field differs. */
+export function changeLine(draft: Draft, itemId: string, fields: Partial<PurchaseCheck>): void {
   const check = draft.household.checks.get(itemId);
-  if (!check) return;
-  const edited = { ...check, ...details };
-  const differs = (field: keyof PurchaseDetails) => edited[field] !== check[field];
-  if (differs("quantity") || differs("unitPrice") || differs("shopId")) draft.put("checks", edited);
+  const changed = check && differences(check, { ...check, ...fields });
+  if (check && changed) draft.put("checks", { ...check, ...changed });
+}
+
+/** A `shopId` that is present, even as undefined, was chosen unless `shopChosen` is false. */
+export type LineEdit = Partial<LineDetails & Pick<PurchaseCheck, "shopChosen">>;
+
+export function editCheck(draft: Draft, itemId: string, edit: LineEdit): void {
+  const { shopChosen = true, ...details } = edit;
+  changeLine(draft, itemId, {
+    ...details,
+    ...("shopId" in details && { shopChosen: shopChosen || undefined }),
+    ...("note" in details && { note: details.note?.trim() || undefined }),
+  });
+}
+
+/** The app's idea of the shop, which never replaces the shopper's. */
+export function guessShop(draft: Draft, itemId: string, shopId: string | undefined): void {
+  if (!draft.household.checks.get(itemId)?.shopChosen) changeLine(draft, itemId, { shopId });
+}
+
+/** For a shop that is being deleted. Its lines are open to the location again. */
+export function takeShopOffChecks(draft: Draft, shopId: string): void {
+  for (const check of [...draft.household.checks.values()]) {
+    if (check.shopId !== shopId) continue;
+    changeLine(draft, check.itemId, { shopId: undefined, shopChosen: undefined });
+  }
 }
 
 /** One flick. A row that reaches 0 is removed. */

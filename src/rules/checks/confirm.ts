@@ -3,25 +3,26 @@ import { clockJumpsOn } from "../model/calendar";
 import type { Draft } from "../model/draft";
 import { recordPurchase } from "../stock/purchases";
 import { passDaysAway } from "../stock/trips";
-import { inOrderAdded } from "./checks";
+import { changeLine } from "./checks";
 import { dismissReceipt, receiptOf } from "./receipt";
+import { asTicked, tickedLines, untickedLines } from "./ticks";
 
 /** The purchase is also the record that the check was confirmed. */
 export function confirmCheck(draft: Draft, open: PurchaseCheck): Purchase | undefined {
   draft.remove("checks", open.itemId);
   if (open.quantity === 0) return undefined;
-  return recordPurchase(
-    draft,
-    open.itemId,
-    open,
-    open.planned ? draft.today : open.createdDate,
-    open.id
-  );
+  const ticked = asTicked(open, draft.today);
+  return recordPurchase(draft, ticked.itemId, ticked, ticked.createdDate, ticked.id);
 }
 
 /** One booking, whose receipt replaces the last. */
 function book(draft: Draft, checks: readonly PurchaseCheck[], bookedBy: ReceiptLine["bookedBy"]) {
-  if (checks.some((check) => check.quantity > 0)) dismissReceipt(draft);
+  if (checks.some((check) => check.quantity > 0)) {
+    dismissReceipt(draft);
+    for (const { itemId } of untickedLines(draft.household.checks)) {
+      changeLine(draft, itemId, { leftOver: true });
+    }
+  }
   for (const check of checks) {
     const purchase = confirmCheck(draft, check);
     if (!purchase) continue;
@@ -37,10 +38,9 @@ function book(draft: Draft, checks: readonly PurchaseCheck[], bookedBy: ReceiptL
   }
 }
 
-const tickedLines = (draft: Draft) =>
-  inOrderAdded(draft.household.checks).filter((check) => !check.planned);
-
-export const confirmAll = (draft: Draft): void => book(draft, tickedLines(draft), "hand");
+/** Check confirm: books every ticked line. */
+export const confirmAll = (draft: Draft): void =>
+  book(draft, tickedLines(draft.household.checks), "hand");
 
 export function rollOver(draft: Draft): void {
   const { today } = draft;
@@ -50,7 +50,7 @@ export function rollOver(draft: Draft): void {
   if (receiptOf(receipt)?.bookedBy === "hand") dismissReceipt(draft);
   book(
     draft,
-    tickedLines(draft).filter((check) => check.createdDate < today),
+    tickedLines(draft.household.checks).filter((check) => check.createdDate < today),
     "rollover"
   );
   draft.configure({ lastRolloverDate: today, clockJumps: clockJumpsOn(settings, today) });

@@ -1,95 +1,162 @@
-import { addCheck, editCheck, stepCheck } from "@/rules/checks/checks";
+import {
+  addCheck,
+  editCheck,
+  guessShop,
+  isListing,
+  type LineEdit,
+  ONE_UNIT,
+  stepCheck,
+} from "@/rules/checks/checks";
 import { confirmAll } from "@/rules/checks/confirm";
-import type { Draft } from "@/rules/model/draft";
+import { type ListedLine, listLines } from "@/rules/checks/listing";
+import { withItemIds } from "@/rules/checks/oneOffs";
+import { tickedLines, tickLines, untickLines } from "@/rules/checks/ticks";
 import { createItem, STARTER_DETAILS } from "@/rules/items";
-import type { CheckOrder, PurchaseCheck, PurchaseDetails } from "@/rules/model";
+import type { CheckOrder, PurchaseCheck } from "@/rules/model";
+import type { Draft } from "@/rules/model/draft";
 import { findByName } from "@/rules/text/names";
-import { hasPlace, nearbyShop, nearestFirst } from "@/rules/shops";
 import { counted } from "@/rules/text/wording";
 import type { Locator } from "@/services/location";
 import type { Engine } from "../engine";
-import { nextTask } from "../slices";
 import { nameOf } from "./nameOf";
+import { shopFinder } from "./shopFinder";
+import { undoableLines } from "./undoableLines";
+
+const SHOP_TARGETS = {
+  all: () => true,
+  ticked: (check: PurchaseCheck) => !check.planned,
+  blank: (check: PurchaseCheck) => check.shopId === undefined,
+};
+
+/** "Rice", "3 items" */
+const nameAll = (draft: Draft, [first, ...others]: readonly { itemId: string }[]) =>
+  first && others.length === 0 ? nameOf(draft, first.itemId) : counted(others.length + 1, "item");
 
 export function checkActions(engine: Engine, locator: Locator) {
   const { getState } = engine.store;
-  /** Checks whose shop is still for the location to decide. */
-  const awaitingFix = new Set<string>();
+  const { locate, recentShopId, fillNearestShop } = shopFinder(engine, locator);
 
-  /** Never asks for the position when it could not be used. */
-  async function locate() {
-    const anyPlace = [...getState().household.shops.values()].some(hasPlace);
-    return anyPlace ? locator.locate("quiet") : undefined;
-  }
-
-  async function fillNearestShop(checks: readonly PurchaseCheck[]) {
-    for (const { id } of checks) awaitingFix.add(id);
-    // Even asking waits until the row has been painted.
-    await nextTask();
-    const here = await locate();
-    const undecided = checks.filter(({ id }) => awaitingFix.delete(id));
-    if (!here) return;
-    await engine.changeUnannounced((draft) => {
-      const { shops, settings } = draft.household;
-      const shop = nearbyShop(nearestFirst(shops.values(), here), settings.nearbyMeters);
-      for (const { id, itemId } of undecided) {
-        const open = draft.household.checks.get(itemId);
-        if (open?.id === id && !open.shopId) editCheck(draft, itemId, { shopId: shop?.id });
-      }
-    });
-  }
-
-  function chooseDetails(draft: Draft, itemId: string, details: Partial<PurchaseDetails>) {
-    if ("shopId" in details) awaitingFix.delete(draft.household.checks.get(itemId)?.id ?? "");
-    editCheck(draft, itemId, details);
-  }
-
-  /** The undo on offer, if all that it would do is put back this item's removed row. */
-  function undoOfRemoval(itemId: string | undefined) {
-    const { undo } = getState();
-    const [edit, ...others] = undo?.changes.flatMap((change) => change.edits) ?? [];
-    const removed = edit?.collection === "checks" && !edit.after ? edit.before : undefined;
-    return removed && removed.itemId === itemId && others.length === 0 ? undo : undefined;
-  }
-
-  function add(itemIdsOf: (draft: Draft) => readonly string[], keepUndo?: { message: string }) {
-    let checks: PurchaseCheck[] = [];
+  /** A change whose lines then get the nearest shop. */
+  function changeAndLocate(
+    rule: (draft: Draft) => { lines: readonly PurchaseCheck[]; message: string },
+    { extendUndo, shopId }: { extendUndo?: boolean; shopId?: string } = {}
+  ) {
+    let lines: readonly PurchaseCheck[] = [];
     const saved = engine.changeWithUndo(
       (draft) => {
-        checks = itemIdsOf(draft).flatMap((itemId) => addCheck(draft, itemId) ?? []);
-        const [only, second] = checks;
-        const what = only && !second ? nameOf(draft, only.itemId) : counted(checks.length, "item");
-        return keepUndo ? `${what} added again. Undo restores its old row` : `${what} added`;
+        const outcome = rule(draft);
+        lines = outcome.lines;
+        return outcome.message;
       },
-      { extendUndo: keepUndo !== undefined }
+      { extendUndo }
     );
-    if (checks.length > 0) void fillNearestShop(checks);
+    void fillNearestShop(lines, shopId);
     return saved;
+  }
+
+  function addEach(draft: Draft, itemIds: readonly string[], earlier: PurchaseCheck[] = []) {
+    const details = { ...ONE_UNIT, planned: isListing(draft.household) };
+    const lines = itemIds.flatMap((itemId) => addCheck(draft, itemId, details) ?? []);
+    return { lines, message: `${nameAll(draft, [...earlier, ...lines])} added` };
+  }
+
+  function tickHere(draft: Draft, itemIds: Iterable<string>, shownShopId?: string) {
+    const lines = tickLines(draft, itemIds);
+    const shopId = recentShopId(draft) ?? draft.household.shops.get(shownShopId ?? "")?.id;
+    if (shopId) for (const { itemId } of lines) guessShop(draft, itemId, shopId);
+    return lines;
+  }
+
+  function confirmTicked(draft: Draft) {
+    const count = tickedLines(draft.household.checks).length;
+    confirmAll(draft);
+    const left = draft.household.checks.size;
+    return `${counted(count, "check")} confirmed${left > 0 ? `, ${left} still on the list` : ""}`;
   }
 
   return {
     locate,
 
-    addToCheck: (itemIds: readonly string[]) =>
-      add(() => itemIds, itemIds.length === 1 ? undoOfRemoval(itemIds[0]) : undefined),
+    /** As a flick does. One that is `inRun` is undone together with the flicks before it. */
+    addToCheck(itemIds: readonly string[], inRun = false) {
+      const { undo } = getState();
+      const again =
+        itemIds.length === 1 &&
+        undoableLines(undo, "removed").some((line) => line.itemId === itemIds[0]);
+      const earlier = inRun ? undoableLines(undo, "added") : [];
+      return changeAndLocate(
+        (draft) => {
+          const { lines, message } = addEach(draft, itemIds, earlier);
+          return {
+            lines,
+            message: again ? `${message} again. Undo restores its old row` : message,
+          };
+        },
+        { extendUndo: again || earlier.length > 0 }
+      );
+    },
 
-    addNewItemToCheck: (name: string) =>
-      add((draft) => {
-        const known = findByName(draft.household.items.values(), name);
-        return [(known ?? createItem(draft, { ...STARTER_DETAILS, name }, 0)).id];
+    /** A name that is new becomes a one-off, unless it is to be tracked. */
+    addNewItemToCheck: (name: string, { track = false } = {}) =>
+      changeAndLocate((draft) => {
+        if (track && !findByName(draft.household.items.values(), name)) {
+          createItem(draft, { ...STARTER_DETAILS, name }, 0);
+        }
+        const itemIds = withItemIds(draft, [{ name }]).map((line) => line.itemId);
+        return addEach(draft, itemIds);
       }),
 
-    stepCheck: (itemId: string, step: 1 | -1) =>
+    listOnCheck: (listed: readonly ListedLine[]) =>
+      changeAndLocate((draft) => {
+        const lines = listLines(draft, listed);
+        const message = lines.length > 0 ? `${nameAll(draft, lines)} added` : "List updated";
+        return { lines, message };
+      }),
+
+    /** A removal never joins the steps before it, so that Undo brings back a quantity of 1. */
+    stepCheck(itemId: string, step: 1 | -1, inRun = false) {
+      const { undo, household } = getState();
+      const removes = (household.checks.get(itemId)?.quantity ?? 0) + step <= 0;
+      const earlier = inRun ? undoableLines(undo, removes ? "removed" : "stepped") : [];
+      const extendUndo = earlier.some((line) => removes || line.itemId === itemId);
+      return engine.changeWithUndo(
+        (draft) => {
+          stepCheck(draft, itemId, step);
+          const check = draft.household.checks.get(itemId);
+          return check
+            ? `${nameOf(draft, itemId)}: ${check.quantity}`
+            : `${nameAll(draft, [...earlier, { itemId }])} removed`;
+        },
+        { extendUndo }
+      );
+    },
+
+    /** `shopId` is the shop whose lines are on show, which serves when the location finds none. */
+    tickChecks: (itemIds: readonly string[], shopId?: string) =>
+      changeAndLocate(
+        (draft) => {
+          const lines = tickHere(draft, itemIds, shopId);
+          return { lines, message: `${nameAll(draft, lines)} ticked` };
+        },
+        { shopId }
+      ),
+
+    untickCheck: (itemId: string) =>
       engine.changeWithUndo((draft) => {
-        stepCheck(draft, itemId, step);
-        const check = draft.household.checks.get(itemId);
-        return `${nameOf(draft, itemId)}${check ? `: ${check.quantity}` : " removed"}`;
+        untickLines(draft, [itemId]);
+        return `${nameOf(draft, itemId)} unticked`;
+      }),
+
+    keepAsList: () =>
+      engine.changeWithUndo((draft) => {
+        untickLines(draft, draft.household.checks.keys());
+        return "Kept as a list";
       }),
 
     /** Leave `shopId` out unless the shopper has chosen. */
-    editCheck: (itemId: string, details: Partial<PurchaseDetails>) =>
+    editCheck: (itemId: string, details: LineEdit) =>
       engine.changeWithUndo((draft) => {
-        chooseDetails(draft, itemId, details);
+        editCheck(draft, itemId, details);
         return `${nameOf(draft, itemId)} updated`;
       }),
 
@@ -99,12 +166,10 @@ export function checkActions(engine: Engine, locator: Locator) {
         return `${nameOf(draft, itemId)} removed`;
       }),
 
-    setShopOnChecks: (shopId: string | undefined, rows: "all" | "blank") =>
+    setShopOnChecks: (shopId: string | undefined, rows: keyof typeof SHOP_TARGETS) =>
       engine.changeWithUndo((draft) => {
-        const checks = [...draft.household.checks.values()].filter(
-          (check) => rows === "all" || check.shopId === undefined
-        );
-        for (const { itemId } of checks) chooseDetails(draft, itemId, { shopId });
+        const checks = [...draft.household.checks.values()].filter(SHOP_TARGETS[rows]);
+        for (const { itemId } of checks) editCheck(draft, itemId, { shopId });
         const name = draft.household.shops.get(shopId ?? "")?.name ?? "No shop";
         return `${name} set on ${counted(checks.length, "row")}`;
       }),
@@ -112,16 +177,25 @@ export function checkActions(engine: Engine, locator: Locator) {
     orderChecks: (checkOrder: CheckOrder) =>
       engine.changeUnannounced((draft) => draft.configure({ checkOrder })),
 
+    orderCategories: (categoryOrder: string[]) =>
+      engine.changeUnannounced((draft) =>
+        draft.configure({ categoryOrder, checkOrder: "category" })
+      ),
+
+    setAlwaysList: (alwaysList: boolean) =>
+      engine.changeUnannounced((draft) => draft.configure({ alwaysList })),
+
     markFlickLearned: () =>
       engine.changeUnannounced((draft) => {
         if (!draft.household.settings.flickLearned) draft.configure({ flickLearned: true });
       }),
 
-    confirmChecks: () =>
+    confirmChecks: () => engine.changeWithUndo(confirmTicked),
+
+    tickAllAndConfirm: () =>
       engine.changeWithUndo((draft) => {
-        const count = draft.household.checks.size;
-        confirmAll(draft);
-        return `${counted(count, "check")} confirmed`;
+        tickHere(draft, draft.household.checks.keys());
+        return confirmTicked(draft);
       }),
   };
 }

@@ -8,9 +8,11 @@ import { usePaging } from "./usePaging";
 interface Props extends SectionBarProps {
   ids: readonly string[];
   empty: ReactNode;
+  /** A `SectionNote`, shown under the rows when Home has left room for one. */
+  note?: ReactNode;
 }
 
-export function Section({ ids, empty, ...props }: Props) {
+export function Section({ ids, empty, note, ...props }: Props) {
   const { kind, rows, fills, metrics } = props;
   const paging = usePaging(ids, rows, kind.fedBy !== undefined);
   const bar = (
@@ -28,6 +30,7 @@ export function Section({ ids, empty, ...props }: Props) {
       {bar}
       {ids.length === 0 && <View style={styles.empty}>{empty}</View>}
       <Pages {...props} ids={ids} paging={paging} />
+      {note}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { ShopperState } from "@/store/state";
 import type { Metrics, SectionName } from "./layout";
 
 export interface RowProps {
@@ -15,8 +16,10 @@ export interface RowKind {
   /** The section whose flicked rows land in this one, and are brought into view. */
   fedBy?: SectionName;
   canGoUp: boolean;
-  /** A flicked row always leaves, so it does not spring back. */
-  leaves: boolean;
-  flick: (itemId: string, step: 1 | -1) => void;
+  leaves?: boolean;
+  /** Whether a row belongs here now. One that is about to come, or has just gone, is unseen. */
+  holds?: (state: ShopperState, itemId: string) => boolean;
+  /** `inRun` is true when the flick follows closely on another. */
+  flick: (itemId: string, step: 1 | -1, inRun?: boolean) => void;
   open: (itemId: string) => void;
 }

@@ -34,7 +34,7 @@ export interface Pull {
  * and it counts only if it ends along that axis too, so it can never do both.
  */
 export function useSectionGesture(
-  { name, canGoUp, leaves, flick, open }: RowKind,
+  { name, canGoUp, flick, open }: RowKind,
   inView: Board,
   showPage: (page: number) => void
 ) {
@@ -121,7 +121,7 @@ export function useSectionGesture(
         } else if (owner.get() === "row") {
           if (finished && upright) step = flickStep(dy, event.velocityY, canGoUp);
           if (step !== 0) noteFlick(name, id, rowTop, board.get().pitch);
-          if (step === 0 || !leaves) {
+          if (step === 0 || canGoUp) {
             // Half of the way back at once, so that a rapid next flick finds the row in its place.
             offset.set(offset.get() / 2);
             offset.set(withTiming(0, RETURN));
@@ -145,7 +145,6 @@ export function useSectionGesture(
   }, [
     name,
     canGoUp,
-    leaves,
     flick,
     open,
     board,

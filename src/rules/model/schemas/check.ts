@@ -10,5 +10,9 @@ export const CHECK = recordOf({
   status: oneOf("open", "confirmed"),
   /** Unticked: only on a list, and never booked by itself. */
   planned: z.optional(flag),
+  /** Unticked since before the last booking, and so no sign that a list is being made. */
+  leftOver: z.optional(flag),
+  /** The shopper chose the shop, or "No shop", so the location has no say. */
+  shopChosen: z.optional(flag),
   note: z.optional(FIELD.lineNote),
 });

@@ -1,0 +1,54 @@
+import { createItem, deleteItem, STARTER_DETAILS } from "../items";
+import type { Draft } from "../model/draft";
+import { nameKey } from "../text/names";
+
+/** An item, or a valid name that may be new. `unitLabel` serves only a new one. */
+export type ItemOrName = { itemId: string } | { name: string; unitLabel?: string };
+
+/** Finds the item that each line means. A name that no item has becomes a one-off. */
+export function withItemIds<Line extends ItemOrName>(
+  draft: Draft,
+  lines: readonly Line[]
+): (Line & { itemId: string })[] {
+  let known: Map<string, string> | undefined;
+  function idOf(line: ItemOrName): string {
+    if ("itemId" in line) return line.itemId;
+    known ??= new Map([...draft.household.items.values()].map((it) => [nameKey(it.name), it.id]));
+    const { name, unitLabel = "" } = line;
+    const oneOff = {
+      ...STARTER_DETAILS,
+      name: name.trim(),
+      unitLabel,
+      active: false,
+      oneOff: true,
+    };
+    const id = known.get(nameKey(name)) ?? createItem(draft, oneOff, 0).id;
+    known.set(nameKey(name), id);
+    return id;
+  }
+  return lines.map((line) => ({ ...line, itemId: idOf(line) }));
+}
+
+/**
+ * Deletes each one-off that this draft has left with no line and no purchase. It goes by the edits,
+ * so that a flick or a booking never waits for history.
+ */
+export function dropUnusedOneOffs(draft: Draft): void {
+  const { items, checks } = draft.household;
+  const inDoubt = new Set<string>();
+  const itemOfPurchase = new Map<string, string>();
+  for (const edit of draft.edits) {
+    if (edit.collection !== "checks" && edit.collection !== "purchases") continue;
+    const record = edit.after ?? edit.before;
+    if (!record || !items.get(record.itemId)?.oneOff || checks.has(record.itemId)) continue;
+    inDoubt.add(record.itemId);
+    if (edit.collection === "checks") continue;
+    if (edit.after) itemOfPurchase.set(record.id, record.itemId);
+    else itemOfPurchase.delete(record.id);
+  }
+  for (const itemId of itemOfPurchase.values()) inDoubt.delete(itemId);
+  for (const itemId of inDoubt) {
+    const unused = !items.get(itemId)?.active && draft.recordsOf("purchases", itemId).length === 0;
+    if (unused) deleteItem(draft, itemId);
+  }
+}
