@@ -4,6 +4,7 @@ import type { ImageFiles } from "@/services/imageFiles";
 import type { Locator } from "@/services/location";
 import type { KeyValueStore, WriteLock } from "@/services/storage/keyValue";
 import { createRepository } from "@/services/storage/repository";
+import type { Room } from "@/services/storage/room";
 import { catalogueActions } from "./actions/catalogue";
 import { checkActions } from "./actions/checks";
 import { historyActions } from "./actions/history";
@@ -17,6 +18,7 @@ import { createEngine, type EngineServices } from "./engine";
 interface ShopperServices extends Omit<EngineServices, "repository" | "blank"> {
   keyValues: KeyValueStore;
   lock: WriteLock;
+  room?: Room;
   images: ImageFiles;
   locator: Locator;
   localCurrency: () => string;
@@ -26,7 +28,7 @@ interface ShopperServices extends Omit<EngineServices, "repository" | "blank"> {
 export function createShopper(given: ShopperServices) {
   const defaults = () => defaultSettings(dayOf(given.now()), given.localCurrency());
   const blank = () => emptySnapshot(defaults());
-  const repository = createRepository(given.keyValues, given.lock, blank);
+  const repository = createRepository(given.keyValues, given.lock, blank, given.room);
   const services = { ...given, repository, blank };
   const engine = createEngine(services);
   const actions = {

@@ -1,5 +1,8 @@
-import type { Day, Household } from "@/rules/model";
-import type { Ledgers } from "@/rules/model/ledgers";
+import type { Day, Household, Snapshot } from "@/rules/model";
+import { todayBy } from "@/rules/model/calendar";
+import type { Edit } from "@/rules/model/draft";
+import { toSnapshot } from "@/rules/model/household";
+import { applyToLedgers, LEDGERS, type Ledgers } from "@/rules/model/ledgers";
 import type { Change } from "@/rules/model/undo";
 import type { HistoryIndex } from "./historyIndex";
 
@@ -35,4 +38,31 @@ export interface ShopperState {
   /** The last change, for as long as nothing has come after it. */
   undo?: Undo;
   notice?: Notice;
+}
+
+/** What the app does by itself never clears an error that the shopper has yet to dismiss. */
+export const standingError = ({ notice }: ShopperState) => (notice?.isError ? notice : undefined);
+
+/** Puts the edits in the ledgers, and returns the state that shows the household they led to. */
+export function showing(
+  { ledgers, history, clockDay }: ShopperState,
+  household: Household,
+  edits: readonly Edit[]
+) {
+  const historyChanged = applyToLedgers(ledgers, edits).includes("purchases");
+  return {
+    household,
+    today: todayBy(household.settings, clockDay),
+    history: historyChanged ? { ...history } : history,
+  };
+}
+
+/** All the data, with the ledgers oldest first. None until they have loaded. */
+export function snapshotOf({ household, ledgers }: ShopperState): Snapshot | undefined {
+  if (LEDGERS.some((ledger) => !ledgers[ledger].complete)) return undefined;
+  return toSnapshot(household, {
+    events: ledgers.events.entries.slice().reverse(),
+    purchases: ledgers.purchases.entries.slice().reverse(),
+    confirmedChecks: ledgers.confirmedChecks.entries.slice().reverse(),
+  });
 }

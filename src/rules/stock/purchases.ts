@@ -3,6 +3,8 @@ import { differences, type Draft } from "../model/draft";
 import { groupedBy } from "../groups";
 import { earlierDay } from "../text/days";
 import { lineCents } from "../text/money";
+import { nameKey } from "../text/names";
+import { describeAmount } from "../text/wording";
 import { dailyRate } from "./estimate";
 import { daysAwayOf } from "./journal/daysAway";
 import { folded } from "./journal/fold";
@@ -103,6 +105,17 @@ export const movedTo = (
   boughtOn: undefined,
   rate: rateInForce(journal, item, { date, sequence: event.sequence }),
 });
+
+/** An entry keeps the unit that it was bought in. Naming a unit for the first time changes none. */
+export function keepUnitOnEntries(draft: Draft, item: Item, newUnit: string): void {
+  for (const before of draft.recordsOf("purchases", item.id)) {
+    const boughtIn = before.unitLabel ?? item.unitLabel;
+    const same = describeAmount(1, nameKey(boughtIn)) === describeAmount(1, nameKey(newUnit));
+    const unitLabel = same || !boughtIn ? undefined : boughtIn;
+    if (unitLabel !== before.unitLabel)
+      draft.log({ collection: "purchases", before, after: { ...before, unitLabel } });
+  }
+}
 
 /** Never touches stock. A confirmed check goes with its entry. Returns those that were there. */
 export function deletePurchases(draft: Draft, keys: readonly PurchaseKey[]): Purchase[] {

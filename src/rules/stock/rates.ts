@@ -4,9 +4,10 @@ import { dailyRate } from "./estimate";
 import { daysAwayOf } from "./journal/daysAway";
 import { overrides } from "./journal/replay";
 import { rewriteJournal } from "./journal/write";
+import { keepUnitOnEntries } from "./purchases";
 import { catchUpWithTrips } from "./trips";
 
-/** Keeps the stock true to an edited item. A new rate applies from the base date. */
+/** Keeps stock and history true to an edited item. A new rate applies from the base date. */
 export function followItemEdit(draft: Draft, before: Item, after: Item): void {
   const { stocks, trips } = draft.household;
   const date = stocks.get(before.id)?.baseDate;
@@ -22,6 +23,7 @@ export function followItemEdit(draft: Draft, before: Item, after: Item): void {
     }
     catchUpWithTrips(draft, after);
   }
+  if (before.unitLabel !== after.unitLabel) keepUnitOnEntries(draft, before, after.unitLabel);
   if (!before.perishable !== !after.perishable) rewriteJournal(draft, after.id);
 }
 

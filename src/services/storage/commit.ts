@@ -1,8 +1,8 @@
-import type { EditOf } from "@/rules/model/draft";
-import type { Collection, Preamble } from "@/rules/model";
+import type { Edit, EditOf } from "@/rules/model/draft";
+import type { Collection, Preamble, Records, Snapshot } from "@/rules/model";
 import { UncertainError } from "./errors";
 import { decodePage, encodeIndex, encodeRoot, FORMAT, keyOf, type Root, ROOT_KEY } from "./format";
-import type { KeyValueStore } from "./keyValue";
+import type { PageStore } from "./pageStore";
 import { COLLECTIONS, editPages, noPages, type Page, type Pages, type PageShelf } from "./pages";
 
 /** What is on the device, as this copy of the app last saw it. */
@@ -16,7 +16,18 @@ export interface Stored {
 
 export const NOTHING_STORED: Stored = { rootText: null, revision: 0, pages: noPages() };
 
-export type EditsBy = <C extends Collection>(collection: C) => readonly EditOf<C>[];
+type EditsBy = <C extends Collection>(collection: C) => readonly EditOf<C>[];
+
+export const theseEdits = (edits: readonly Edit[]) =>
+  ((name) => edits.filter((edit) => edit.collection === name)) as EditsBy;
+
+export const allOf =
+  (snapshot: Snapshot): EditsBy =>
+  <C extends Collection>(collection: C) =>
+    (snapshot[collection] as readonly Records[C][]).map((after): EditOf<C> => ({
+      collection,
+      after,
+    }));
 
 const NO_CHECK_PAGES: Pages["checks"] = [];
 
@@ -30,13 +41,13 @@ export function liveKeys({ index, pages }: Stored): Set<string> {
   return new Set([...ids, ...(index === undefined ? [] : [index])].map(keyOf));
 }
 
-export const readPage = async <C extends Collection>(store: KeyValueStore, page: Page<C>) =>
-  page.records ?? decodePage(page, await store.getItem(keyOf(page.id)));
+export const readPage = async <C extends Collection>(store: PageStore, page: Page<C>) =>
+  page.records ?? decodePage(page, await store.read(keyOf(page.id)));
 
 /** A write can report failure after taking effect, so the root itself decides. */
-async function isRoot(store: KeyValueStore, text: string): Promise<boolean> {
+async function isRoot(store: PageStore, text: string): Promise<boolean> {
   try {
-    return (await store.getItem(ROOT_KEY)) === text;
+    return (await store.read(ROOT_KEY)) === text;
   } catch {
     throw new UncertainError();
   }
@@ -47,7 +58,7 @@ async function isRoot(store: KeyValueStore, text: string): Promise<boolean> {
  * nothing that the old root refers to has changed; after it, `replaced` keys are free to delete.
  */
 export async function commit(
-  store: KeyValueStore,
+  store: PageStore,
   base: Stored,
   preamble: Preamble,
   editsBy: EditsBy,
@@ -57,15 +68,15 @@ export async function commit(
   const written: string[] = [];
   let made = 0;
   const freshId = () => `${revision}-${made++}`;
-  const write = (id: string, text: string) => {
+  const write = (id: string, text: string, packed = false) => {
     written.push(keyOf(id));
-    return store.setItem(keyOf(id), text);
+    return store.write(keyOf(id), text, packed);
   };
   const shelf: PageShelf = {
     read: (page) => readPage(store, page),
-    async add(text, count) {
+    async add(text, count, packed) {
       const id = freshId();
-      await write(id, text);
+      await write(id, text, packed);
       await onWritten?.(count);
       return id;
     },
@@ -104,10 +115,10 @@ export async function commit(
     const { settings, lastSequence } = preamble;
     const root: Root = { format: FORMAT, revision, settings, lastSequence, index, checks };
     rootText = encodeRoot(root);
-    await store.setItem(ROOT_KEY, rootText);
+    await store.write(ROOT_KEY, rootText);
   } catch (error) {
     if (rootText === undefined || !(await isRoot(store, rootText))) {
-      await discard(store, written);
+      await store.discard(written);
       throw error;
     }
   }
@@ -118,7 +129,19 @@ export async function commit(
   return { stored, replaced: [...liveKeys(base)].filter((key) => !live.has(key)) };
 }
 
-/** Unused keys harm nothing, and the next sweep tries again, so failure here is not an error. */
-export async function discard(store: KeyValueStore, keys: readonly string[]): Promise<void> {
-  if (keys.length > 0) await store.multiRemove(keys).catch(() => undefined);
+/** Writes the pages of a commit and removes them again. Says whether all could be written. */
+export async function rehearse(
+  store: PageStore,
+  base: Stored,
+  preamble: Preamble,
+  editsBy: EditsBy,
+  onWritten: () => Promise<void>
+): Promise<boolean> {
+  let reachedRoot = false;
+  const write: PageStore["write"] = (key, ...rest) => {
+    reachedRoot = key === ROOT_KEY;
+    return reachedRoot ? Promise.reject(new Error("Only a rehearsal.")) : store.write(key, ...rest);
+  };
+  await commit({ ...store, write }, base, preamble, editsBy, onWritten).catch(() => undefined);
+  return reachedRoot;
 }

@@ -16,3 +16,8 @@ export class UncertainError extends UnreadableError {
 export class OutdatedError extends Error {
   override name = "OutdatedError";
 }
+
+/** The stored data was wiped from outside, as when a browser clears a site's data. */
+export class ErasedError extends OutdatedError {
+  override name = "ErasedError";
+}

@@ -8,10 +8,15 @@ const LINGER_MS = 250;
 let lease: Promise<() => void> | undefined;
 let linger: ReturnType<typeof setTimeout> | undefined;
 
-const acquire = () =>
-  new Promise<() => void>((granted, refused) => {
-    navigator.locks.request(ROOT_KEY, () => new Promise<void>(granted)).catch(refused);
-  });
+function acquire(): Promise<() => void> {
+  const waiting = new AbortController();
+  return new Promise<() => void>((granted, refused) => {
+    const { signal } = waiting;
+    // A page that is closing would never get its turn, so it saves on the check of the root alone.
+    addEventListener("pagehide", () => granted(() => undefined), { signal });
+    navigator.locks.request(ROOT_KEY, { signal }, () => new Promise<void>(granted)).catch(refused);
+  }).finally(() => waiting.abort());
+}
 
 export const writeLock: WriteLock = async (work) => {
   // A page served over plain HTTP has no locks. The check of the root before each save remains.

@@ -3,8 +3,10 @@ import { RESIDENT_KEY } from "@/rules/model/household";
 import type { Collection, Ledger, Records } from "@/rules/model";
 import { LEDGER_DATE } from "@/rules/model/ledgers";
 
-const MAX_PAGE_RECORDS = 500;
+const MAX_PAGE_RECORDS = 250;
 const MAX_PAGE_CHARACTERS = 300_000;
+/** How many of its last pages a collection keeps unpacked, so that Home and a confirm are quick. */
+const PLAIN_PAGES = { ledger: 1, resident: 4 };
 /** Enough for any safe integer, so that keys sort as their numbers do. */
 const SEQUENCE_DIGITS = 16;
 
@@ -40,7 +42,7 @@ export const noPages = (): Pages =>
 export interface PageShelf {
   read<C extends Collection>(page: Page<C>): Promise<readonly Records[C][]>;
   /** Takes the JSON of a new page, and gives it an id. */
-  add(text: string, count: number): Promise<string>;
+  add(text: string, count: number, packed: boolean): Promise<string>;
 }
 
 function pageFor(pages: readonly Page[], key: string): number {
@@ -58,16 +60,18 @@ async function cut<C extends Collection>(
   collection: C,
   records: readonly Records[C][],
   size: number,
+  plainPages: number,
   shelf: PageShelf
 ): Promise<Page<C>[]> {
   const pages: Page<C>[] = [];
   for (let start = 0; start < records.length; start += size) {
     const run = records.slice(start, start + size);
     const text = JSON.stringify(run);
+    const packed = start + plainPages * size < records.length;
     if (text.length > MAX_PAGE_CHARACTERS && run.length > 1) {
-      pages.push(...(await cut(collection, run, Math.ceil(run.length / 2), shelf)));
+      pages.push(...(await cut(collection, run, Math.ceil(run.length / 2), packed ? 0 : 1, shelf)));
     } else if (run[0]) {
-      const id = await shelf.add(text, run.length);
+      const id = await shelf.add(text, run.length, packed);
       pages.push({ id, first: SORT_KEY[collection](run[0]), count: run.length, records: run });
     }
   }
@@ -104,7 +108,9 @@ export async function editPages<C extends Collection>(
     // The last page fills up, as ledgers grow at the end. Others split evenly, leaving room.
     const evenSize = Math.ceil(records.length / Math.ceil(records.length / MAX_PAGE_RECORDS));
     const size = at >= pages.length - 1 ? MAX_PAGE_RECORDS : evenSize;
-    const made = await cut(collection, records, size, shelf);
+    const plainPages = PLAIN_PAGES[collection in LEDGER_DATE ? "ledger" : "resident"];
+    const pagesAfter = Math.max(0, result.length - 1 - at);
+    const made = await cut(collection, records, size, plainPages - pagesAfter, shelf);
     result = result.slice(0, at).concat(made, result.slice(at + 1));
   }
   return result;

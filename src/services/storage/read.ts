@@ -3,17 +3,17 @@ import type { DataOfAnyFormat } from "@/rules/migrate/migrate";
 import type { Collection, Records } from "@/rules/model";
 import { readPage } from "./commit";
 import { decodeIndex, FORMAT, keyOf, type Root } from "./format";
-import type { KeyValueStore } from "./keyValue";
+import type { PageStore } from "./pageStore";
 import { COLLECTIONS, noPages, type Page, type Pages } from "./pages";
 
 const FIRST_COLLECTIONS = COLLECTIONS.filter((name) => name !== "events" && name !== "trips");
 
-export async function readIndex(store: KeyValueStore, root: Root): Promise<Pages> {
+export async function readIndex(store: PageStore, root: Root): Promise<Pages> {
   const collections = root.format === FORMAT ? COLLECTIONS : FIRST_COLLECTIONS;
   const pages =
     root.index === undefined
       ? noPages()
-      : decodeIndex(await store.getItem(keyOf(root.index)), collections);
+      : decodeIndex(await store.read(keyOf(root.index)), collections);
   if (root.checks.length > 0) {
     pages.checks = [{ id: "root", first: "", count: root.checks.length, records: root.checks }];
   }
@@ -21,13 +21,13 @@ export async function readIndex(store: KeyValueStore, root: Root): Promise<Pages
 }
 
 /** Reads a whole collection, and leaves its pages holding their records. */
-async function hold<C extends Collection>(store: KeyValueStore, pages: Pages, name: C) {
+async function hold<C extends Collection>(store: PageStore, pages: Pages, name: C) {
   const list: readonly Page<C>[] = pages[name];
   const runs = list.map(async (page) => (page.records = await readPage(store, page)));
   return (await Promise.all(runs)).flat() as Records[C][];
 }
 
-export async function readResidents(store: KeyValueStore, root: Root, pages: Pages) {
+export async function readResidents(store: PageStore, root: Root, pages: Pages) {
   const [items, stocks, shops, checks, receipt, trips] = await Promise.all([
     hold(store, pages, "items"),
     hold(store, pages, "stocks"),
@@ -41,7 +41,7 @@ export async function readResidents(store: KeyValueStore, root: Root, pages: Pag
 }
 
 export async function readFirstFormat(
-  store: KeyValueStore,
+  store: PageStore,
   root: Root,
   pages: Pages
 ): Promise<DataOfAnyFormat> {

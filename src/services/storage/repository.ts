@@ -1,23 +1,26 @@
 import { type DataOfAnyFormat, migrate } from "@/rules/migrate/migrate";
-import type { Edit, EditOf } from "@/rules/model/draft";
+import type { Edit } from "@/rules/model/draft";
 import { toHousehold } from "@/rules/model/household";
-import type { Collection, Household, Ledger, Preamble, Records, Snapshot } from "@/rules/model";
+import type { Household, Ledger, Preamble, Records, Snapshot } from "@/rules/model";
 import { finish } from "@/rules/work";
 import { createTurns } from "../turns";
 import {
+  allOf,
   commit,
-  discard,
-  type EditsBy,
   liveKeys,
   NOTHING_STORED,
   readPage,
+  rehearse,
   type Stored,
+  theseEdits,
 } from "./commit";
-import { OutdatedError, UnreadableError } from "./errors";
-import { decodeRoot, FORMAT, KEY_PREFIX, revisionOf, ROOT_KEY } from "./format";
+import { ErasedError, OutdatedError, UnreadableError } from "./errors";
+import { decodeRoot, FORMAT, ROOT_KEY } from "./format";
 import type { KeyValueStore, WriteLock } from "./keyValue";
 import { COLLECTIONS, type Page } from "./pages";
+import { pageStoreOver } from "./pageStore";
 import { readFirstFormat, readIndex, readResidents } from "./read";
+import { room as platformRoom } from "./room";
 
 type OnProgress = (fraction: number) => Promise<void>;
 type PageReader<L extends Ledger> = (records: readonly Records[L][]) => Promise<void> | void;
@@ -32,16 +35,34 @@ export interface Repository {
   save(snapshot: Snapshot, onProgress?: OnProgress): Promise<void>;
   /** Applies the edits wholly or not at all. */
   transaction(preamble: Preamble, edits: readonly Edit[]): Promise<void>;
+  /** Whether a transaction would fit. `pause` is awaited between its pages. */
+  hasRoomFor(
+    preamble: Preamble,
+    edits: readonly Edit[],
+    pause: () => Promise<void>
+  ): Promise<boolean>;
+  /** Whether another copy of the app has saved since this one loaded. */
+  changedElsewhere(): Promise<boolean>;
   /** Every stored value as it is, for rescue by hand. */
   dump(): Promise<Record<string, string | null>>;
 }
 
+const NOT_UPGRADED = "It could not be updated for this version of the app. Storage may be full.";
+
+const removesRecords = (edits: readonly Edit[]) =>
+  edits.some(
+    ({ collection, after }) => !after && ["purchases", "items", "shops"].includes(collection)
+  );
+
 /** `blank` gives the data of a new install. */
 export function createRepository(
-  store: KeyValueStore,
+  keyValues: KeyValueStore,
   lock: WriteLock,
-  blank: () => Snapshot
+  blank: () => Snapshot,
+  room = platformRoom
 ): Repository {
+  const store = pageStoreOver(keyValues, room);
+  const { ownKeys, highestRevision } = store;
   /** Nothing until a load succeeds, which keeps transactions away from unreadable data. */
   let stored: Stored | undefined;
   /** False whenever a save that was cut short may have left pages behind. */
@@ -50,28 +71,30 @@ export function createRepository(
   let keptForReaders: string[] = [];
   const { inTurn } = createTurns();
 
-  const ownKeys = async () =>
-    (await store.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-
   async function release(keys: readonly string[]) {
     keptForReaders = keptForReaders.concat(keys);
-    if (ledgerReaders === 0) await discard(store, keptForReaders.splice(0));
+    if (ledgerReaders === 0) await store.discard(keptForReaders.splice(0));
+  }
+
+  async function expectRoot(expected: string | null | undefined): Promise<void> {
+    const found = await store.read(ROOT_KEY);
+    if (found !== expected) throw found === null ? new ErasedError() : new OutdatedError();
   }
 
   async function current(): Promise<Stored> {
     if (!stored) throw new UnreadableError("It has not been read.");
-    if ((await store.getItem(ROOT_KEY)) !== stored.rootText) throw new OutdatedError();
+    await expectRoot(stored.rootText);
     return stored;
   }
 
   /** A page can vanish because another copy of the app replaced it, which is not damage. */
   async function explain(error: unknown, rootText: string | null | undefined): Promise<never> {
-    if ((await store.getItem(ROOT_KEY)) !== rootText) throw new OutdatedError();
+    await expectRoot(rootText);
     throw error;
   }
 
   async function readHousehold(): Promise<Household> {
-    const rootText = await store.getItem(ROOT_KEY);
+    const rootText = await store.read(ROOT_KEY);
     if (rootText === null && (await ownKeys()).length === 0) {
       stored = NOTHING_STORED;
       return toHousehold(blank());
@@ -93,13 +116,15 @@ export function createRepository(
   /** One commit like any other, so the earlier format stands until the new one is whole. */
   async function upgrade(old: Stored, data: DataOfAnyFormat): Promise<Household> {
     const snapshot = finish(migrate(data));
+    async function rewrite() {
+      // The earlier format packed nothing, and may have left no room for a second copy.
+      for (const key of room.tight ? liveKeys(old) : [])
+        await store.write(key, (await store.read(key)) ?? "", true);
+      await replace(old, snapshot);
+    }
     await lock(async () => {
-      if ((await store.getItem(ROOT_KEY)) !== old.rootText) throw new OutdatedError();
-      await replace(old, snapshot).catch(() => {
-        throw new UnreadableError(
-          "It could not be updated for this version of the app. Storage may be full."
-        );
-      });
+      await expectRoot(old.rootText);
+      await rewrite().catch(() => Promise.reject(new UnreadableError(NOT_UPGRADED)));
     });
     return toHousehold(snapshot);
   }
@@ -116,38 +141,37 @@ export function createRepository(
     return (await ownKeys()).filter((key) => !used.has(key));
   }
 
-  /** The keys themselves say which ids are taken, as the root knows nothing of leftovers. */
-  const highestRevision = async (atLeast: number) =>
-    (await ownKeys()).reduce((highest, key) => Math.max(highest, revisionOf(key)), atLeast);
-
   /** Frees the room that leftovers take, and moves the revision past any that would not go. */
   async function sweep(base: Stored): Promise<Stored> {
-    await discard(store, await unusedKeys(base));
+    await store.discard(await unusedKeys(base));
     return { ...base, revision: await highestRevision(base.revision) };
   }
 
   /** Without `old`, a readable and up-to-date root, there is no telling which pages are leftovers. */
   async function replace(old: Stored | undefined, snapshot: Snapshot, onProgress?: OnProgress) {
-    if (old) await discard(store, await unusedKeys(old));
+    if (old) await store.discard(await unusedKeys(old));
     swept = false;
     const revision = await highestRevision((old ?? stored)?.revision ?? 0);
     const total = COLLECTIONS.reduce((sum, name) => sum + snapshot[name].length, 0);
     let written = 0;
-    const editsBy = <C extends Collection>(collection: C) =>
-      (snapshot[collection] as readonly Records[C][]).map((after): EditOf<C> => ({
-        collection,
-        after,
-      }));
-    const done = await commit(
-      store,
-      { ...NOTHING_STORED, revision },
-      snapshot,
-      editsBy,
-      async (count) => onProgress?.((written += count) / total)
+    const onWritten = async (count: number) => onProgress?.((written += count) / total);
+    const done = await room.share(keyValues, true, () =>
+      commit(store, { ...NOTHING_STORED, revision }, snapshot, allOf(snapshot), onWritten)
     );
     stored = done.stored;
     await release(await unusedKeys(stored).catch(() => []));
   }
+
+  /** Runs `work` on the data as it is stored now, cleared of leftovers. */
+  const writing = <T>(work: (base: Stored) => Promise<T>) =>
+    inTurn(() =>
+      lock(async () => {
+        const found = await rooted(await current());
+        const base = swept ? found : await sweep(found);
+        swept = false;
+        return work(base);
+      })
+    );
 
   return {
     load: () =>
@@ -178,17 +202,21 @@ export function createRepository(
     },
 
     transaction: (preamble, edits) =>
-      inTurn(() =>
-        lock(async () => {
-          const found = await rooted(await current());
-          const base = swept ? found : await sweep(found);
-          swept = false;
-          const editsBy = ((name) => edits.filter((edit) => edit.collection === name)) as EditsBy;
-          const done = await commit(store, base, preamble, editsBy);
-          stored = done.stored;
-          swept = true;
-          await release(done.replaced);
-        })
+      writing(async (base) => {
+        const done = await room.share(keyValues, removesRecords(edits), () =>
+          commit(store, base, preamble, theseEdits(edits))
+        );
+        stored = done.stored;
+        swept = true;
+        await release(done.replaced);
+      }),
+
+    hasRoomFor: async (preamble, edits, pause) =>
+      !room.tight ||
+      writing((base) =>
+        room
+          .share(keyValues, false, () => rehearse(store, base, preamble, theseEdits(edits), pause))
+          .catch(() => false)
       ),
 
     save: (snapshot, onProgress) =>
@@ -199,10 +227,13 @@ export function createRepository(
         })
       ),
 
+    changedElsewhere: () =>
+      inTurn(async () => ![null, stored?.rootText].includes(await store.read(ROOT_KEY))),
+
     dump: () =>
       inTurn(async () => {
         const values: Record<string, string | null> = {};
-        for (const key of await ownKeys()) values[key] = await store.getItem(key).catch(() => null);
+        for (const key of await ownKeys()) values[key] = await store.read(key).catch(() => null);
         return values;
       }),
   };

@@ -9,6 +9,8 @@ export const PURCHASE = recordOf({
   quantity: FIELD.boughtQuantity,
   total: z.optional(amount.check(z.lte(Number.MAX_SAFE_INTEGER / 100, "is too large"))),
   shopName: z.optional(FIELD.name),
+  /** The unit that it was bought in, when the item has since been given another. */
+  unitLabel: z.optional(FIELD.unitLabel),
   /** The check that it confirmed. */
   checkId: z.optional(id),
 });
