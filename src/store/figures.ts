@@ -1,9 +1,10 @@
-import type { Stock } from "@/rules/model";
+import type { Item, Stock } from "@/rules/model";
 import { type PurchaseCycle, purchaseCycle } from "@/rules/stock/cycle";
 import { daysAwayOf } from "@/rules/stock/journal/daysAway";
 import { readJournal } from "@/rules/stock/tips/spans";
 import { type RateSuggestion, suggestRate } from "@/rules/stock/tips/suggestion";
 import type { Work } from "@/rules/work";
+import { linesMostOftenBought } from "./selectors";
 import type { ShopperState } from "./state";
 
 interface ItemFigures {
@@ -41,3 +42,16 @@ export function* warmFigures(getState: () => ShopperState): Work<void> {
     yield at / itemIds.length;
   }
 }
+
+/** For an untracked item, a tip is an offer to track it. */
+export interface Tip {
+  item: Item;
+  suggestion: RateSuggestion;
+}
+
+/** The tips that have been worked out so far, most often bought first. */
+export const knownTips = (state: ShopperState): Tip[] =>
+  linesMostOftenBought(state).flatMap(({ item, stock }) => {
+    const suggestion = figureCache.get(stock)?.figures.suggestion;
+    return suggestion ? { item, suggestion } : [];
+  });

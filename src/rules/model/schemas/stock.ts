@@ -16,6 +16,8 @@ export const stockFields = {
   ...recollection,
   /** The suggested rate, in units a day, that the shopper turned down. */
   dismissedRate: z.optional(amount),
+  /** When the shopper last chose not to track the item. Only later purchases offer it again. */
+  trackingDeclinedDate: z.optional(day),
 };
 
 export const STOCK = recordOf(stockFields);

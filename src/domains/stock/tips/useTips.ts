@@ -1,0 +1,25 @@
+import { useEffect, useState } from "react";
+import { engine, useShopper } from "@/store";
+import { knownTips, warmFigures } from "@/store/figures";
+import { inSlices } from "@/store/slices";
+
+const { getState } = engine.store;
+
+/** Every tip and offer. Those already worked out are there at once, and the rest follow in slices. */
+export function useTips() {
+  const household = useShopper((state) => state.household);
+  const loaded = useShopper(({ ledgers }) => ledgers.events.complete && ledgers.purchases.complete);
+  const [found, setFound] = useState(() => ({ tips: knownTips(getState()), complete: false }));
+
+  useEffect(() => {
+    let wanted = true;
+    void inSlices(warmFigures(getState)).then(
+      () => wanted && setFound({ tips: knownTips(getState()), complete: loaded })
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [household, loaded]);
+
+  return found;
+}

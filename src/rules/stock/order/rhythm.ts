@@ -1,0 +1,67 @@
+import type { Day, DayRange, Household, Settings, Stock } from "../../model";
+import { daysBetween, laterDay, shiftDay } from "../../text/days";
+import { frequencyOn, lastBoughtDay } from "../habit";
+import { daysAtHome } from "../journal/daysAway";
+
+/** How the household as a whole shops and keeps its records. */
+export interface Rhythm {
+  /** The usual number of days from one shop to the next. */
+  shopGap: number;
+  /** The latest day with a purchase or a count. Empty when there are no items. */
+  lastRecorded: Day;
+  /** Whether nothing has been recorded since then for far longer than usual. */
+  lapsed: boolean;
+  /** The days of this lapse, and of recent ones in which the app was not even opened. */
+  lapses: DayRange[];
+}
+
+const GUESSED_SHOP_GAP = 7;
+const SHOPS_READ = 8;
+const LAPSE = { days: 14, shops: 3 };
+
+export const inStartOrder = (ranges: Iterable<DayRange>): DayRange[] =>
+  [...ranges].sort((a, b) => daysBetween(b.from, a.from));
+
+/**
+ * Stocks hold only each item's latest purchase, which hides a shop where the same things were bought
+ * as at the next. The gap of the item bought most often covers that case.
+ */
+function shopGapOf(stocks: readonly Stock[], today: Day): number {
+  const days = [...new Set(stocks.flatMap((stock) => lastBoughtDay(stock) ?? []))];
+  const recent = days.sort().slice(-SHOPS_READ);
+  const gaps = recent.slice(1).map((day, at) => daysBetween(recent[at] ?? day, day));
+  let staple = { frequency: 0, gap: Infinity };
+  for (const stock of stocks) {
+    const [frequency, gap] = [frequencyOn(stock, today), stock.habit?.gap];
+    if (gap && frequency > staple.frequency) staple = { frequency, gap };
+  }
+  const gap = Math.min(gaps.sort((a, b) => a - b)[gaps.length >> 1] ?? Infinity, staple.gap);
+  return gap === Infinity ? GUESSED_SHOP_GAP : gap;
+}
+
+/** `unseen` are the gaps between the days on which the app was opened. */
+export function rhythmOf(
+  stocks: Household["stocks"],
+  trips: Household["trips"],
+  unseen: Settings["clockJumps"] = [],
+  today: Day
+): Rhythm {
+  const shopGap = shopGapOf([...stocks.values()], today);
+  const reopened = new Set(unseen.map((gap) => gap.to));
+  let lastRecorded = "";
+  for (const stock of stocks.values()) {
+    const stated = laterDay(lastBoughtDay(stock) ?? "", stock.lastCountDate ?? "");
+    // A late rollover dates a stock by the day on which the app was opened again.
+    const based = stated && reopened.has(stock.baseDate) ? "" : stock.baseDate;
+    lastRecorded = laterDay(lastRecorded, laterDay(stated, based));
+  }
+
+  const away = inStartOrder(trips.values());
+  const isLapse = ({ from, to }: DayRange) =>
+    daysAtHome(from, to, away) > Math.max(LAPSE.days, LAPSE.shops * shopGap);
+  const silence = { from: lastRecorded || today, to: today };
+  const lapses = [...unseen, silence]
+    .filter(isLapse)
+    .map(({ from, to }) => ({ from: shiftDay(from, 1), to }));
+  return { shopGap, lastRecorded, lapsed: isLapse(silence), lapses: inStartOrder(lapses) };
+}
