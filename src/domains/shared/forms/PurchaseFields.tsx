@@ -55,7 +55,7 @@ export function PurchaseFields({ item, form, shop, inStock = 0 }: Props) {
           </Label>
         )}
       </Row>
-      <PurchaseHints itemId={item.id} form={form} />
+      <PurchaseHints item={item} form={form} />
       <ShopPicker choice={shop} />
     </>
   );

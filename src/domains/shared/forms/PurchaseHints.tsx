@@ -1,37 +1,33 @@
+import { useMemo } from "react";
 import { Chip } from "@/components/controls/Chip";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
-import { cheapestRecent, lastPriced, usualQuantity } from "@/rules/history/prices";
+import {
+  cheapestShop,
+  describeCheapestShop,
+  lastPriced,
+  usualQuantity,
+} from "@/rules/history/prices";
+import type { Item } from "@/rules/model";
+import { describeLastPaid } from "@/rules/purchases/lastPaid";
 import { formatPrice } from "@/rules/text/money";
-import { dotted, shortDay } from "@/rules/text/wording";
-import { useCurrency, usePurchasesOf, useToday } from "@/store";
+import { useCurrency, usePurchasesOf, useShopper, useToday } from "@/store";
 import { asTyped } from "./formValues";
 import { fillPrice, type PurchaseForm } from "./purchaseForm";
 import { fill } from "./StepperEntry";
 
 /** What was bought and paid before, one tap away. Nothing is filled in unless it is tapped. */
-export function PurchaseHints({ itemId, form }: { itemId: string; form: PurchaseForm }) {
+export function PurchaseHints({ item, form }: { item: Item; form: PurchaseForm }) {
   const today = useToday();
   const currency = useCurrency();
-  const purchases = usePurchasesOf(itemId);
-  const usual = usualQuantity(purchases);
+  const purchases = usePurchasesOf(item.id);
+  const shops = useShopper((state) => state.household.shops);
+  const cheapest = useMemo(() => cheapestShop(purchases, item, shops), [purchases, item, shops]);
+  const usual = usualQuantity(purchases, item);
   if (usual === undefined) return null;
 
-  const last = lastPriced(purchases);
-  const quotes = Object.entries({
-    "Last paid": last,
-    "Cheapest lately": cheapestRecent(purchases, today),
-  }).flatMap(([name, paid]) =>
-    paid
-      ? dotted(
-          `${name}: ${formatPrice(paid.unitPrice, currency)}`,
-          paid.shopName,
-          shortDay(paid.date, today)
-        )
-      : []
-  );
+  const last = lastPriced(purchases, item);
   const fillUsual = () => fill(form, "quantity", asTyped(usual));
-
   return (
     <>
       <Row wrap>
@@ -54,7 +50,8 @@ export function PurchaseHints({ itemId, form }: { itemId: string; form: Purchase
       </Row>
       {last && (
         <Label type="meta" color="secondary">
-          {quotes.join("\n")}
+          {describeLastPaid(last, currency, today)}
+          {cheapest && `\n${describeCheapestShop(cheapest, currency, today)}`}
         </Label>
       )}
     </>
