@@ -1,5 +1,6 @@
 import { daysBetween, formatDay } from "./days";
 import { dailyRate, HORIZON_DAYS, type Outlook, withoutFloatError } from "../stock/estimate";
+import { readable, sayingOf } from "../starter/pace";
 import type { Consumption, Day, DayRange } from "../model";
 
 type Rated = Consumption & { unitLabel: string };
@@ -39,7 +40,8 @@ export const roundTo = (value: number, decimals: number): number =>
 /** An estimate, always to one decimal place. */
 export const oneDecimal = (value: number): string => roundTo(value, 1).toFixed(1);
 
-function unitFor(quantity: number, unitLabel: string): string {
+/** "bottles" for 4, "bottle" for 1 */
+export function unitFor(quantity: number, unitLabel: string): string {
   const noun = nounOf(unitLabel);
   return (noun && quantity > 1 ? PLURALS.get(noun) : noun) ?? unitLabel;
 }
@@ -66,11 +68,27 @@ function perUnit(unitLabel: string): string {
   return noun ? `${noun.startsWith("e") ? "an" : "a"} ${noun}` : `per ${unitLabel}`;
 }
 
-/** "10 days a bag", "2 uses a day" */
-export function describeRate({ consumptionMode, consumptionValue, unitLabel }: Rated): string {
-  return consumptionMode === "daysPerUnit"
-    ? `${counted(consumptionValue, "day")} ${perUnit(unitLabel)}`
-    : `${counted(consumptionValue, "use")} a day`;
+/** "12 eggs a week", "1 bag in 2 weeks" */
+export function describePace(item: Rated): string {
+  const days = 1 / dailyRate(item);
+  const use = sayingOf("weUse", days);
+  const lasts = sayingOf("oneLasts", days);
+  const neaterAsUse = Number.isInteger(lasts.amount)
+    ? use.amount === 1
+    : Number.isInteger(use.amount) || days < 1;
+  return neaterAsUse
+    ? `${describeAmount(use.amount, item.unitLabel)} a ${use.period}`
+    : `${describeAmount(1, item.unitLabel)} in ${counted(lasts.amount, lasts.period)}`;
+}
+
+/** "10 days a bag", "2 uses a day", and "12 eggs a week" rather than 0.5833… days an egg */
+export function describeRate(item: Rated): string {
+  const { consumptionMode, consumptionValue, unitLabel } = item;
+  const shown = readable(consumptionValue);
+  if (consumptionMode === "usesPerDay") return `${counted(shown, "use")} a day`;
+  const said =
+    shown !== consumptionValue && Number.isInteger(sayingOf("weUse", consumptionValue).amount);
+  return said ? describePace(item) : `${counted(shown, "day")} ${perUnit(unitLabel)}`;
 }
 
 /** "1 bottle lasts 30 days" */
