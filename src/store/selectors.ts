@@ -6,7 +6,7 @@ import {
   type StockLine,
   stockLines,
 } from "@/rules/stock/overview";
-import { inLowOrder, type LowLine } from "@/rules/stock/order/lowOrder";
+import { inLowOrder, isNotBoughtLately, type LowLine } from "@/rules/stock/order/lowOrder";
 import { rhythmOf } from "@/rules/stock/order/rhythm";
 import { mostOftenBoughtFirst, usuallyBought } from "@/rules/stock/order/usual";
 import { receiptOf } from "@/rules/checks/receipt";
@@ -36,6 +36,9 @@ const usual = rememberLast(usuallyBought);
 const keptItems = rememberLast((items: readonly Item[]) => items.filter((item) => !item.oneOff));
 const keptLines = rememberLast((all: readonly StockLine[]) =>
   all.filter(({ item }) => !item.oneOff)
+);
+const notBoughtLately = rememberLast(
+  (all: readonly LowLine[]) => new Set(all.filter(isNotBoughtLately).map(({ item }) => item.id))
 );
 const receipt = rememberLast(receiptOf);
 
@@ -84,6 +87,8 @@ export const allLowLines = (state: Shown) =>
     state.household.trips,
     state.today
   );
+
+export const notBoughtLatelyIds = (state: Shown) => notBoughtLately(allLowLines(state));
 
 /** Home's low list. It stays the same array while only the checks' details change. */
 export const lowLinesToCheck = (state: Shown) =>

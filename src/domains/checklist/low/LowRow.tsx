@@ -3,8 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import { Pill } from "@/components/Pill";
-import { describeDaysLeft, describeEstimate } from "@/rules/text/wording";
-import { useTermDays } from "@/store";
+import { describeStanding } from "@/rules/stock/order/reason";
+import { describeDaysLeft, describeEstimate, dotted } from "@/rules/text/wording";
+import { useShopper, useTermDays, useToday } from "@/store";
+import { notBoughtLatelyIds } from "@/store/selectors";
 import { Thumb } from "../../shared/Thumb";
 import { urgencyTone } from "../../shared/UrgencyPill";
 import { useStockLine } from "../../shared/useStockLine";
@@ -14,24 +16,28 @@ import type { RowProps } from "../board/rowKind";
 export const LowRow = memo(function LowRow({ itemId, narrow, metrics }: RowProps) {
   const line = useStockLine(itemId);
   const termDays = useTermDays();
+  const today = useToday();
+  const doubted = useShopper((state) => notBoughtLatelyIds(state).has(itemId));
   if (!line) return null;
   const { name, imageUri, unitLabel } = line.item;
-  const tone = urgencyTone(line, termDays);
+  const tone = doubted ? undefined : urgencyTone(line, termDays);
   const status = describeDaysLeft(line);
   const amount = describeEstimate(line.estimate, unitLabel);
+  const reason = doubted ? "not bought lately" : describeStanding(line.stock, today);
+  const label = [name, amount, status, reason].filter(Boolean).join(", ");
 
   return (
-    <FlickRow itemId={itemId} label={`${name}, ${amount}, ${status}`} down="Add to check">
-      {(!metrics.stacked || imageUri) && <Thumb name={name} imageUri={imageUri} />}
+    <FlickRow itemId={itemId} label={label} down="Add to check">
+      {(!metrics.stacked || imageUri) && <Thumb {...line.item} />}
       <View style={styles.text}>
         <Label type="tightTitle" numberOfLines={metrics.nameLines}>
           {name}
         </Label>
         <Label type="meta" color="secondary" numberOfLines={1}>
-          {amount}
+          {dotted(amount, reason)}
         </Label>
         {metrics.stacked && (
-          <Label type="meta" color={tone}>
+          <Label type="meta" color={tone ?? "secondary"}>
             {status}
           </Label>
         )}

@@ -10,11 +10,12 @@ import { LowRow } from "./LowRow";
 import { NothingLow } from "./NothingLow";
 import type { RowKind } from "../board/rowKind";
 import { Section } from "../board/Section";
+import { SectionNote } from "../board/SectionNote";
 import type { LowList } from "./useLowList";
 
-function add(itemIds: readonly string[]) {
+function addAll(itemIds: readonly string[]) {
   haptics.flick();
-  return actions.addToCheck(itemIds);
+  return actions.listOnCheck(itemIds.map((itemId) => ({ itemId, quantity: 1 })));
 }
 
 const LOW: RowKind = {
@@ -22,17 +23,24 @@ const LOW: RowKind = {
   title: "Low stock",
   Row: LowRow,
   canGoUp: false,
-  leaves: true,
-  flick: (itemId) => void add([itemId]),
+  holds: ({ household }, itemId) => !household.checks.has(itemId),
+  flick(itemId, _step, inRun) {
+    haptics.flick();
+    void actions.addToCheck([itemId], inRun);
+  },
   open: goTo.stockSheet,
 };
+
+const TIDY_UP = { label: "Tidy up", testID: "tidy-up", onPress: goTo.tidyUp };
 
 export const LowSection = memo(function LowSection({
   list,
   ...placement
 }: Placement & { list: LowList }) {
-  const { ids, category, categories } = list;
+  const { ids, wantedIds, hasNote, category, categories } = list;
   const [filtering, setFiltering] = useState(false);
+  const where = wantedIds.length >= placement.rows ? ", on the last pages" : "";
+  const note = `${ids.length - wantedIds.length} not bought lately${where}`;
 
   return (
     <>
@@ -42,11 +50,18 @@ export const LowSection = memo(function LowSection({
         title={dotted(category ? `Low: ${category}` : LOW.title, String(ids.length))}
         onFilter={categories.length > 1 || category ? () => setFiltering(true) : undefined}
         action={
-          ids.length > 1 && (
-            <Button kind="link" label="Add all" testID="add-all" onPress={() => add(ids)} />
+          ids.length > 1 &&
+          wantedIds.length > 0 && (
+            <Button
+              kind="link"
+              label={`Add ${wantedIds.length}`}
+              testID="add-all"
+              onPress={() => addAll(wantedIds)}
+            />
           )
         }
         ids={ids}
+        note={hasNote && <SectionNote text={note} testID="low-note" action={TIDY_UP} />}
         empty={<NothingLow roomy={placement.rows > 2} />}
       />
       {filtering && (

@@ -1,20 +1,25 @@
 import { useMemo, useState } from "react";
+import { isNotBoughtLately } from "@/rules/stock/order/lowOrder";
 import { categoriesOf, inCategory } from "@/rules/stock/overview";
 import { useShopperSoon } from "@/store";
 import { lowLinesToCheck } from "@/store/selectors";
 
-/** The low items that are not on the check yet, soonest out first. */
+/** The low items that are not on the check yet. */
 export function useLowList() {
   // A flicked row hides itself at once. The rest close up after it has landed on the check.
   const lines = useShopperSoon(lowLinesToCheck);
   const [category, setCategory] = useState<string>();
   const list = useMemo(() => {
-    const items = lines.map((line) => line.item);
     const shown =
-      category === undefined ? items : items.filter((item) => inCategory(item, category));
+      category === undefined ? lines : lines.filter(({ item }) => inCategory(item, category));
+    const ids = shown.map(({ item }) => item.id);
+    const doubted = shown.findIndex(isNotBoughtLately);
     return {
-      ids: shown.map((item) => item.id),
-      categories: categoriesOf(items),
+      ids,
+      /** Without those not bought lately, which come last. */
+      wantedIds: doubted < 0 ? ids : ids.slice(0, doubted),
+      hasNote: doubted >= 0,
+      categories: categoriesOf(lines.map((line) => line.item)),
       category,
       setCategory,
     };
