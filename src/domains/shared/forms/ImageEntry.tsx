@@ -4,9 +4,9 @@ import {
   type FieldValues,
   useController,
 } from "react-hook-form";
-import { ImagePicker } from "../pickers/ImagePicker";
+import { ImagePicker, type ImagePickerProps } from "../pickers/ImagePicker";
 
-interface Props<Values extends FieldValues> {
+interface Props<Values extends FieldValues> extends Pick<ImagePickerProps, "subject" | "children"> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   subjectName?: string;
@@ -17,10 +17,12 @@ export function ImageEntry<Values extends FieldValues>({
   control,
   name,
   subjectName = "",
+  ...rest
 }: Props<Values>) {
   const { field } = useController({ control, name });
   return (
     <ImagePicker
+      {...rest}
       name={subjectName}
       uri={field.value || undefined}
       onChange={(uri) => field.onChange(uri ?? "")}

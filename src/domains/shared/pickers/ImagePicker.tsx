@@ -1,21 +1,25 @@
-import { useEffect, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { Button } from "@/components/controls/Button";
 import { Callout } from "@/components/layout/Callout";
 import { Chip } from "@/components/controls/Chip";
 import { Row } from "@/components/layout/Row";
 import { openAppSettings, pickImage, recoverPickedImage } from "@/services/imagePicker";
 import { attempt } from "../attempt";
-import { Thumb } from "../Thumb";
+import { type Pictured, Thumb } from "../Thumb";
 
 const THUMB_SIDE = 640;
 
-interface Props {
+export interface ImagePickerProps {
   name: string;
+  /** What is drawn while there is no image. */
+  subject?: Pick<Pictured, "emoji" | "category">;
   uri: string | undefined;
   onChange: (uri: string | undefined) => unknown;
   /** The longest side to shrink to, in pixels. */
   maxSide?: number;
   removeLabel?: string;
+  /** Further chips. */
+  children?: ReactNode;
 }
 
 export function ImagePicker({
@@ -24,7 +28,9 @@ export function ImagePicker({
   onChange,
   maxSide = THUMB_SIDE,
   removeLabel = "Remove image",
-}: Props) {
+  subject,
+  children,
+}: ImagePickerProps) {
   const [denied, setDenied] = useState<string>();
   // Android can close the app while the camera is open. The photo is offered when it comes back.
   const [recovered, setRecovered] = useState<string>();
@@ -43,9 +49,10 @@ export function ImagePicker({
   return (
     <>
       <Row wrap testID="field-imageUri">
-        <Thumb large name={name} imageUri={uri} />
+        <Thumb large {...subject} name={name} imageUri={uri} />
         <Chip label="Camera" icon="camera-outline" onPress={() => pick("camera")} />
         <Chip label="Gallery" icon="images-outline" onPress={() => pick("gallery")} />
+        {children}
         {recovered !== undefined && (
           <Chip label="Use last photo" onPress={() => onChange(recovered)} />
         )}
