@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { Share } from "react-native";
+import { Platform, Share } from "react-native";
 import { filePicker } from "./filePicker";
 
 export const pickFile = filePicker(({ uri }) => new File(uri));
@@ -20,12 +20,24 @@ async function writeInBatches(file: File, chunks: readonly string[]): Promise<vo
   file.write(batch, { append: true });
 }
 
-/** Resolves when the share sheet closes, whether or not the file went anywhere. */
+/** Whether a file has left the app. Android's share sheet does not say. */
+export type Delivery = "sent" | "dismissed" | "unknown";
+
+async function openShareSheet({ uri, name }: File, mimeType: string): Promise<Delivery> {
+  if (Platform.OS === "ios") {
+    // expo-sharing resolves alike for a dismissal. React Native's sheet takes a file only on iOS.
+    const { action } = await Share.share({ url: uri });
+    return action === Share.dismissedAction ? "dismissed" : "sent";
+  }
+  await shareAsync(uri, { mimeType, dialogTitle: name });
+  return "unknown";
+}
+
 export async function shareFile(
   name: string,
   mimeType: string,
   chunks: readonly string[]
-): Promise<void> {
+): Promise<Delivery> {
   // The receiving app may read the file after the sheet closes, so it stays until the next share.
   const outbox = new Directory(Paths.cache, "outbox");
   if (outbox.exists) outbox.delete();
@@ -33,7 +45,7 @@ export async function shareFile(
   const file = new File(outbox, name);
   file.create();
   await writeInBatches(file, chunks);
-  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  return openShareSheet(file, mimeType);
 }
 
 export async function shareText(text: string): Promise<"shared" | "copied"> {

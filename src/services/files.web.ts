@@ -1,4 +1,5 @@
 import { filePicker } from "./filePicker";
+import type { Delivery } from "./files";
 import { discardTempFile } from "./tempFiles";
 
 export const pickFile = filePicker(({ file }) => file);
@@ -9,11 +10,12 @@ export async function shareFile(
   name: string,
   mimeType: string,
   chunks: readonly string[]
-): Promise<void> {
+): Promise<Delivery> {
   // The browser reads the blob after the click returns, so it stays until the next download.
   if (lastDownload) discardTempFile(lastDownload);
   lastDownload = URL.createObjectURL(new Blob([...chunks], { type: mimeType }));
   Object.assign(document.createElement("a"), { href: lastDownload, download: name }).click();
+  return "sent";
 }
 
 export async function shareText(text: string): Promise<"shared" | "copied"> {

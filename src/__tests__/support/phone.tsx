@@ -32,6 +32,7 @@ jest.mock("expo-image-picker", () => ({
 }));
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-US", currencySymbol: "$", decimalSeparator: "." }],
+  getCalendars: () => [{ firstWeekday: 1 }],
 }));
 jest.mock("expo-location", () => ({
   ...jest.requireActual("expo-location"),
@@ -40,6 +41,12 @@ jest.mock("expo-location", () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("react-native/Libraries/Share/Share", () => ({
+  default: {
+    dismissedAction: "dismissedAction",
+    share: jest.fn(async () => ({ action: "sharedAction" })),
+  },
+}));
 jest.mock("react-native-maps", () => {
   const { useImperativeHandle } = jest.requireActual("react");
   const { View } = jest.requireActual("react-native");

@@ -6,7 +6,7 @@ import { SectionHeading } from "@/components/layout/SectionHeading";
 import { useShopper } from "@/store";
 import { goTo } from "../shared/navigation";
 import { PAGE_PADDING, TabPage } from "../shared/lists/TabPage";
-import { useLastBackup } from "../shared/useLastBackup";
+import { useLastBackup } from "../shared/backup/useLastBackup";
 import { type ParameterName, PARAMETERS } from "./parameters";
 
 const GROUPS: Record<string, ParameterName[]> = {

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SystemScheme, themed } from "@/theme";
+import { BackupQuestion } from "../shared/backup/BackupQuestion";
 
 function Page({ children }: { children: ReactNode }) {
   return <GestureHandlerRootView style={useStyles().page}>{children}</GestureHandlerRootView>;
@@ -10,7 +11,10 @@ function Page({ children }: { children: ReactNode }) {
 export function Ground({ children }: { children: ReactNode }) {
   return (
     <SystemScheme>
-      <Page>{children}</Page>
+      <Page>
+        {children}
+        <BackupQuestion />
+      </Page>
     </SystemScheme>
   );
 }

@@ -44,6 +44,12 @@ export function transferActions(
     markBackedUp: () =>
       engine.changeUnannounced((draft) => draft.configure({ lastBackupDate: draft.today })),
 
+    declineBackup: () =>
+      engine.changeUnannounced((draft) => draft.configure({ backupRemindedDate: draft.today })),
+
+    markInstallSuggested: () =>
+      engine.changeUnannounced((draft) => draft.configure({ installSuggested: true })),
+
     readBackup: (bytes: Uint8Array, onProgress?: OnProgress) =>
       inSlices(readBackup(bytes), onProgress),
 
