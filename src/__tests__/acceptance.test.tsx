@@ -21,7 +21,7 @@ import {
   getForegroundPermissionsAsync,
   requestForegroundPermissionsAsync,
 } from "expo-location";
-import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 import { readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 
@@ -149,7 +149,7 @@ test("11. a backup brings the items and the shop back after initialise", async (
   expect(before).toEqual({ items: [holding("Rice"), holding("Tea")], shops: [holding("Market")] });
 
   await runAction("backup");
-  const shared = readFileSync(fileURLToPath(shareAsync.mock.lastCall[0]));
+  const shared = readFileSync(fileURLToPath(Share.share.mock.lastCall[0].url));
 
   await runAction("initialise");
   expect(screen.getByTestId("dialog-confirm")).toBeDisabled();

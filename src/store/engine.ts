@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import { rollOver } from "@/rules/checks/confirm";
+import { dropUnusedOneOffs } from "@/rules/checks/oneOffs";
 import type { Snapshot } from "@/rules/model";
 import { todayBy } from "@/rules/model/calendar";
 import { Draft, type Rule } from "@/rules/model/draft";
@@ -32,7 +33,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     ...unloadedLedgers(),
   }));
   const { getState, setState } = store;
-  const { publish, whenLoaded, ...persistence } = createPersistence(store, {
+  const { publish, whenLoaded, onReadFault, ...persistence } = createPersistence(store, {
     repository,
     reportFault,
     onAdopted: keepUp,
@@ -43,7 +44,9 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     const { household, ledgers, clockDay } = getState();
     const draft = new Draft(household, ledgers, { clockDay, now: now().toISOString(), newId });
     try {
-      return { draft, result: rule(draft) };
+      const result = rule(draft);
+      dropUnusedOneOffs(draft);
+      return { draft, result };
     } catch (error) {
       if (error instanceof StillLoading) return error;
       throw error;
@@ -73,7 +76,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
       return changes
         ? { undo: { ...undo, changes } }
         : { undo: undefined, notice: standingError(getState()) };
-    });
+    }).catch(onReadFault);
   }
 
   function keepUpIfNewDay(): void {

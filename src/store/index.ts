@@ -4,16 +4,19 @@ import { useStore } from "zustand";
 import type { Rule } from "@/rules/model/draft";
 import { LEDGERS } from "@/rules/model/ledgers";
 import type { Journal } from "@/rules/stock/journal/replay";
+import { showMoneyAsIn } from "@/rules/text/money";
 import { reportCrash } from "@/services/crashReports";
 import { newId } from "@/services/ids";
 import { imageFiles } from "@/services/imageFiles";
-import { localCurrency } from "@/services/locale";
+import { localCurrency, localeTag } from "@/services/locale";
 import { deviceLocator } from "@/services/location";
 import { writeLock } from "@/services/storage/otherWriters";
 import { rememberLast } from "./selectors";
 import { createShopper } from "./shopper";
 import type { ShopperState } from "./state";
 import { useStoreSoon } from "./useStoreSoon";
+
+showMoneyAsIn(localeTag());
 
 export const { engine, actions } = createShopper({
   keyValues: AsyncStorage,

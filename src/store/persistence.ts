@@ -97,7 +97,7 @@ export function createPersistence(
   function open(): Promise<void> {
     return (reopening ??= inTurn(async () => {
       reopening = undefined;
-      await repository.load().then(adopt, onReadFault);
+      await repository.load().then(adopt).catch(onReadFault);
     }));
   }
 
@@ -125,6 +125,7 @@ export function createPersistence(
 
   return {
     open,
+    onReadFault,
 
     /** Shows a draft's result along with `extras`. Resolves to whether it was saved. */
     publish(draft: Draft, extras: Partial<ShopperState>): Promise<boolean> {

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SPACE } from "@/theme";
 import { Button } from "../controls/Button";
@@ -10,10 +11,12 @@ interface Props {
   icon?: IconName;
   title: string;
   hint?: string;
-  action?: { label: string; onPress: () => unknown };
+  action?: { label: string; onPress: () => unknown; testID?: string };
+  /** Lesser ways on. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, hint, action }: Props) {
+export function EmptyState({ icon, title, hint, action, children }: Props) {
   const { ground } = useCardStyles();
   return (
     <ScrollView
@@ -32,6 +35,7 @@ export function EmptyState({ icon, title, hint, action }: Props) {
           </Label>
         )}
         {action && <Button {...action} style={icon ? styles.roomyAction : styles.action} />}
+        {children}
       </View>
     </ScrollView>
   );

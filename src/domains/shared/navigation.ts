@@ -30,6 +30,7 @@ export const goTo = {
   starterList: () => open("/starter-list"),
   pasteList: (into: "items" | "check") => open("/paste-list", { into }),
   importFile: (kind: "items" | "shops" | "history") => open("/import-file", { kind }),
+  install: () => open("/install"),
   restore: () => open("/restore"),
   stock: () => open("/stock"),
   home: () => open("/"),

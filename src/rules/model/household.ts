@@ -19,6 +19,8 @@ export const RESIDENT_KEY: { [C in Resident]: (record: Records[C]) => string } =
   trips: (trip) => trip.id,
 };
 
+export const PEOPLE_RANGE = { min: 1, max: 12 };
+
 export function defaultSettings(today: Day, currency: string): Settings {
   return { zoom: 15, nearbyMeters: 1000, termDays: 7, currency, lastRolloverDate: today };
 }

@@ -69,18 +69,20 @@ export function recordPurchase(
 /** A new quantity or date corrects the stock too. */
 export function editPurchase(draft: Draft, key: PurchaseKey, changes: PurchaseChanges): void {
   const [before] = draft.purchases([key]);
-  const changed = before && differences(before, { ...before, ...changes });
-  if (!before || !changed) return;
-  const after = { ...before, ...changed };
-  if ("quantity" in changed || "unitPrice" in changed) {
+  if (!before) return;
+  const after = { ...before, ...changes };
+  if ("unitPrice" in changes) after.total = totalOf(after.quantity, after.unitPrice);
+  else if (after.quantity !== before.quantity) {
     // An entry from elsewhere can have a total and no unit price.
-    const implied =
-      "unitPrice" in changed || before.total === undefined
-        ? undefined
-        : before.total / before.quantity;
-    after.total = totalOf(after.quantity, after.unitPrice ?? implied);
+    const unitPrice = before.unitPrice ?? (before.total && before.total / before.quantity);
+    after.total = totalOf(after.quantity, unitPrice);
   }
-  if ("shopId" in changed) Object.assign(after, shopFields(draft.household.shops, after.shopId));
+  // The same shop keeps the name that it had, also once it has been deleted.
+  if ("shopId" in changes && (!after.shopId || after.shopId !== before.shopId)) {
+    Object.assign(after, shopFields(draft.household.shops, after.shopId));
+  }
+  const changed = differences(before, after);
+  if (!changed) return;
   draft.log({ collection: "purchases", before, after });
 
   if (changed.quantity === undefined && changed.date === undefined) return;

@@ -24,6 +24,9 @@ export function followItemEdit(draft: Draft, before: Item, after: Item): void {
     catchUpWithTrips(draft, after);
   }
   if (before.unitLabel !== after.unitLabel) keepUnitOnEntries(draft, before, after.unitLabel);
+  const stock = draft.household.stocks.get(after.id);
+  if (stock && before.active && !after.active)
+    draft.put("stocks", { ...stock, trackingDeclinedDate: draft.today });
   if (!before.perishable !== !after.perishable) rewriteJournal(draft, after.id);
 }
 

@@ -105,7 +105,7 @@ describe("a full store", () => {
   it("finds room for a restore in the leftovers of one that was cut short", async () => {
     const snapshot = aSnapshot({ ...pantry(["oats"]), ...pastOf(1200, ["oats"]) });
     const killed = await phoneWith();
-    killed.device.faultAt(7, "stop");
+    killed.device.faultAt(11, "stop");
     void killed.actions.restore(snapshot);
     await killed.device.stopped;
 

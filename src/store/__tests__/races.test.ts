@@ -10,9 +10,9 @@ async function expectShownIsStored(phone) {
 }
 
 /** Holds back the next read of the oldest page of history. */
-function slowHistory(device) {
+function slowHistory(device, ledger = "purchases") {
   const slow = gate();
-  const [oldest] = pageKeys(device, "purchases");
+  const [oldest] = pageKeys(device, ledger);
   device.beforeRead = async (key) => {
     if (key !== oldest) return;
     device.beforeRead = async () => {};
@@ -45,13 +45,29 @@ describe("while history is loading", () => {
     ["a failed deletion", () => refused(() => phone.actions.deleteItem("milk")), 1100],
     ["a restore", () => phone.actions.restore(aSnapshot(pastOf(7))), 7],
   ])("%s loses and doubles nothing", async (_, act, count) => {
-    await act();
+    const acted = act();
+    await phone.engine.whenSaved();
     slow.open();
+    await acted;
     await phone.idle();
     expect(phone.history).toHaveLength(count);
     await expectShownIsStored(phone);
     expect(leftovers(phone.device)).toEqual([]);
   });
+});
+
+it("confirms at once while the journal is loading, and holds a past shop until it has", async () => {
+  const device = await deviceWith({ ...pastOf(300), checks: [aCheck()] });
+  const slow = slowHistory(device, "events");
+  const phone = aPhone({ device });
+  await phone.engine.open();
+  await slow.reached;
+  const late = phone.actions.addPastShop(dayAfter(TODAY, -2), [{ itemId: "rice", quantity: 3 }]);
+  await phone.actions.confirmChecks();
+  expect(phone.estimate()).toBeCloseTo(1.2, 9);
+  slow.open();
+  expect([await late, phone.estimate()]).toEqual([true, expect.closeTo(4.2, 9)]);
+  await expectShownIsStored(phone);
 });
 
 describe("while a save is under way", () => {
@@ -78,14 +94,19 @@ describe("while a save is under way", () => {
   });
 
   it("deletes with an item the purchase that was confirmed during the deletion", async () => {
-    const phone = await phoneWith({ ...pastOf(3), checks: [aCheck()] });
+    const phone = aPhone({ device: await deviceWith({ ...pastOf(300), checks: [aCheck()] }) });
     const slow = slowHistory(phone.device);
+    await phone.engine.open();
     const deleted = phone.actions.deleteItem("rice");
     await slow.reached;
     await phone.actions.confirmChecks();
     slow.open();
     await deleted;
-    expect((await phone.data()).ledgers).toEqual({ purchases: [], confirmedChecks: [] });
+    expect((await phone.data()).ledgers).toEqual({
+      events: [],
+      purchases: [],
+      confirmedChecks: [],
+    });
   });
 });
 

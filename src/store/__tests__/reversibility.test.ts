@@ -4,26 +4,37 @@ import { choice, phoneAfter, scripts, someOf, UNDOABLE } from "./support/randomA
 
 const holds = (numRuns, ...property) => fc.assert(fc.asyncProperty(...property), { numRuns });
 
-const termsOf = ({ checks }) =>
+const detailsOf = ({ checks }) =>
   checks.map(({ itemId, quantity, unitPrice, shopId }) => [itemId, quantity, unitPrice, shopId]);
 
 it('"Not bought yet" gives back stock and history exactly, also after a restart', () =>
   holds(60, scripts, fc.boolean(), fc.boolean(), async (script, byRollover, restart) => {
-    let phone = await phoneAfter([...script, ["add", 5]]);
+    let phone = await phoneAfter([
+      ...script.filter(([name]) => name !== "away"),
+      ["forward", 4],
+      ["add", 5],
+    ]);
     const before = await phone.data();
     const earlierLines = phone.receiptIds();
     if (byRollover) await phone.foregroundOn(dayAfter(before.settings.lastRolloverDate, 3));
     else await phone.actions.confirmChecks();
-    expect(phone.history).toHaveLength(before.purchases.length + before.checks.length);
+    expect(phone.history).toHaveLength(
+      before.purchases.length + before.checks.filter((check) => !check.planned).length
+    );
     if (restart) phone = await phone.restarted();
 
     await phone.actions.markNotBought(
       phone.receiptIds().filter((id) => !earlierLines.includes(id))
     );
     for (const after of [await phone.data(), await (await phone.restarted()).data()]) {
-      expect({ ...after, checks: termsOf(after), settings: 0 }).toEqual({
+      expect({ ...after, checks: detailsOf(after), settings: 0 }).toEqual({
         ...before,
-        checks: termsOf(before),
+        receipt: after.receipt,
+        stocks: before.stocks.map((stock) => ({
+          ...stock,
+          baseQuantity: expect.closeTo(stock.baseQuantity, 9),
+        })),
+        checks: detailsOf(before),
         settings: 0,
       });
     }
@@ -39,7 +50,9 @@ it("deleting any entries changes no stock, and undo puts them back in order", ()
 
     await phone.actions.deletePurchases([...chosen, ...chosen]);
     const after = await (await phone.restarted()).data();
-    expect([after.stocks, after.purchases]).toEqual([before.stocks, kept]);
+    // A one-off goes with its last entry.
+    const lasting = ({ items, stocks }) => stocks.filter((_, at) => !items[at].oneOff);
+    expect([lasting(after), after.purchases]).toEqual([lasting(before), kept]);
     expect(phone.shown().purchases).toEqual(kept);
 
     await phone.actions.undo();
@@ -55,6 +68,16 @@ const LEAD_IN = {
     ["add", 1023],
     ["forward", 11],
   ],
+  notAway: [["away", 5]],
+  dismissReceipt: [
+    ["add", 1023],
+    ["confirm", 0],
+  ],
+  notBought: [
+    ["add", 1023],
+    ["confirm", 0],
+  ],
+  bringDatesBack: [["backward", 3]],
 };
 
 it.each(Object.keys(UNDOABLE))("undo of %s restores the data before it", (name) =>

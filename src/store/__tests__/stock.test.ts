@@ -1,5 +1,6 @@
 import { aCheck, aPurchase, aShop, aStock, TODAY } from "@/rules/__tests__/support";
-import { figuresOf, linesByName } from "../selectors";
+import { figuresOf } from "../figures";
+import { linesByName } from "../selectors";
 import { dayAfter, detailsOf } from "./support/households";
 import { aPhone, phoneWith } from "./support/phone";
 
@@ -50,7 +51,7 @@ it("applies a changed rate from the base date", async () => {
 it("gives back only the days away that came after the base date, once", async () => {
   const phone = await phoneWith();
   for (let times = 0; times < 2; times += 1) {
-    await phone.actions.giveBackAbsence(["rice"], { from: "2026-12-20", to: "2027-01-01" });
+    await phone.actions.addTrip({ from: "2026-12-20", to: "2027-01-01" });
     expect(estimate(phone)).toBeCloseTo(0.5, 9);
   }
 });

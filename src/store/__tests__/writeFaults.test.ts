@@ -5,19 +5,19 @@ import { aPhone, deviceWith, leftovers, ROOT } from "./support/phone";
 
 const IDS = ["rice", "milk", "tea", "soap"];
 const shopping = () =>
-  deviceWith({ ...pantry(IDS), ...pastOf(500, IDS), checks: openChecks(IDS.slice(1)) });
-const MANY = times(501, (at) => `item${at}`);
+  deviceWith({ ...pantry(IDS), ...pastOf(250, IDS), checks: openChecks(IDS.slice(1)) });
+const MANY = times(251, (at) => `item${at}`);
 const withChecks = (count) => () =>
   deviceWith({ ...pantry(MANY), checks: openChecks(MANY.slice(0, count)) });
 const newInstall = async () => new MemoryStore();
 
 const confirm = ({ actions }) => actions.confirmChecks();
 const restore = ({ actions }) =>
-  actions.restore(aSnapshot({ ...pantry(["oats"]), ...pastOf(501, ["oats"]) }));
+  actions.restore(aSnapshot({ ...pantry(["oats"]), ...pastOf(251, ["oats"]) }));
 
 // Ids differ from run to run, and nothing else does.
 const comparable = (data) =>
-  JSON.stringify(data.receipt.map((line) => line.purchase.sequence).sort()) +
+  JSON.stringify(data.receipt.map((line) => line.sequence).sort()) +
   JSON.stringify({ ...data, receipt: [] }).replace(/"\d{8}"/g, '"id"');
 
 /** Reopens with the clock as it was, so that no rollover hides what was stored. */
@@ -29,12 +29,23 @@ const SCENARIOS = [
   ["a quantity flick", shopping, ({ actions }) => actions.stepCheck("milk", 1)],
   [
     "a flick that spills out of the root",
-    withChecks(500),
-    (p) => p.actions.addToCheck(["item500"]),
+    withChecks(250),
+    (p) => p.actions.addToCheck(["item250"]),
   ],
-  ["a flick that fits the root again", withChecks(501), (p) => p.actions.stepCheck("item99", -1)],
+  ["a flick that fits the root again", withChecks(251), (p) => p.actions.stepCheck("item99", -1)],
   ["a confirm", shopping, confirm],
   ["a rollover", shopping, (phone) => phone.foregroundOn(dayAfter(TODAY, 1))],
+  [
+    "a past shop",
+    shopping,
+    (p) => p.actions.addPastShop("2027-01-02", [{ itemId: "rice", quantity: 2 }]),
+  ],
+  [
+    "an edit",
+    shopping,
+    (p) => p.actions.editPurchase(p.history[200], { quantity: 4, date: TODAY }),
+  ],
+  ["a trip", shopping, (p) => p.actions.addTrip({ from: "2027-01-02", to: TODAY })],
   ["an item's deletion", shopping, ({ actions }) => actions.deleteItem("milk")],
   ["a restore", shopping, restore],
   ["an initialise", shopping, ({ actions }) => actions.initialise()],

@@ -7,34 +7,35 @@ import { confirmAll, rollOver } from "../../checks/confirm";
 import { shiftDay } from "../../text/days";
 import { toSnapshot } from "../../model/household";
 import { createItem, deleteItem, STARTER_DETAILS, updateItem } from "../../items";
-import { adoptLikelierQuantities, deletePurchases, markNotBought } from "../../checks/receipt";
+import { applyToLedgers, emptyLedgers, LEDGERS } from "../../model/ledgers";
+import { adoptLikelierStock } from "../../stock/lateBooking";
+import { deletePurchases, editPurchase, recordPurchase } from "../../stock/purchases";
+import { backdateRate } from "../../stock/rates";
+import { addTrip, removeTrip } from "../../stock/trips";
+import { markNotBought } from "../../checks/receipt";
 import { deleteShop, saveShop } from "../../shops";
-import { countStock, giveBackAbsence, replenish } from "../../stock/stock";
-import { stepOf, takeBack } from "../../model/undo";
+import { countStock, replenish } from "../../stock/stock";
+import { changeOf, takeBack } from "../../model/undo";
 import { Refusal } from "../../work";
-import { aHousehold, aShop, finish, run, TODAY } from "../../__tests__/support";
+import { aHousehold, aShop, aSnapshot, finish, run, TODAY } from "../../__tests__/support";
 
 const EXPORTED_AT = "2027-01-06T12:00:00.000Z";
 const IMAGE = "data:image/jpeg;base64,/9j/4AA=";
-
-const ledgersWhere = (ledgers, holds) => ({
-  purchases: [...ledgers.purchases.values()].filter(holds),
-  confirmedChecks: [...ledgers.confirmedChecks.values()].filter(holds),
-});
 
 const ACTIONS = {
   create: (draft, { name, amount, imageUri }) =>
     createItem(draft, { ...STARTER_DETAILS, name, imageUri }, amount),
   edit: (draft, { itemId, name, amount }) =>
-    updateItem(draft, itemId, { name, category: name, consumptionValue: amount + 0.5 }),
-  remove: (draft, { itemId, ledgers }) =>
-    deleteItem(
-      draft,
-      itemId,
-      ledgersWhere(ledgers, (record) => record.itemId === itemId)
-    ),
+    updateItem(draft, itemId, {
+      name,
+      category: name,
+      consumptionValue: amount + 0.5,
+      perishable: amount > 70,
+    }),
+  remove: (draft, { itemId }) => deleteItem(draft, itemId),
+  tip: (draft, { itemId }) => backdateRate(draft, itemId),
   shop: (draft, { name, amount, imageUri }) =>
-    saveShop(draft, undefined, { name, note: name, lat: amount / 2, lng: -amount, imageUri }),
+    saveShop(draft, undefined, { name, note: name, lat: amount / 2, lng: 1 - amount, imageUri }),
   closeShop: (draft, { details }) => deleteShop(draft, details.shopId),
   check: (draft, { itemId, details }) => addCheck(draft, itemId, details),
   price: (draft, { itemId, details }) => editCheck(draft, itemId, details),
@@ -43,19 +44,22 @@ const ACTIONS = {
   buy: (draft, { itemId, details }) => addCheck(draft, itemId, details) && confirmAll(draft),
   count: (draft, { itemId, amount }) => countStock(draft, itemId, amount, amount > 50),
   replenish: (draft, { itemId, details, amount }) => replenish(draft, itemId, details, amount > 50),
-  away: (draft, { itemId }) =>
-    giveBackAbsence(draft, [itemId], { from: shiftDay(draft.today, -3), to: draft.today }),
-  notBought: (draft, { pick }) => markNotBought(draft, pick(draft.household.receipt.keys())),
-  likelier: (draft) => adoptLikelierQuantities(draft, [...draft.household.receipt.keys()]),
-  forget: (draft, { pick, ledgers }) => deletePurchases(draft, pick(ledgers.purchases.values())),
-  fixClock: (draft, { ledgers }) =>
-    bringDatesBack(
-      draft,
-      ledgersWhere(ledgers, (r) => (r.date ?? r.createdDate) > draft.today)
+  away: (draft) =>
+    addTrip(draft, { from: shiftDay(draft.today, -3), to: shiftDay(draft.today, 2) }),
+  notAway: (draft, { pick }) => removeTrip(draft, pick(draft.household.trips.keys())[0]),
+  late: (draft, { itemId, details }) =>
+    recordPurchase(draft, itemId, details, shiftDay(draft.today, -5)),
+  correct: (draft, { pick, ledgers, details }) =>
+    pick(ledgers.purchases.entries).forEach((entry) =>
+      editPurchase(draft, entry, { ...details, date: shiftDay(draft.today, -2) })
     ),
+  notBought: (draft, { pick }) => markNotBought(draft, pick(draft.household.receipt.keys())),
+  likelier: (draft) => adoptLikelierStock(draft, [...draft.household.items.keys()]),
+  forget: (draft, { pick, ledgers }) => deletePurchases(draft, pick(ledgers.purchases.entries)),
+  fixClock: bringDatesBack,
   background: (draft, { imageUri }) =>
     draft.configure({ backgroundUri: imageUri, lastBackupDate: draft.today, checkOrder: "shop" }),
-  undo: (draft, { lastStep }) => lastStep && takeBack(draft, lastStep),
+  undo: (draft, { lastChange }) => lastChange && takeBack(draft, lastChange),
 };
 
 const move = fc.record({
@@ -73,19 +77,17 @@ const move = fc.record({
 });
 
 function snapshotAfter(moves) {
-  const ledgers = { purchases: new Map(), confirmedChecks: new Map() };
+  const ledgers = emptyLedgers();
+  ledgers.events.addStoredPage(aSnapshot().events);
   let household = aHousehold({ shops: [aShop()] });
   let today = TODAY;
-  let lastStep;
+  let lastChange;
 
   function commit(rule) {
     const draft = run(household, rule, today);
-    for (const { collection, before, after } of draft.edits) {
-      if (before) ledgers[collection]?.delete(before.id);
-      if (after) ledgers[collection]?.set(after.id, after);
-    }
+    applyToLedgers(ledgers, draft.edits);
     household = draft.household;
-    if (draft.changed) lastStep = stepOf(draft);
+    if (draft.changed) lastChange = changeOf(draft);
   }
 
   for (const { action, clockJump, choice, quantity, unitPrice, ...given } of moves) {
@@ -95,12 +97,11 @@ function snapshotAfter(moves) {
     const [itemId] = pick(household.items.keys());
     const details = { quantity, unitPrice, shopId: pick(household.shops.keys())[0] };
     commit((draft) =>
-      ACTIONS[action](draft, { ...given, itemId, details, pick, ledgers, lastStep })
+      ACTIONS[action](draft, { ...given, itemId, details, pick, ledgers, lastChange })
     );
   }
-  const everything = ledgersWhere(ledgers, () => true);
-  everything.purchases.sort((a, b) => a.date.localeCompare(b.date) || a.sequence - b.sequence);
-  return toSnapshot(household, everything);
+  const oldestFirst = LEDGERS.map((name) => [name, [...ledgers[name].entries].reverse()]);
+  return toSnapshot(household, Object.fromEntries(oldestFirst));
 }
 
 const reachable = fc.array(move, { maxLength: 60, size: "max" }).map(snapshotAfter);
@@ -110,6 +111,9 @@ test("every state that the rules can reach restores whole", () => {
   fc.assert(
     fc.property(reachable, (snapshot) => {
       const restored = finish(readBackup(bytesOf(snapshot)));
+      restored.snapshot.events.sort(
+        (a, b) => a.date.localeCompare(b.date) || a.sequence - b.sequence
+      );
       expect(restored).toEqual({ snapshot, exportedAt: EXPORTED_AT, warnings: [] });
     })
   );

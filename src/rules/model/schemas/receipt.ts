@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 import { FIELD } from "../fields";
-import { day, id, oneOf, recordOf, sequence } from "./parts";
+import { day, flag, id, oneOf, recordOf, sequence } from "./parts";
 
 /** Points at one purchase of the latest booking. */
 export const RECEIPT_LINE = recordOf({
@@ -9,6 +9,7 @@ export const RECEIPT_LINE = recordOf({
   sequence,
   bookedOn: day,
   bookedBy: oneOf("hand", "rollover"),
-  /** The line's note, for when it goes back on the check. */
+  /** What the line had, for when it goes back on the check. */
   note: z.optional(FIELD.lineNote),
+  shopChosen: z.optional(flag),
 });

@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
-import { FIELD } from "../fields";
+import { FIELD, whole } from "../fields";
+import { PEOPLE_RANGE } from "../household";
 import { MAX_ORDERED_CATEGORIES } from "../limits";
 import { day, DAY_RANGE, flag, imageUri, latest, oneOf, recordOf } from "./parts";
 
@@ -22,6 +23,8 @@ export const SETTINGS = recordOf({
   lapseAnsweredDate: z.optional(day),
   /** When Home's reminder to make a backup was last answered. */
   backupRemindedDate: z.optional(day),
+  /** How many live at home, which scales guessed rates. */
+  people: z.optional(whole(PEOPLE_RANGE)),
   installSuggested: z.optional(flag),
   flickLearned: z.optional(flag),
 });

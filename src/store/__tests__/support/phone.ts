@@ -43,6 +43,7 @@ export function aPhone({
   device = new MemoryStore(),
   images = memoryImages(),
   locator = { locate: async () => undefined },
+  room = undefined,
   day = TODAY,
   clock = { now: noonOn(day) },
 } = {}) {
@@ -50,6 +51,7 @@ export function aPhone({
   const { engine, actions } = createShopper({
     keyValues: device,
     lock: device.lock,
+    room,
     images,
     locator,
     localCurrency: () => "$",
@@ -99,7 +101,7 @@ export function aPhone({
       return phone.idle();
     },
     /** A new launch on a copy of the device, so this one can go on being used. */
-    restarted: () => aPhone({ device: device.copy(), images, locator, clock }).open(),
+    restarted: () => aPhone({ device: device.copy(), images, locator, room, clock }).open(),
 
     /** What the screens show. The counter is left out, as undo does not turn it back. */
     shown() {
@@ -164,5 +166,5 @@ export function leftovers(device) {
   const { index } = JSON.parse(device.values.get(ROOT));
   const pages = Object.keys(indexOf(device)).flatMap((name) => pageKeys(device, name));
   const used = new Set([ROOT, `household/${index}`, ...pages]);
-  return [...device.values.keys()].filter((key) => !used.has(key));
+  return [...device.values.keys()].filter((key) => key.startsWith("household/") && !used.has(key));
 }

@@ -29,15 +29,27 @@ export const UNDOABLE = {
   setShop: (p, n) => p.actions.setShopOnChecks(shopId(p, n), n & 8 ? "all" : "blank"),
   confirm: (p) => p.actions.confirmChecks(),
   notBought: (p, n) => p.actions.markNotBought(someOf(p.receiptIds(), n)),
-  adoptLikelier: (p) => p.actions.adoptLikelierQuantities(p.receiptIds()),
+  adoptLikelier: (p) => p.actions.adoptLikelierStock([...p.household.items.keys()]),
   dismissReceipt: (p) => p.actions.dismissReceipt(),
   count: (p, n) => p.actions.countStock(itemId(p, n), n / 70, Boolean(n & 8)),
   replenish: (p, n) => p.actions.replenish(itemId(p, n), details(p, n), Boolean(n & 8)),
   away: (p, n) =>
-    p.actions.giveBackAbsence([itemId(p, n)], {
+    p.actions.addTrip({
       from: dayAfter(p.state.today, -(n % 9)),
-      to: p.state.today,
+      to: dayAfter(p.state.today, n % 4),
+      stillUsed: n & 8 ? [itemId(p, n)] : undefined,
     }),
+  notAway: (p, n) => p.actions.removeTrip(nth([...p.household.trips.keys()], n)),
+  pastShop: (p, n) =>
+    p.actions.addPastShop(dayAfter(p.state.today, -(n % 9)), [
+      { itemId: itemId(p, n), ...details(p, n) },
+    ]),
+  editEntry: (p, n) =>
+    p.actions.editPurchase(nth(p.history, n) ?? {}, {
+      ...details(p, n),
+      date: dayAfter(p.state.today, -(n % 9)),
+    }),
+  takeBack: (p, n) => p.actions.takeBackPurchases(someOf(p.history, n)),
   deleteEntries: (p, n) => p.actions.deletePurchases(someOf(p.history, n)),
   deactivate: (p, n) => p.actions.deactivateItem(itemId(p, n)),
   configure: (p, n) => p.actions.configure({ termDays: 1 + (n % 90) }, "Term changed"),
