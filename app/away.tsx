@@ -1,1 +1,1 @@
-export { AwayScreen as default } from "@/domains/stock/AwayScreen";
+export { AwayScreen as default } from "@/domains/stock/away/AwayScreen";

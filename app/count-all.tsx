@@ -1,1 +1,1 @@
-export { CountAllScreen as default } from "@/domains/stock/CountAllScreen";
+export { CountAllScreen as default } from "@/domains/stock/count/CountAllScreen";

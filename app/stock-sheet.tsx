@@ -1,1 +1,1 @@
-export { StockSheetScreen as default } from "@/domains/stock/StockSheetScreen";
+export { StockSheetScreen as default } from "@/domains/stock/sheet/StockSheetScreen";

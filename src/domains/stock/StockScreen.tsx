@@ -1,36 +1,61 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
-import { Chip } from "@/components/controls/Chip";
-import { ChoiceSheet } from "@/components/overlays/ChoiceSheet";
-import { Row } from "@/components/layout/Row";
 import { SearchField } from "@/components/controls/SearchField";
+import { FootBar } from "@/components/layout/FootBar";
+import { Row } from "@/components/layout/Row";
 import { SectionHeading } from "@/components/layout/SectionHeading";
+import type { StockLine } from "@/rules/stock/overview";
 import { useShopper } from "@/store";
-import { linesByName } from "@/store/selectors";
-import { goTo } from "../shared/navigation";
+import { listedLines } from "@/store/selectors";
+import { SPACE, useStacked } from "@/theme";
 import { NoItems } from "../shared/lists/NoItems";
 import { NoMatch } from "../shared/lists/NoMatch";
 import { PageList } from "../shared/lists/PageList";
 import { TabPage } from "../shared/lists/TabPage";
 import { Toolbar } from "../shared/lists/Toolbar";
-import { StockRow } from "./StockRow";
-import { INACTIVE_HEADING, ORDERS, stockRows, useStockOrder } from "./stockView";
+import { goTo } from "../shared/navigation";
+import { StockActions } from "./list/StockActions";
+import { StockHeading } from "./list/StockHeading";
+import { StockRow } from "./list/StockRow";
+import { INACTIVE_HEADING, type StockOrder, stockRows, useStockOrder } from "./list/stockView";
+
+const NONE_OPENED: ReadonlyMap<string, StockLine> = new Map();
 
 export function StockScreen() {
-  const lines = useShopper(linesByName);
+  const stacked = useStacked();
+  const lines = useShopper(listedLines);
   const { order } = useStockOrder();
-  const [ordering, setOrdering] = useState(false);
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed);
-  const rows = useMemo(() => stockRows(lines, order, query), [lines, order, query]);
+  // A row that has been opened keeps its place, or a count would carry it, and the focus, far away.
+  const [asOpened, setAsOpened] = useState(NONE_OPENED);
+  const sortAfresh = () => setAsOpened(NONE_OPENED);
+  const rows = useMemo(
+    () => stockRows(lines, asOpened, order, query),
+    [lines, asOpened, order, query]
+  );
+  const open = useCallback((line: StockLine) => {
+    setAsOpened((earlier) => new Map([[line.item.id, line], ...earlier]));
+    goTo.stockSheet(line.item.id);
+  }, []);
+
+  function reorder(next: StockOrder) {
+    sortAfresh();
+    useStockOrder.setState({ order: next });
+  }
+  function search(text: string) {
+    sortAfresh();
+    setTyped(text);
+  }
 
   if (lines.length === 0) return <NoItems />;
 
-  const orderName = ORDERS.find(({ value }) => value === order)?.label ?? "";
+  // At large text the two buttons would leave the list no room, so there they scroll with it.
+  const wholeCupboard = <StockActions onOpen={sortAfresh} />;
   return (
-    <TabPage>
+    <TabPage footer={!stacked && <FootBar>{wholeCupboard}</FootBar>}>
       <Toolbar>
-        <SearchField label="Search stock" value={typed} onChangeText={setTyped} />
+        <SearchField label="Search stock" value={typed} onChangeText={search} />
       </Toolbar>
       <PageList
         topKey={order + query}
@@ -38,34 +63,26 @@ export function StockScreen() {
         keyExtractor={(row) => (row === INACTIVE_HEADING ? "" : row.item.id)}
         getItemType={(row) => typeof row}
         ListHeaderComponent={
-          <Row wrap style={styles.tools}>
-            <Chip
-              accent
-              label={orderName}
-              aria-label={`Order: ${orderName}`}
-              testID="stock-order"
-              onPress={() => setOrdering(true)}
-            />
-            <Chip label="Count all" onPress={goTo.countAll} />
-            <Chip label="We were away" onPress={goTo.away} />
-          </Row>
+          <>
+            {stacked && query === "" && (
+              <Row wrap style={styles.actions}>
+                {wholeCupboard}
+              </Row>
+            )}
+            <StockHeading order={order} onOrder={reorder} />
+          </>
         }
-        ListEmptyComponent={<NoMatch onClear={() => setTyped("")} />}
+        ListEmptyComponent={<NoMatch onClear={() => search("")} />}
         renderItem={({ item: row }) =>
-          row === INACTIVE_HEADING ? <SectionHeading>{row}</SectionHeading> : <StockRow {...row} />
+          row === INACTIVE_HEADING ? (
+            <SectionHeading>{row}</SectionHeading>
+          ) : (
+            <StockRow {...row} onOpen={open} />
+          )
         }
       />
-      {ordering && (
-        <ChoiceSheet
-          title="Order by"
-          options={ORDERS}
-          value={order}
-          onChange={(value) => useStockOrder.setState({ order: value })}
-          onClose={() => setOrdering(false)}
-        />
-      )}
     </TabPage>
   );
 }
 
-const styles = StyleSheet.create({ tools: { marginBottom: 12 } });
+const styles = StyleSheet.create({ actions: { marginBottom: SPACE.sm } });

@@ -8,6 +8,7 @@ import {
   shortDay,
   whenPhrase,
 } from "../text/wording";
+import type { Happening } from "./timeline/timeline";
 
 /** The estimate's working, in words that the shopper can check against the cupboard. */
 export function explainEstimate(item: Item, stock: Stock, today: Day): string {
@@ -25,4 +26,16 @@ export function explainRunOut(item: Item, stock: Stock, today: Day): string {
   if (day === undefined) return "Lasts over 10 years.";
   if (stock.baseQuantity === 0) return "Out of stock.";
   return `${outlookOn(item, stock, today).estimate === 0 ? "Ran" : "Runs"} out ${whenPhrase(day, today)}.`;
+}
+
+/** "Counted", "Bought 2 bags", "Away 4 days, none used" */
+export function describeHappening(happening: Happening, item: Item, today: Day): string {
+  if ("daysAway" in happening) return `Away ${counted(happening.daysAway, "day")}, none used`;
+  const { kind, quantity, boughtOn } = happening.event;
+  if (kind === "count") return "Counted";
+  if (kind === "purchase") {
+    const bought = `Bought ${describeAmount(quantity, item.unitLabel)}`;
+    return boughtOn ? `${bought} on ${shortDay(boughtOn, today)}` : bought;
+  }
+  return kind === "rate" && happening.before !== undefined ? "Rate set" : "In stock";
 }

@@ -1,26 +1,36 @@
 import type { PurchaseDetails, Trip } from "@/rules/model";
 import { isLedgerEdit } from "@/rules/model/draft";
 import { bringDatesBack } from "@/rules/stock/clock";
+import { enterStock, type StockEntry } from "@/rules/stock/entries";
 import { foldJournals } from "@/rules/stock/journal/write";
 import { adoptLikelierStock } from "@/rules/stock/lateBooking";
-import { countStock, replenish } from "@/rules/stock/stock";
+import { justBooked } from "@/rules/stock/stock";
 import { addTrip, removeTrip } from "@/rules/stock/trips";
-import { oneDecimal } from "@/rules/text/wording";
 import type { Engine } from "../engine";
 import { nameOf } from "./nameOf";
 
+const enterAll = (engine: Engine, itemId: string, entries: readonly StockEntry[]) =>
+  engine.changeWithUndo((draft) => {
+    const done = entries.map((entry) => enterStock(draft, itemId, entry));
+    return `${nameOf(draft, itemId)}: ${done.join(", ")}`;
+  });
+
 export const stockActions = (engine: Engine) => ({
+  /** In the order given, as one change. */
+  enterStock: (itemId: string, entries: readonly StockEntry[]) => enterAll(engine, itemId, entries),
+
   countStock: (itemId: string, quantity: number, includesCheck = false) =>
-    engine.changeWithUndo((draft) => {
-      countStock(draft, itemId, quantity, includesCheck);
-      return `${nameOf(draft, itemId)} counted: ${oneDecimal(quantity)}`;
-    }),
+    enterAll(engine, itemId, [{ kind: "count", quantity, includesCheck }]),
 
   replenish: (itemId: string, details: PurchaseDetails, replacesCheck = false) =>
-    engine.changeWithUndo((draft) => {
-      replenish(draft, itemId, details, replacesCheck);
-      return `${nameOf(draft, itemId)}: ${details.quantity} added to stock`;
-    }),
+    enterAll(engine, itemId, [{ kind: "purchase", details, replacesCheck }]),
+
+  /** Waits for the ledgers if it must: a purchase is likeliest to be repeated just after a launch. */
+  async findJustBooked(itemId: string) {
+    const find = () => engine.preview((draft) => justBooked(draft, itemId));
+    engine.keepUpIfNewDay();
+    return (find() ?? (await engine.whenIndexed().then(find)))?.result;
+  },
 
   addTrip: (trip: Omit<Trip, "id">) =>
     engine.changeWithUndo((draft) => {
@@ -33,6 +43,9 @@ export const stockActions = (engine: Engine) => ({
       removeTrip(draft, id);
       return "Days away removed";
     }),
+
+  answerLapse: () =>
+    engine.changeUnannounced((draft) => draft.configure({ lapseAnsweredDate: draft.today })),
 
   adoptLikelierStock: (itemIds: readonly string[]) =>
     engine.changeWithUndo((draft) => {

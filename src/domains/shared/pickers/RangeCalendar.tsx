@@ -17,6 +17,7 @@ import {
   weekdayOf,
 } from "@/rules/text/days";
 import type { Day, DayRange } from "@/rules/model";
+import { firstWeekday } from "@/services/locale";
 import { useToday } from "@/store";
 import { RADIUS, SIZE, SPACE, themed } from "@/theme";
 
@@ -38,6 +39,7 @@ export function RangeCalendar({ range, onChange, single, future }: Props) {
   const [month, setMonth] = useState(monthOf(range?.to ?? today));
   const { from, to } = monthRange(month);
   const days = Array.from({ length: daysBetween(from, to) + 1 }, (_, at) => shiftDay(from, at));
+  const weekStart = firstWeekday();
   const tooLate = (months: number) => !future && shiftMonth(month, months) > monthOf(today);
   const turn = (months: number) => () => setMonth(shiftMonth(month, months));
 
@@ -68,7 +70,7 @@ export function RangeCalendar({ range, onChange, single, future }: Props) {
         />
       </Row>
       <View style={styles.grid}>
-        {WEEKDAYS.map((letter, at) => (
+        {[...WEEKDAYS.slice(weekStart), ...WEEKDAYS.slice(0, weekStart)].map((letter, at) => (
           <Label
             key={at}
             aria-hidden
@@ -81,7 +83,7 @@ export function RangeCalendar({ range, onChange, single, future }: Props) {
             {letter}
           </Label>
         ))}
-        <View style={{ width: `${weekdayOf(from) * 14.28}%` }} />
+        <View style={{ width: `${((weekdayOf(from) - weekStart + 7) % 7) * 14.28}%` }} />
         {days.map((day) => {
           const inside = range !== undefined && day >= range.from && day <= range.to;
           const isEnd = day === range?.from || day === range?.to;

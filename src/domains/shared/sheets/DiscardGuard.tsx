@@ -1,6 +1,6 @@
 import { useNavigation } from "expo-router";
 import { useEffect, useState } from "react";
-import { Dialog } from "@/components/overlays/Dialog";
+import { DiscardDialog } from "./DiscardDialog";
 import { NOTHING_TO_LOSE } from "./useLeave";
 
 /** Asks before its sheet goes, by whatever way: Close, Back, Escape, a tap outside or a link. */
@@ -22,19 +22,12 @@ export function DiscardGuard() {
 
   if (!exit) return null;
   return (
-    <Dialog
-      danger
-      title="Discard changes?"
-      message="What you entered has not been saved."
-      cancelLabel="Keep editing"
-      confirm={{
-        label: "Discard",
-        onPress() {
-          setExit(undefined);
-          exit.resume();
-        },
+    <DiscardDialog
+      onDiscard={() => {
+        setExit(undefined);
+        exit.resume();
       }}
-      onCancel={() => setExit(undefined)}
+      onKeep={() => setExit(undefined)}
     />
   );
 }

@@ -5,7 +5,7 @@ import { describeCycle } from "@/rules/stock/cycle";
 import { shortDay } from "@/rules/text/wording";
 import { useShopper, useToday } from "@/store";
 import { figuresOf } from "@/store/figures";
-import { goTo } from "../shared/navigation";
+import { goTo } from "../../shared/navigation";
 
 /** The purchase cycle with the dates behind it, and the ways on from here. */
 export function StockFacts({ itemId }: { itemId: string }) {

@@ -12,17 +12,27 @@ export const ORDERS = [
   { value: "oldest", label: "Oldest count" },
 ] as const;
 
-type Order = (typeof ORDERS)[number]["value"];
+export type StockOrder = (typeof ORDERS)[number]["value"];
 
 /** Outside the screen, so that the order outlasts a visit to another tab. */
-export const useStockOrder = create<{ order: Order }>(() => ({ order: "soonest" }));
+export const useStockOrder = create<{ order: StockOrder }>(() => ({ order: "soonest" }));
 
 export const INACTIVE_HEADING = "Inactive";
 
-/** `byName` in the chosen order, with inactive items under a heading of their own. */
-export function stockRows(byName: readonly StockLine[], order: Order, query: string) {
+/**
+ * `byName` in the chosen order, with inactive items under a heading of their own. An item in
+ * `asOpened` takes the place of that earlier line.
+ */
+export function stockRows(
+  byName: readonly StockLine[],
+  asOpened: ReadonlyMap<string, StockLine>,
+  order: StockOrder,
+  query: string
+) {
   const sort = { soonest: soonestOutFirst, oldest: oldestCountFirst, name: undefined }[order];
-  const lines = searchLines(sort?.(byName) ?? byName, query);
+  const present = new Map(byName.map((line) => [asOpened.get(line.item.id) ?? line, line]));
+  const sorted = sort?.([...present.keys()]).map((line) => present.get(line) ?? line);
+  const lines = searchLines(sorted ?? byName, query);
   const active: (StockLine | typeof INACTIVE_HEADING)[] = lines.filter((line) => line.item.active);
   const inactive = lines.filter((line) => !line.item.active);
   return inactive.length === 0 ? active : active.concat([INACTIVE_HEADING], inactive);

@@ -13,17 +13,21 @@ import {
 } from "@/rules/text/wording";
 import { useShopper, useTermDays, useToday } from "@/store";
 import { figuresOf } from "@/store/figures";
-import { ListCard } from "../shared/lists/ListCard";
-import { goTo } from "../shared/navigation";
-import { urgencyTone } from "../shared/UrgencyPill";
+import { ListCard } from "../../shared/lists/ListCard";
+import { urgencyTone } from "../../shared/UrgencyPill";
 
-export const StockRow = memo(function StockRow(line: StockLine) {
+interface Props extends StockLine {
+  onOpen: (line: StockLine) => void;
+}
+
+export const StockRow = memo(function StockRow({ onOpen, ...line }: Props) {
   const { item, stock, estimate, daysLeft } = line;
   const today = useToday();
   const tone = urgencyTone(line, useTermDays());
   const { cycle, suggestion } = useShopper((state) => figuresOf(state, item.id));
   const base = `${describeAmount(stock.baseQuantity, item.unitLabel)} on ${shortDay(stock.baseDate, today)}`;
   const days = daysLeft > HORIZON_DAYS ? `${HORIZON_DAYS}+` : String(Math.floor(daysLeft));
+  const tip = suggestion && (item.active ? "Rate tip" : "Track it?");
   return (
     <ListCard
       testID="stock-row"
@@ -33,12 +37,12 @@ export const StockRow = memo(function StockRow(line: StockLine) {
         describeDaysLeft(line),
         base,
         cycle && `bought every ${describeCycle(cycle)}`,
-        suggestion && "rate suggestion"
+        tip
       )}
       subject={item}
       meta={base}
-      badge={suggestion && <Pill tone="accent" label="Rate tip" />}
-      onPress={() => goTo.stockSheet(item.id)}
+      badge={tip && <Pill tone="accent" label={tip} />}
+      onPress={() => onOpen(line)}
     >
       <FigureStrip
         figures={[

@@ -1,0 +1,77 @@
+import { useMemo } from "react";
+import { Button } from "@/components/controls/Button";
+import { Toggle } from "@/components/controls/Toggle";
+import { Label } from "@/components/Label";
+import { SectionHeading } from "@/components/layout/SectionHeading";
+import { daysBetween } from "@/rules/text/days";
+import { counted, oneDecimal } from "@/rules/text/wording";
+import { actions, useShopper } from "@/store";
+import { PageList } from "../../shared/lists/PageList";
+import { RangeCalendar } from "../../shared/pickers/RangeCalendar";
+import { SheetScreen } from "../../shared/sheets/SheetScreen";
+import { useLeave } from "../../shared/sheets/useLeave";
+import { TripRow } from "./TripRow";
+import { TripSummary } from "./TripSummary";
+import { useTripDraft } from "./useTripDraft";
+
+const TRIPS_HEADING = "Your trips";
+
+export function AwayScreen() {
+  const { leaveOnceSaved } = useLeave();
+  const draft = useTripDraft();
+  const { trip, effects, leftOut, givenBack } = draft;
+  const trips = useShopper((state) => state.household.trips);
+  const rows = useMemo(() => {
+    const latestFirst = [...trips.values()].sort((a, b) => daysBetween(a.from, b.from));
+    return [...(effects ?? []), ...(trips.size > 0 ? [TRIPS_HEADING] : []), ...latestFirst];
+  }, [effects, trips]);
+
+  return (
+    <SheetScreen
+      tall
+      title="Days away"
+      unsaved={trip !== undefined}
+      footer={
+        <Button
+          grow
+          label={givenBack > 0 ? `Give back to ${counted(givenBack, "item")}` : "Save days away"}
+          testID="sheet-save"
+          disabled={!trip}
+          onPress={() => trip && leaveOnceSaved(actions.addTrip(trip))}
+        />
+      }
+    >
+      <PageList
+        data={rows}
+        extraData={leftOut}
+        keyExtractor={(row) =>
+          typeof row === "string" ? "" : "item" in row ? row.item.id : `trip ${row.id}`
+        }
+        ListHeaderComponent={
+          <>
+            <Label color="secondary">
+              Tap the first and the last day with nobody home, past or still to come.
+            </Label>
+            <RangeCalendar future range={draft.range} onChange={draft.setRange} />
+            <TripSummary draft={draft} />
+          </>
+        }
+        renderItem={({ item: row }) => {
+          if (typeof row === "string") return <SectionHeading>{row}</SectionHeading>;
+          if (!("item" in row)) return <TripRow trip={row} />;
+          const [before, after] = [row.before, row.after].map(oneDecimal);
+          const ticked = !leftOut.has(row.item.id);
+          return (
+            <Toggle
+              testID="away-row"
+              label={row.item.name}
+              hint={ticked ? `${before} becomes ${after}` : `Stays ${before}`}
+              value={ticked}
+              onChange={() => draft.toggle(row.item.id)}
+            />
+          );
+        }}
+      />
+    </SheetScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/controls/Button";
+import { Label } from "@/components/Label";
+import { Row } from "@/components/layout/Row";
+import { LiveLabel } from "@/components/LiveLabel";
+import type { Day, DayRange } from "@/rules/model";
+import { useToday } from "@/store";
+import { SIZE, SPACE } from "@/theme";
+import { describeTrip } from "./describeTrip";
+import type { TripDraft } from "./useTripDraft";
+
+function whatItDoes({ to }: DayRange, changed: number, today: Day): string {
+  const toCome = to > today;
+  return [
+    changed > 0 && "Untick what was used all the same.",
+    changed === 0 && (toCome ? "Nothing changes yet." : "No estimate changes."),
+    toCome && "Stock will stand still on the days to come.",
+    "What goes off gets no days back.",
+  ]
+    .filter(Boolean)
+    .join(" ");
+}
+
+export function TripSummary({ draft: { trip, effects, toggleAll } }: { draft: TripDraft }) {
+  const today = useToday();
+  if (!trip) return null;
+  return (
+    <>
+      <Row wrap justify="space-between" style={styles.line}>
+        <LiveLabel type="strong">{describeTrip(trip, today)}</LiveLabel>
+        {effects && effects.length > 1 && (
+          <Button
+            kind="link"
+            label={trip.stillUsed ? "Tick all" : "Untick all"}
+            onPress={toggleAll}
+          />
+        )}
+      </Row>
+      <Label type="meta" color="secondary" testID="away-effect" style={styles.note}>
+        {effects ? whatItDoes(trip, effects.length, today) : "Working it out…"}
+      </Label>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: SIZE.touch, rowGap: 0 },
+  note: { marginBottom: SPACE.sm },
+});

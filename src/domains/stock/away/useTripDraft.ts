@@ -1,0 +1,44 @@
+import { useCallback, useDeferredValue, useState } from "react";
+import type { DayRange } from "@/rules/model";
+import type { Draft } from "@/rules/model/draft";
+import { estimatesChangedBy } from "@/rules/stock/overview";
+import { addTrip } from "@/rules/stock/trips";
+import { usePreview } from "@/store";
+
+/** A trip that is being entered: its days, the estimates that it changes and the items left out. */
+export function useTripDraft() {
+  const [range, setRange] = useState<DayRange>();
+  const [leftOut, setLeftOut] = useState<ReadonlySet<string>>(new Set());
+  // The tapped day is painted first, as the preview replays every item.
+  const previewed = useDeferredValue(range);
+  const effects = usePreview(
+    useCallback(
+      (draft: Draft) => {
+        if (!previewed) return undefined;
+        addTrip(draft, previewed);
+        return estimatesChangedBy(draft).filter(({ item }) => !item.oneOff);
+      },
+      [previewed]
+    )
+  );
+  const changedIds = effects?.map(({ item }) => item.id) ?? [];
+  const stillUsed = changedIds.filter((id) => leftOut.has(id));
+
+  return {
+    range,
+    setRange,
+    /** None until they are known. */
+    effects,
+    leftOut,
+    givenBack: changedIds.length - stillUsed.length,
+    trip: range && { ...range, stillUsed: stillUsed.length > 0 ? stillUsed : undefined },
+    toggle(id: string) {
+      const next = new Set(leftOut);
+      if (!next.delete(id)) next.add(id);
+      setLeftOut(next);
+    },
+    toggleAll: () => setLeftOut(new Set(stillUsed.length > 0 ? [] : changedIds)),
+  };
+}
+
+export type TripDraft = ReturnType<typeof useTripDraft>;

@@ -1,0 +1,47 @@
+import { View } from "react-native";
+import { describeHappening, explainRunOut } from "@/rules/stock/explain";
+import type { StockLine } from "@/rules/stock/overview";
+import type { Happening } from "@/rules/stock/timeline/timeline";
+import { describeFullRate, shortDay } from "@/rules/text/wording";
+import { useToday } from "@/store";
+import { RADIUS, SPACE, themed } from "@/theme";
+import { TimelineRow } from "./TimelineRow";
+
+interface Props {
+  line: StockLine;
+  happenings: readonly Happening[];
+}
+
+export function StockTimeline({ line: { item, stock, estimate }, happenings }: Props) {
+  const styles = useStyles();
+  const today = useToday();
+  return (
+    <View role="list" testID="stock-working" style={styles.timeline}>
+      {happenings.map((happening, at) => (
+        <TimelineRow
+          key={at}
+          day={shortDay(happening.date, today)}
+          text={describeHappening(happening, item, today)}
+          before={"event" in happening ? happening.before : undefined}
+          after={"event" in happening ? happening.after : undefined}
+        />
+      ))}
+      <TimelineRow
+        latest
+        day="Today"
+        text={`At ${describeFullRate(item)}. ${explainRunOut(item, stock, today)}`}
+        after={estimate}
+      />
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  timeline: {
+    gap: SPACE.xs,
+    paddingHorizontal: 12,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.page,
+  },
+}));
