@@ -1,8 +1,18 @@
 const expo = require("jest-expo/jest-preset");
 
+const ES_MODULES_ONLY = "base32768|country-to-currency";
+
 const shared = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   modulePathIgnorePatterns: ["<rootDir>/.build", "<rootDir>/dist"],
+};
+
+const native = {
+  ...shared,
+  transformIgnorePatterns: expo.transformIgnorePatterns.map((pattern) =>
+    pattern.replace("|expo|", `|expo|${ES_MODULES_ONLY}|`)
+  ),
+  resolver: "react-native-worklets/jest/resolver.js",
 };
 
 module.exports = {
@@ -15,16 +25,12 @@ module.exports = {
       testMatch: ["<rootDir>/src/{rules,store,services/storage}/**/*.test.ts"],
       setupFiles: ["<rootDir>/src/__tests__/seed.ts"],
       transform: { "\\.[jt]s$": ["babel-jest", { caller: { name: "metro", platform: "ios" } }] },
-      transformIgnorePatterns: ["/node_modules/(?!(expo|base32768)/)"],
+      transformIgnorePatterns: [`/node_modules/(?!(expo|${ES_MODULES_ONLY})/)`],
     },
     {
-      ...shared,
+      ...native,
       displayName: "app",
       preset: "jest-expo",
-      transformIgnorePatterns: expo.transformIgnorePatterns.map((pattern) =>
-        pattern.replace("|expo|", "|expo|base32768|")
-      ),
-      resolver: "react-native-worklets/jest/resolver.js",
       testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
       testPathIgnorePatterns: ["<rootDir>/src/(rules|store|services/storage)/"],
       setupFiles: ["<rootDir>/src/__tests__/seed.ts", "react-native-gesture-handler/jestSetup"],
