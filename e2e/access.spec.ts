@@ -23,13 +23,16 @@ function layoutFaults() {
     );
   const box = (element) => element.getBoundingClientRect();
   const named = (fault) => (element) => `${fault}: ${element.ariaLabel ?? element.textContent}`;
+  const inSideScroller = (element) =>
+    element &&
+    (getComputedStyle(element).overflowX === "auto" || inSideScroller(element.parentElement));
   const ALL = ["left", "right", "top", "bottom"];
   const ROWS = '[data-testid="low-row"], [data-testid="check-row"]';
   const sections = document.querySelector('[data-testid="home-sections"]');
 
   return [
     ...shown('[dir="auto"]')
-      .filter((text) => !text.closest('[data-testid="shop-map"]'))
+      .filter((text) => !text.closest('[data-testid="shop-map"]') && !inSideScroller(text))
       .filter((text) => !within(box(text), box(document.body), ["left", "right"]))
       .map(named("Off the screen")),
     ...shown(ROWS)

@@ -33,5 +33,6 @@ export const goTo = {
   install: () => open("/install"),
   restore: () => open("/restore"),
   stock: () => open("/stock"),
+  backHome: () => router.dismissTo("/"),
   home: () => open("/"),
 };

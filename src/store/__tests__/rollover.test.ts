@@ -1,4 +1,4 @@
-import { aCheck, aSnapshot, aStock, TODAY } from "@/rules/__tests__/support";
+import { aCheck, aSnapshot, TODAY } from "@/rules/__tests__/support";
 import { phoneWith } from "./support/phone";
 
 const [YESTERDAY, TOMORROW, NEXT_YEAR] = ["2027-01-05", "2027-01-07", "2028-01-06"];
