@@ -20,6 +20,8 @@ interface Props extends Omit<TouchableProps, "children"> {
   icon?: IconName;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
+  /** For a bar of fixed height. */
+  maxScale?: number;
 }
 
 export const Button = memo(function Button({
@@ -27,6 +29,7 @@ export const Button = memo(function Button({
   kind = "primary",
   icon,
   grow,
+  maxScale,
   style,
   ...rest
 }: Props) {
@@ -34,7 +37,7 @@ export const Button = memo(function Button({
   return (
     <Touchable style={[styles.base, styles[kind], grow && styles.grow, style]} {...rest}>
       {icon && <Icon name={icon} color={INK[kind]} size={18} />}
-      <Label type="strong" color={INK[kind]} center>
+      <Label type="strong" color={INK[kind]} center maxScale={maxScale}>
         {label}
       </Label>
     </Touchable>
