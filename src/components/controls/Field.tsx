@@ -5,11 +5,16 @@ import { Label } from "../Label";
 import { LiveLabel } from "../LiveLabel";
 import { Row } from "../layout/Row";
 
+/** Far past every field's own limit. It spares the screen from laying out a pasted book. */
+export const LONGEST_LINE = 250;
+
 export interface FieldProps extends TextInputProps {
   label: string;
   hideLabel?: boolean;
   hint?: string;
   error?: string;
+  /** For a field whose message is shown elsewhere. */
+  "aria-invalid"?: boolean;
   /** Large and centred, for the one number that a sheet is about. */
   figure?: boolean;
   before?: ReactNode;
@@ -25,7 +30,9 @@ export function Field({
   figure,
   before,
   after,
+  onFocus,
   onBlur,
+  "aria-invalid": invalid = error !== undefined,
   ...rest
 }: FieldProps) {
   const styles = useStyles();
@@ -38,9 +45,13 @@ export function Field({
         {before}
         <TextInput
           aria-label={label}
-          aria-invalid={error !== undefined}
+          aria-invalid={invalid}
+          maxLength={rest.multiline ? undefined : LONGEST_LINE}
           placeholderTextColor={colors.secondary}
-          onFocus={() => setFocused(true)}
+          onFocus={(event) => {
+ setFocused(true);
+ onFocus?.(event);
+}}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);
@@ -49,7 +60,7 @@ export function Field({
             styles.input,
             figure && styles.figure,
             focused && styles.focused,
-            error !== undefined && styles.invalid,
+            invalid && styles.invalid,
           ]}
           {...rest}
         />

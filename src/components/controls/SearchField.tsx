@@ -1,13 +1,15 @@
-import { useState } from "react";
+import { type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { RADIUS, SPACE, themed, typeStyle, useColors } from "@/theme";
 import { Icon } from "../Icon";
+import { LONGEST_LINE } from "./Field";
 import { IconButton } from "./IconButton";
 
 interface Props extends TextInputProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  ref?: Ref<TextInput>;
 }
 
 export function SearchField({ label, ...rest }: Props) {
@@ -21,6 +23,7 @@ export function SearchField({ label, ...rest }: Props) {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={useColors().secondary}
+        maxLength={LONGEST_LINE}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
