@@ -1,53 +1,48 @@
+import currencyOfRegion from "country-to-currency";
 import { getCalendars, getLocales } from "expo-localization";
 import { Platform } from "react-native";
+import type { DecimalMark } from "@/rules/text/numbers";
+import type { Coinage } from "@/rules/text/prices";
 
 const MAX_SYMBOL_LENGTH = 4;
-
-/** A browser tells its region but not its currency. Regions left out get "$". */
-const REGIONS_BY_SYMBOL = {
-  "€": "AD AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MC ME MT NL PT SI SK SM",
-  "£": "GB GG GI IM JE",
-  "¥": "CN JP",
-  kr: "DK IS NO SE",
-  CHF: "CH LI",
-  "₹": "IN",
-  "₩": "KR",
-  "₽": "RU",
-  "₴": "UA",
-  "₺": "TR",
-  "₪": "IL",
-  "₫": "VN",
-  "₱": "PH",
-  "₦": "NG",
-  "฿": "TH",
-  R$: "BR",
-  R: "ZA",
-  RM: "MY",
-  Rp: "ID",
-  zł: "PL",
-  Kč: "CZ",
-  Ft: "HU",
-  lei: "RO",
-};
-
-const symbolOfRegion = (region = "") =>
-  Object.entries(REGIONS_BY_SYMBOL).find(([, all]) => all.split(" ").includes(region))?.[0] ?? "$";
-
-/** A browser may give a bare "ja" or "de". Hermes has no `Intl.Locale`. */
-const likelyRegion = (languageTag: string) =>
-  Platform.OS === "web" ? new Intl.Locale(languageTag).maximize().region : undefined;
-
-export function localCurrency(): string {
-  const [{ currencySymbol, currencyCode, regionCode, languageTag }] = getLocales();
-  const symbol = currencySymbol?.trim();
-  if (symbol && symbol.length <= MAX_SYMBOL_LENGTH) return symbol;
-  return currencyCode ?? symbolOfRegion(regionCode ?? likelyRegion(languageTag));
-}
-
-export const localDecimalMark = (): "." | "," =>
-  getLocales()[0].decimalSeparator === "," ? "," : ".";
+const CURRENCIES: Partial<Record<string, string>> = currencyOfRegion;
 
 export const localeTag = (): string => getLocales()[0].languageTag;
+
+/** A browser may give a bare "ja" or "de". Hermes has no `Intl.Locale`. */
+const likelyRegion = () =>
+  Platform.OS === "web" ? new Intl.Locale(localeTag()).maximize().region : undefined;
+
+/** A browser tells its region but not its currency. */
+function localCurrencyCode(): string {
+  const [{ currencyCode, regionCode }] = getLocales();
+  return currencyCode ?? CURRENCIES[regionCode ?? likelyRegion() ?? ""] ?? "USD";
+}
+
+/** "$1.00", "¥1", "LYD 1.000" */
+const oneOf = (currency: string) =>
+  new Intl.NumberFormat("en", {
+    style: "currency",
+    currency,
+    currencyDisplay: "narrowSymbol",
+  }).format(1);
+
+export function localCurrency(): string {
+  const code = localCurrencyCode();
+  const symbol = (getLocales()[0].currencySymbol ?? oneOf(code).replace(/[\d.]+/, "")).trim();
+  return symbol !== "" && symbol.length <= MAX_SYMBOL_LENGTH ? symbol : code;
+}
+
+/** `currency` is what the shopper has set, which may differ from the phone's. */
+export function localCoinage(currency: string): Coinage {
+  return {
+    names: [currency, localCurrency(), getLocales()[0].currencySymbol ?? ""],
+    threeDecimals: oneOf(localCurrencyCode()).includes(".000"),
+  };
+}
+
+export const localDecimalMark = (): DecimalMark =>
+  getLocales()[0].decimalSeparator === "," ? "," : ".";
 
 type WeekInfo = { firstDay: number };
 

@@ -49,9 +49,9 @@ export function Field({
           maxLength={rest.multiline ? undefined : LONGEST_LINE}
           placeholderTextColor={colors.secondary}
           onFocus={(event) => {
- setFocused(true);
- onFocus?.(event);
-}}
+            setFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);

@@ -3,12 +3,11 @@ import { View } from "react-native";
 import { MenuRow } from "@/components/controls/MenuRow";
 import { ProgressLine } from "@/components/ProgressLine";
 import { MAX_CSV_BYTES } from "@/rules/model/limits";
-import { counted } from "@/rules/text/wording";
 import { pickFile } from "@/services/files";
 import { actions, useShopper } from "@/store";
-import { confirmChecks } from "../shared/confirmChecks";
 import { SheetScreen } from "../shared/sheets/SheetScreen";
 import { useLeave } from "../shared/sheets/useLeave";
+import { confirmHint, useCheckConfirm } from "../shared/useCheckConfirm";
 import { BackgroundSheet } from "./BackgroundSheet";
 import { BackupRow } from "./BackupRow";
 import { ImportPreview, type PlannedImport } from "./ImportPreview";
@@ -26,7 +25,8 @@ export function ActionMenu() {
   const task = useTask();
   const [planned, setPlanned] = useState<PlannedImport>();
   const [choosingBackground, setChoosingBackground] = useState(false);
-  const checkCount = useShopper((state) => state.household.checks.size);
+  const { confirm, question } = useCheckConfirm(leave);
+  const hint = useShopper(confirmHint);
   const undoMessage = useShopper((state) => state.undo?.message);
 
   const planImport = (kind: "items" | "shops") =>
@@ -57,14 +57,10 @@ export function ActionMenu() {
         <MenuRow
           icon="checkmark-circle-outline"
           label="Check confirm"
-          hint={
-            checkCount === 0
-              ? "Nothing is on the check"
-              : `Adds ${counted(checkCount, "item")} to stock now`
-          }
+          hint={hint}
           testID="action-confirm"
           disabled={busy}
-          onPress={() => leaveOnceSaved(confirmChecks())}
+          onPress={confirm}
         />
         {IMPORTS.map(({ kind, icon, columns }) => (
           <MenuRow
@@ -89,6 +85,7 @@ export function ActionMenu() {
         />
         <InitialiseRow task={task} onDone={leave} />
       </View>
+      {question}
     </SheetScreen>
   );
 }

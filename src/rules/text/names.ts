@@ -1,3 +1,5 @@
+import deburr from "lodash/deburr";
+
 const BEYOND_ASCII = /[^\0-~]/;
 const LONG_RUN_OF_MARKS = /[\p{M}\uff9e\uff9f]{30}/gu;
 
@@ -31,7 +33,7 @@ const asHiragana = (letter: string) => String.fromCharCode(letter.charCodeAt(0) 
 export function searchKey(text: string): string {
   const bare = normalised(nameKey(text), "NFD").replace(ACCENTS_AND_VOWEL_POINTS, "");
   if (!BEYOND_ASCII.test(bare)) return bare;
-  return bare
+  return deburr(bare)
     .replace(KATAKANA, asHiragana)
     .replace(/[\u0671-\u0673]/g, "\u0627") // The forms of alef that do not decompose.
     .replace(/\u0649/g, "\u064a") // Alef maksura is often typed as yeh.

@@ -10,6 +10,8 @@ const TYPO_SHARE = 0.34;
 interface Searchable {
   name: string;
   category?: string;
+  /** Other words that find it, such as a former name. */
+  keywords?: string;
 }
 
 interface Entry<T> {
@@ -24,7 +26,8 @@ function entryFor<T extends Searchable>(record: T): Entry<T> {
   let entry = entryCache.get(record);
   if (!entry) {
     const name = searchKey(record.name);
-    entry = { record, name, all: `${name} ${searchKey(record.category ?? "")}` };
+    const rest = searchKey(`${record.category ?? ""} ${record.keywords ?? ""}`);
+    entry = { record, name, all: `${name} ${rest}` };
     entryCache.set(record, entry);
   }
   return entry as Entry<T>;

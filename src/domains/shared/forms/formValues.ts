@@ -1,11 +1,23 @@
 import type { FieldValues, UseFormReturn } from "react-hook-form";
-import { type FieldRule, problemWith } from "@/rules/model/fields";
+import { FIELD, type FieldRule, problemWith } from "@/rules/model/fields";
 import { type Reading, readNumber, writeNumber } from "@/rules/text/numbers";
-import { localDecimalMark } from "@/services/locale";
+import { readPrice } from "@/rules/text/prices";
+import { localCoinage, localDecimalMark } from "@/services/locale";
+import { engine } from "@/store";
+import { rememberLast } from "@/store/selectors";
 
 // A form holds what was typed, as text. These turn it into numbers and back.
 
+const coinageOf = rememberLast(localCoinage);
+
 const readTyped = (text: string): Reading => readNumber(text, localDecimalMark());
+
+function readTypedPrice(text: string): Reading {
+  const { currency } = engine.store.getState().household.settings;
+  return readPrice(text, coinageOf(currency), localDecimalMark());
+}
+
+const readerFor = (rule: FieldRule) => (rule === FIELD.typedPrice ? readTypedPrice : readTyped);
 
 export const asTyped = (value: number | undefined): string =>
   value === undefined ? "" : writeNumber(value, localDecimalMark());
@@ -13,14 +25,22 @@ export const asTyped = (value: number | undefined): string =>
 export const priceAsTyped = (price: number | undefined): string =>
   price?.toFixed(2).replace(".", localDecimalMark()) ?? "";
 
-export function numberProblem(text: string, rule: FieldRule, read = readTyped): string | undefined {
+export function numberProblem(
+  text: string,
+  rule: FieldRule,
+  read = readerFor(rule)
+): string | undefined {
   if (text.trim() === "") return "is required";
   const reading = read(text);
   return "problem" in reading ? reading.problem : problemWith(rule, reading.value);
 }
 
 /** The number, when the text is one that the rule accepts. */
-export function typedNumber(text: string, rule: FieldRule, read = readTyped): number | undefined {
+export function typedNumber(
+  text: string,
+  rule: FieldRule,
+  read = readerFor(rule)
+): number | undefined {
   const reading = read(text);
   return "value" in reading && !problemWith(rule, reading.value) ? reading.value : undefined;
 }

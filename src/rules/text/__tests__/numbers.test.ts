@@ -27,14 +27,26 @@ describe("readNumber", () => {
     ["1.200E+03", 1200],
     ["2,5e-1", 0.25],
     ["１２．５", 12.5],
+    ["2½", 2.5],
+    ["2 1/2", 2.5],
+    ["1-1/2", 1.5],
+    ["½", 0.5],
+    ["3/4", 0.75],
+    ["٢٫٥", 2.5],
+    ["٢٫٧٥٠", 2.75],
+    ["١٬٢٠٠", 1200],
+    ["۱۲", 12],
+    ["२०", 20],
+    ["๑๙", 19],
+    ["𝟫𝟢", 90],
   ])("reads %j as %d whatever the locale", (text, value) => {
     for (const mark of [undefined, ".", ","]) expect(readNumber(text, mark)).toEqual({ value });
   });
 
-  test.each(["2 kg", "n/a", "1,2,3", "1 2", "1.2.3", "1,234 567", ".", "-", "0x10", "10²", "½"])(
-    "refuses %j",
-    (text) => expect(readNumber(text)).toEqual({ problem: "must be a number" })
-  );
+  test.each([
+    ...["2 kg", "n/a", "1,2,3", "1 2", "1.2.3", "1,234 567", ".", "-", "0x10", "10²", "$3"],
+    ...["1/0", "11/2", "1/2/2026", "1.5 1/2"],
+  ])("refuses %j", (text) => expect(readNumber(text)).toEqual({ problem: "must be a number" }));
 
   test("names a blank and an overflow", () => {
     expect(readNumber(" ")).toEqual({ problem: "is required" });
