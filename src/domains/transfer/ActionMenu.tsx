@@ -2,15 +2,14 @@ import { useState } from "react";
 import { View } from "react-native";
 import { MenuRow } from "@/components/controls/MenuRow";
 import { ProgressLine } from "@/components/ProgressLine";
-import { MAX_CSV_BYTES } from "@/rules/model/limits";
-import { pickFile } from "@/services/files";
 import { actions, useShopper } from "@/store";
 import { SheetScreen } from "../shared/sheets/SheetScreen";
 import { useLeave } from "../shared/sheets/useLeave";
 import { confirmHint, useCheckConfirm } from "../shared/useCheckConfirm";
 import { BackgroundSheet } from "./BackgroundSheet";
 import { BackupRow } from "./BackupRow";
-import { ImportPreview, type PlannedImport } from "./ImportPreview";
+import { ImportPreview } from "./import/ImportPreview";
+import { useImport } from "./import/useImport";
 import { InitialiseRow } from "./InitialiseRow";
 import { RestoreRow } from "./RestoreRow";
 import { useTask } from "./useTask";
@@ -18,26 +17,19 @@ import { useTask } from "./useTask";
 const IMPORTS = [
   { kind: "items", icon: "cube-outline", columns: "name, category, mode, value, unit, quantity" },
   { kind: "shops", icon: "storefront-outline", columns: "name, lat, lng, note" },
+  { kind: "history", icon: "time-outline", columns: "date, item, quantity, price, total, shop" },
 ] as const;
 
 export function ActionMenu() {
   const { leave, leaveOnceSaved } = useLeave();
   const task = useTask();
-  const [planned, setPlanned] = useState<PlannedImport>();
+  const { planned, ...importer } = useImport(task);
   const [choosingBackground, setChoosingBackground] = useState(false);
   const { confirm, question } = useCheckConfirm(leave);
   const hint = useShopper(confirmHint);
   const undoMessage = useShopper((state) => state.undo?.message);
 
-  const planImport = (kind: "items" | "shops") =>
-    task.run("Reading the file", "That file could not be read.", async (report) => {
-      const file = await pickFile(MAX_CSV_BYTES);
-      if (!file) return;
-      const plan = await actions.planImport(kind, file.bytes, report);
-      setPlanned({ title: `Import ${kind}`, fileName: file.name, plan });
-    });
-
-  if (planned) return <ImportPreview {...planned} />;
+  if (planned) return <ImportPreview planned={planned} task={task} {...importer} />;
   if (choosingBackground) return <BackgroundSheet />;
 
   const busy = task.progress !== undefined;
@@ -70,7 +62,7 @@ export function ActionMenu() {
             hint={`CSV: ${columns}`}
             testID={`action-import-${kind}`}
             disabled={busy}
-            onPress={() => planImport(kind)}
+            onPress={() => importer.pick(kind)}
           />
         ))}
         <BackupRow task={task} onDone={leave} />

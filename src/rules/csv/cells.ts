@@ -1,60 +1,69 @@
-import { type FieldRule, problemWith } from "../model/fields";
+import { FIELD, type FieldRule, problemWith } from "../model/fields";
 import { type DecimalMark, type Reading, readNumber } from "../text/numbers";
+import { withoutGuard } from "./guard";
 import { keywordKey } from "./header";
-import type { Skipped } from "./plan";
+import type { Fault } from "./plan";
 import type { TableRow } from "./table";
 
 /** Reads one row's cells, and keeps the first fault. A blank cell gives `undefined`. */
 export class CellReader<Column extends string> {
-  fault?: Skipped;
+  fault?: Fault;
 
   constructor(
     private readonly row: TableRow<Column>,
     private readonly decimalMark: DecimalMark | undefined
   ) {
-    if (row.flaw) this.fault = { line: row.line, cause: row.flaw };
+    if (row.flaw) this.fault = { cause: row.flaw };
   }
 
-  reject(column: Column | "name", cause: string): undefined {
-    this.fault ??= { line: this.row.line, column, cause };
+  hasColumn(column: Column): boolean {
+    return this.row.header.positions.has(column);
+  }
+
+  reject(column: Column, cause: string): undefined {
+    this.fault ??= { column, cause };
     return undefined;
   }
 
-  name(rule: FieldRule): string {
-    return this.oneLine("name", rule) ?? this.reject("name", "is required") ?? "";
+  /** The cell on one line, whether or not it is valid. */
+  text(column: Column): string | undefined {
+    const text = this.row.cells[column];
+    return text && withoutGuard(text.replace(/[^\S\u3000]+/g, " "));
   }
 
-  oneLine(column: Column | "name", rule: FieldRule): string | undefined {
-    const text = this.row.cells[column]?.replace(/[\r\n\t\u00a0]+/g, " ");
-    return this.checked(column, rule, text);
+  name(column: Column): string {
+    return this.oneLine(column, FIELD.name) ?? this.reject(column, "is required") ?? "";
+  }
+
+  oneLine(column: Column, rule: FieldRule): string | undefined {
+    return this.checked(column, rule, this.text(column));
   }
 
   paragraphs(column: Column, rule: FieldRule): string | undefined {
-    return this.checked(column, rule, this.row.cells[column]?.replace(/\r\n?/g, "\n"));
+    return this.checked(column, rule, this.row.cells[column]?.replace(/\r\r?\n|\r/g, "\n"));
   }
 
-  number(
-    column: Column,
-    rule: FieldRule,
-    read: (text: string, decimalMark?: DecimalMark) => Reading = readNumber
-  ): number | undefined {
-    const text = this.row.cells[column];
+  value<T>(column: Column, read: (text: string, decimalMark?: DecimalMark) => Reading<T>) {
+    const text = this.text(column);
     if (text === undefined) return undefined;
     const reading = read(text, this.decimalMark);
-    if ("problem" in reading) return this.reject(column, reading.problem);
-    return this.checked(column, rule, reading.value);
+    return "problem" in reading ? this.reject(column, reading.problem) : reading.value;
+  }
+
+  number(column: Column, rule: FieldRule, read = readNumber): number | undefined {
+    return this.checked(column, rule, this.value(column, read));
   }
 
   keyword<Word extends string>(column: Column, words: readonly Word[]): Word | undefined {
-    const text = this.row.cells[column];
-    if (text === undefined) return undefined;
-    const word =
-      words.find((candidate) => candidate === text) ??
-      words.find((candidate) => keywordKey(candidate) === keywordKey(text));
-    return word ?? this.reject(column, `must be ${words.join(" or ")}`);
+    return this.value(column, (text) => {
+      const value =
+        words.find((word) => word === text) ??
+        words.find((word) => keywordKey(word) === keywordKey(text));
+      return value ? { value } : { problem: `must be ${words.join(" or ")}` };
+    });
   }
 
-  private checked<T>(column: Column | "name", rule: FieldRule, value: T | undefined) {
+  checked<T>(column: Column, rule: FieldRule, value: T | undefined): T | undefined {
     const problem = value === undefined ? undefined : problemWith(rule, value);
     return problem ? this.reject(column, problem) : value;
   }

@@ -1,22 +1,15 @@
 import type { Purchase } from "../model";
 import { lineCents, toCents } from "../text/money";
 import type { Work } from "../work";
-import { csvLine } from "./write";
+import { guarded } from "./guard";
+import { BYTE_ORDER_MARK, csvLine } from "./write";
 
-/** Without it Excel reads the file in a legacy encoding. */
-const BYTE_ORDER_MARK = "\ufeff";
 const COLUMNS = ["date", "item", "quantity", "unitPrice", "total", "shop"];
 const ROWS_PER_CHUNK = 500;
 
-const READ_AS_FORMULA = /^[\t\r]|^\s*[=+\-@]/;
-const READ_AS_NUMBER_OR_DATE = /^\d[\d.,:/%eE+-]*$/;
-
-const keptAsText = (name: string) =>
-  READ_AS_FORMULA.test(name) || READ_AS_NUMBER_OR_DATE.test(name) ? `'${name}` : name;
-
 function priceCell(price: number | undefined): string {
   if (price === undefined) return "";
-  // A restored price may hold a fraction of a cent.
+  // A price worked out from a total may hold a fraction of a cent.
   return toCents(price) / 100 === price ? price.toFixed(2) : String(price);
 }
 
@@ -24,11 +17,11 @@ function historyLine(purchase: Purchase): string {
   const cents = lineCents(purchase);
   return csvLine([
     purchase.date,
-    keptAsText(purchase.itemName),
+    guarded(purchase.itemName),
     String(purchase.quantity),
     priceCell(purchase.unitPrice),
     cents === undefined ? "" : (cents / 100).toFixed(2),
-    keptAsText(purchase.shopName ?? ""),
+    guarded(purchase.shopName ?? ""),
   ]);
 }
 

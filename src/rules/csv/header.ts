@@ -1,89 +1,145 @@
 import { nameKey } from "../text/names";
+import { readNumber } from "../text/numbers";
 import { Refusal } from "../work";
-import { type CsvRow, parseCsv } from "./parse";
-
-/** The columns of one kind of file. Every kind has a `name` column. */
-export interface Layout<Column extends string> {
-  /** Each column, with the other headings that it goes by. */
-  headings: Record<Column | "name", readonly string[]>;
-  required: readonly (Column | "name")[];
-  numeric: readonly Column[];
-}
+import { type Layout, LAYOUTS } from "./layouts";
+import { type CsvRow, filledCells, parseCsv } from "./parse";
 
 export interface Header<Column extends string> {
-  positions: Map<Column | "name", number>;
-  /** Up to the last heading, so that trailing separators add nothing. */
-  width: number;
+  line: number;
+  /** Up to the last one, so that trailing separators add nothing. */
+  headings: string[];
+  positions: Map<Column, number>;
+  /** A column that two headings claim. */
+  doubled?: Column;
 }
 
-export const SAVE_AS_CSV = 'In your spreadsheet, save it as "CSV UTF-8" and import that file.';
+export const NOT_CSV =
+  'This file is not UTF-8 text. In your spreadsheet, save it as "CSV UTF-8" and import that file.';
 
-const DELIMITERS = [",", ";", "\t"];
+const DELIMITERS = [",", ";", "\t", "|"];
 const HEADER_SEARCH_LENGTH = 20_000;
+const MAX_HEADINGS = 1000;
 
 /** A keyword without its case, spacing or punctuation: "Days per unit" is "daysperunit". */
-export const keywordKey = (text: string): string => nameKey(text).replace(/[\s_.:*#/-]/g, "");
+export const keywordKey = (text: string): string =>
+  nameKey(text).replace(/^#|[\s_.:*/()[\]-]/g, "");
 
-/** A remark in brackets, as in "Quantity (packs)", is no part of a heading. */
-const headingKey = (text: string) => keywordKey(text).replace(/[([].*/, "");
+/** A remark in brackets, as in "Quantity (packs)", or a currency, as in "Price €", may be left off. */
+const looseKey = (text: string) => keywordKey(text.replace(/[([].*|\p{Sc}/gu, ""));
 
-const spellings = <Column extends string>(layout: Layout<Column>, column: Column | "name") =>
-  [column, ...layout.headings[column]].map(keywordKey);
+function headerIn<Column extends string>({ line, cells }: CsvRow, layout: Layout<Column>) {
+  const width = cells.reduce((last, cell, at) => (cell.trim() ? at + 1 : last), 0);
+  const headings = cells.slice(0, Math.min(width, MAX_HEADINGS)).map((cell) => cell.trim());
+  const header: Header<Column> = { line, headings, positions: new Map() };
+  const keyLists = [headings.map(keywordKey), headings.map(looseKey)];
 
-function missingColumns<Column extends string>(layout: Layout<Column>) {
-  const required = layout.required.map((column) => ({ column, keys: spellings(layout, column) }));
-  return ({ cells }: CsvRow) => {
-    const found = cells.map(headingKey);
-    return required
-      .filter(({ keys }) => !keys.some((key) => found.includes(key)))
-      .map(({ column }) => column);
-  };
-}
-
-/** Makes a test for header rows, which come again where two files were joined. */
-export function headerTest<Column extends string>(layout: Layout<Column>) {
-  const missingFrom = missingColumns(layout);
-  // Most rows are data, and one search of the row rules them out.
-  const mentionsName = new RegExp(spellings(layout, "name").join("|"));
-  return (row: CsvRow) =>
-    mentionsName.test(keywordKey(row.cells.join())) && missingFrom(row).length === 0;
-}
-
-/** The delimiter is the one under which some row has every required heading. */
-export function findDelimiter<Column extends string>(text: string, layout: Layout<Column>): string {
-  const opening = text.slice(0, HEADER_SEARCH_LENGTH);
-  const declared = /^"?sep=([,;|:~^\t])/i.exec(opening)?.[1];
-  const missingFrom = missingColumns(layout);
-  let fewestMissing = layout.required;
-  for (const delimiter of declared ? [declared, ...DELIMITERS] : DELIMITERS) {
-    for (const row of parseCsv(opening, delimiter)) {
-      const missing = missingFrom(row);
-      if (missing.length === 0) return delimiter;
-      if (missing.length < fewestMissing.length) fewestMissing = missing;
-    }
+  function claim(column: Column, key: string): void {
+    // An exact heading wins, which leaves "Name (German)" beside "Name" an extra column.
+    const keys = keyLists.find((list) => list.includes(key));
+    if (!keys || header.positions.has(column)) return;
+    const at = keys.indexOf(key);
+    if (at !== keys.lastIndexOf(key)) header.doubled = column;
+    header.positions.set(column, at);
+    for (const list of keyLists) list[at] = "";
   }
-  const expected = `The header needs the columns ${layout.required.join(", ")}.`;
+
+  const spellings = spellingsOf(layout);
+  // "Price (total)" is a total, though it starts as a price.
+  keyLists[0]?.forEach((key, at) => spellings.has(key) && keyLists[1]?.fill("", at, at + 1));
+  spellings.forEach(claim);
+  if (layout.vague) claim(layout.vague.meaning(header.positions), layout.vague.heading);
+  return header;
+}
+
+const knownSpellings = new Map<object, Map<string, string>>();
+
+/** The column of each heading's key, in order of preference. */
+function spellingsOf<Column extends string>(layout: Layout<Column>): Map<string, Column> {
+  const spellings =
+    knownSpellings.get(layout) ??
+    new Map(
+      Object.entries<readonly string[]>(layout.headings).flatMap(([column, others]) =>
+        [column, ...others].map((heading) => [keywordKey(heading), column] as const)
+      )
+    );
+  knownSpellings.set(layout, spellings);
+  return spellings as Map<string, Column>;
+}
+
+const hasAll = <Column extends string>({ positions }: Header<Column>, columns: readonly Column[]) =>
+  columns.every((column) => positions.has(column));
+
+const holdsANumber = (cells: readonly string[]) =>
+  cells.slice(0, MAX_HEADINGS).some((cell) => "value" in readNumber(cell, "."));
+
+function checked<Column extends string>(header: Header<Column>): Header<Column> {
+  if (!header.doubled) return header;
   throw new Refusal(
-    fewestMissing === layout.required
-      ? `This file has no header row. ${expected} ${SAVE_AS_CSV}`
-      : `This file has no ${fewestMissing.map((name) => `"${name}"`).join(" or ")} column. ${expected}`
+    `Line ${header.line} has two "${header.doubled}" columns. Remove or rename one.`
   );
 }
 
-export function readHeader<Column extends string>(row: CsvRow, layout: Layout<Column>) {
-  const width = row.cells.reduce((last, cell, at) => (cell.trim() ? at + 1 : last), 0);
-  const header: Header<Column> = { positions: new Map(), width };
-  const exact = row.cells.map(keywordKey);
-  const loose = row.cells.map(headingKey);
-  for (const column of Object.keys(layout.headings) as (Column | "name")[]) {
-    // The column's own heading wins, which leaves "Name (German)" beside it an extra column.
-    const keys = exact.includes(keywordKey(column)) ? exact : loose;
-    const key = spellings(layout, column).find((spelling) => keys.includes(spelling));
-    if (key === undefined) continue;
-    if (keys.indexOf(key) !== keys.lastIndexOf(key)) {
-      throw new Refusal(`Line ${row.line} has two "${column}" columns. Remove or rename one.`);
+/** A header comes again where two files were joined. An item called "Product" is not one. */
+export function laterHeader<Column extends string>(
+  row: CsvRow,
+  layout: Layout<Column>,
+  earlier: Header<Column>
+): Header<Column> | undefined {
+  if (holdsANumber(row.cells) && row.cells.join() !== earlier.headings.join()) return undefined;
+  const header = headerIn(row, layout);
+  const repeats = keywordKey(header.headings.join()) === keywordKey(earlier.headings.join());
+  return repeats || (header.positions.size > 1 && hasAll(header, layout.required))
+    ? checked(header)
+    : undefined;
+}
+
+/** A title such as "Products" also holds a heading, so the row with the most is the header. */
+function merit<Column extends string>(header: Header<Column>, layout: Layout<Column>): number {
+  const found = header.positions.size;
+  if (found === 0 || (found === 1 && holdsANumber(header.headings))) return 0;
+  const filledShare = filledCells(header.headings).length / (MAX_HEADINGS + 1);
+  return (hasAll(header, layout.required) ? MAX_HEADINGS : 0) + found + filledShare;
+}
+
+function likeliestHeader<Column extends string>(opening: string, layout: Layout<Column>) {
+  const declared = /^"?sep=([,;|:~^\t])/i.exec(opening)?.[1];
+  let best: { header: Header<Column>; delimiter: string; score: number } | undefined;
+  for (const delimiter of declared ? [declared, ...DELIMITERS] : DELIMITERS) {
+    if (best && !opening.includes(delimiter)) continue;
+    for (const row of parseCsv(opening, delimiter)) {
+      const header = headerIn(row, layout);
+      const score = merit(header, layout);
+      if (score > (best?.score ?? 0)) best = { header, delimiter, score };
+      if (header.positions.size > 1 && hasAll(header, layout.required)) break;
     }
-    header.positions.set(column, keys.indexOf(key));
   }
-  return header;
+  return best;
+}
+
+function refuseOtherKind(opening: string, layout: Layout<string>): void {
+  const shows = (kind: Layout<string>) => {
+    const header = likeliestHeader(opening, kind)?.header;
+    return header !== undefined && hasAll(header, kind.telltale);
+  };
+  const other = shows(layout) ? undefined : LAYOUTS.find(shows)?.kind;
+  if (other) throw new Refusal(`This file holds ${other}. Choose "Import ${other}" for it.`);
+}
+
+/** Finds the first header, and with it the delimiter. */
+export function findHeader<Column extends string>(text: string, layout: Layout<Column>) {
+  const opening = text.slice(0, HEADER_SEARCH_LENGTH);
+  refuseOtherKind(opening, layout);
+  const best = likeliestHeader(opening, layout);
+  const missing = layout.required.filter((column) => !best?.header.positions.has(column));
+  if (best && missing.length === 0) return { ...best, header: checked(best.header) };
+
+  if (opening.includes("\0")) throw new Refusal(NOT_CSV);
+  const example = Object.keys(layout.headings).slice(0, 6).join(",");
+  const needed = `Only ${layout.required.join(" and ")} must be there.`;
+  throw new Refusal(
+    best
+      ? `The header on line ${best.header.line} has no "${missing.join('" or "')}" column. ` +
+          `Name the columns as in "${example}". ${needed}`
+      : `This file has no header row. Add a first line that names its columns, as in "${example}". ${needed}`
+  );
 }

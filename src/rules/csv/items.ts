@@ -1,75 +1,101 @@
+import { createItem, type ItemDetails, updateItem } from "../items";
+import type { Item } from "../model";
 import { CONSUMPTION_MODES, FIELD } from "../model/fields";
-import { createItem, type ItemDetails, STARTER_DETAILS, updateItem } from "../items";
-import type { Day, Household, Item, Stock } from "../model";
-import { nameKey } from "../text/names";
+import { outlookOn } from "../stock/estimate";
 import { countStock } from "../stock/stock";
+import { nameKey } from "../text/names";
+import { describeAmount, describeFullRate, dotted, oneDecimal } from "../text/wording";
 import type { Work } from "../work";
 import type { CellReader } from "./cells";
-import type { Layout } from "./header";
-import { changesTo, groupedByName, type ImportPlan, type Outcome, planImport } from "./plan";
-import { type Entry, readEntries } from "./rows";
+import { type ColumnOf, ITEM_LAYOUT } from "./layouts";
+import { newItemDetails } from "./newItem";
+import {
+  changesTo,
+  groupedByName,
+  type Holdings,
+  type ImportPlan,
+  type NamedLine,
+  type Outcome,
+  planImport,
+  rowByRow,
+} from "./plan";
+import { readEntries } from "./rows";
 
-type ItemColumn = "category" | "mode" | "value" | "unit" | "quantity" | "usesPerUnit";
+const RATES_GUESSED =
+  "This file has no mode or value column, so new items get guessed rates. You can change them on Items.";
 
-interface ItemEntry extends Entry {
-  name: string;
-  details: Partial<ItemDetails>;
-  quantity?: number;
-}
-
-const ITEM_LAYOUT: Layout<ItemColumn> = {
-  headings: {
-    name: ["item name", "item"],
-    category: [],
-    mode: ["consumption mode"],
-    value: ["consumption value"],
-    unit: ["unit label", "units"],
-    quantity: ["qty"],
-    usesPerUnit: [],
-  },
-  required: ["name", "mode", "value"],
-  numeric: ["value", "quantity", "usesPerUnit"],
-};
-
-function readItemRow(cells: CellReader<ItemColumn>): Omit<ItemEntry, "line"> {
-  const name = cells.name(FIELD.name);
-  return {
-    key: nameKey(name),
-    name,
-    details: {
-      category: cells.oneLine("category", FIELD.category),
-      consumptionMode: cells.keyword("mode", CONSUMPTION_MODES),
-      consumptionValue: cells.number("value", FIELD.consumptionValue),
-      unitLabel: cells.oneLine("unit", FIELD.unitLabel),
-      usesPerUnit: cells.number("usesPerUnit", FIELD.usesPerUnit),
-    },
-    quantity: cells.number("quantity", FIELD.countedQuantity),
+function readItemRow(cells: CellReader<ColumnOf<typeof ITEM_LAYOUT>>) {
+  const name = cells.name("name");
+  const details: Partial<ItemDetails> = {
+    category: cells.oneLine("category", FIELD.category),
+    consumptionMode: cells.keyword("mode", CONSUMPTION_MODES),
+    consumptionValue: cells.number("value", FIELD.consumptionValue),
+    unitLabel: cells.oneLine("unit", FIELD.unitLabel),
+    usesPerUnit: cells.number("usesPerUnit", FIELD.usesPerUnit),
   };
+  const quantity = cells.number("quantity", FIELD.countedQuantity);
+  const hasRateColumns = cells.hasColumn("mode") || cells.hasColumn("value");
+  return { key: nameKey(name), name, details, quantity, hasRateColumns };
 }
 
-function addition({ line, name, details, quantity = 0 }: ItemEntry): Outcome {
+type ItemEntry = ReturnType<typeof readItemRow> & NamedLine;
+
+/** Two uses of shampoo a day are not two bottles. */
+function wholeUnitsWarning({ line, name, details }: ItemEntry, item: ItemDetails) {
+  const setsRate = details.consumptionMode ?? details.consumptionValue;
+  const usesUnknown = details.usesPerUnit === undefined && item.usesPerUnit === 1;
+  if (!setsRate || !usesUnknown || item.consumptionMode !== "usesPerDay") return undefined;
+  const daily = describeAmount(item.consumptionValue, item.unitLabel);
+  return `${name} on line ${line} has no usesPerUnit, so it goes through ${daily} a day. If one gives several uses, add its uses per unit.`;
+}
+
+/** A one-off is hidden from Items, so to the shopper it is as new as any other. */
+function addition(entry: ItemEntry, oneOff: Item | undefined, { household }: Holdings): Outcome {
+  const { name, details: given, quantity, hasRateColumns } = entry;
   const cause = "is required for a new item";
-  if (details.consumptionMode === undefined) return { line, column: "mode", cause };
-  if (details.consumptionValue === undefined) return { line, column: "value", cause };
-  const starter: ItemDetails = { name, ...STARTER_DETAILS };
+  if (hasRateColumns && given.consumptionMode === undefined) return { column: "mode", cause };
+  if (hasRateColumns && given.consumptionValue === undefined) return { column: "value", cause };
+  const details = newItemDetails(name, given, household.settings.people);
   return {
     effect: "added",
-    write: (draft) => createItem(draft, { ...starter, ...changesTo(starter, details) }, quantity),
+    warning: hasRateColumns ? wholeUnitsWarning(entry, details) : RATES_GUESSED,
+    describe: () =>
+      dotted(
+        `Have ${quantity ? describeAmount(quantity, details.unitLabel) : "none"}`,
+        describeFullRate(details) + (hasRateColumns ? "" : " (guessed)"),
+        details.category
+      ),
+    write(draft) {
+      if (oneOff) updateItem(draft, oneOff.id, details);
+      const { id } = oneOff ?? createItem(draft, details, quantity ?? 0);
+      // Unlike a form's untouched zero, one that is written in a file is a count.
+      if (quantity !== undefined && (oneOff || quantity === 0)) countStock(draft, id, quantity);
+    },
   };
 }
 
-function revision(
-  { details, quantity }: ItemEntry,
-  item: Item,
-  stock: Stock | undefined,
-  today: Day
-): Outcome {
+function revision(entry: ItemEntry, item: Item, { household, today }: Holdings): Outcome {
+  const { details, quantity } = entry;
+  const stock = household.stocks.get(item.id);
   const changes = changesTo<ItemDetails>(item, details);
+  const revised = { ...item, ...changes };
   const recounts =
     quantity !== undefined && (stock?.baseQuantity !== quantity || stock.baseDate !== today);
   return {
     effect: changes || recounts ? "updated" : "unchanged",
-    overwritesCount: recounts,
+    recounts: recounts ? (changes ? "also" : "only") : undefined,
+    warning: changes && wholeUnitsWarning(entry, revised),
+    describe: (keepCounts) =>
+      dotted(
+        recounts &&
+          !keepCounts &&
+          `Stock from ${oneDecimal(stock ? outlookOn(item, stock, today).estimate : 0)} ` +
+            `to ${describeAmount(quantity, revised.unitLabel)}`,
+        describeFullRate(revised) !== describeFullRate(item) &&
+          `${describeFullRate(revised)}, was ${describeFullRate(item)}`,
+        changes?.category && `Moves to ${changes.category}`,
+        !item.active && "Stays inactive"
+      ),
     write(draft, keepCounts) {
       if (changes) updateItem(draft, item.id, changes);
       if (recounts && !keepCounts) countStock(draft, item.id, quantity);
@@ -77,19 +103,17 @@ function revision(
   };
 }
 
-function* matchItems(_entries: readonly ItemEntry[], { items, stocks }: Household, today: Day) {
-  const byName = yield* groupedByName(items.values());
-  return (entry: ItemEntry): Outcome => {
-    const [item, twin] = byName.get(entry.key) ?? [];
-    // A restored backup may hold two items of one name.
-    if (twin) return { line: entry.line, column: "name", cause: "matches more than one item" };
-    return item ? revision(entry, item, stocks.get(item.id), today) : addition(entry);
-  };
+function* matchItems(entries: readonly ItemEntry[], holdings: Holdings) {
+  const byName = yield* groupedByName(holdings.household.items.values());
+  return yield* rowByRow(entries, (entry) => {
+    // A restored backup may hold two items of one name, perhaps spelled a little differently.
+    const namesakes = byName.get(entry.key) ?? [];
+    const exact = namesakes.filter(({ name }) => name === entry.name);
+    const [item, twin] = exact.length > 0 ? exact : namesakes;
+    if (twin) return { column: "name", cause: "matches more than one item" };
+    return item && !item.oneOff ? revision(entry, item, holdings) : addition(entry, item, holdings);
+  });
 }
 
-export const planItemImport = (
-  bytes: Uint8Array,
-  household: Household,
-  today: Day
-): Work<ImportPlan> =>
-  planImport(readEntries(bytes, ITEM_LAYOUT, readItemRow), matchItems, household, today);
+export const planItemImport = (bytes: Uint8Array, holdings: Holdings): Work<ImportPlan> =>
+  planImport(readEntries(bytes, ITEM_LAYOUT, readItemRow), matchItems, holdings);

@@ -1,6 +1,7 @@
 export interface CsvRow {
   /** Where the row starts in the file, from 1. A quoted cell may span lines. */
   line: number;
+  lastLine: number;
   cells: string[];
   hasUnclosedQuote: boolean;
 }
@@ -61,14 +62,17 @@ export function* parseCsv(text: string, delimiter: string): Generator<CsvRow, vo
   }
 
   while (at < text.length) {
-    const row: CsvRow = { line, cells: [], hasUnclosedQuote: false };
+    const row: CsvRow = { line, lastLine: line, cells: [], hasUnclosedQuote: false };
     row.cells.push(readCell(row));
     while (text[at] === delimiter) {
       at++;
       row.cells.push(readCell(row));
     }
     at += lineEndLength(text, at);
-    line++;
+    row.lastLine = line++;
     yield row;
   }
 }
+
+export const filledCells = (cells: readonly string[]): string[] =>
+  cells.filter((cell) => cell.trim());

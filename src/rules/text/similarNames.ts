@@ -8,7 +8,7 @@ const stemOf = (word: string) =>
   word.replace(/ves?$/, "f").replace(/(..)s{0,2}(?:ie|e|y)?s?$/, "$1");
 
 /** The same for names that differ only in accents, hyphens, spaces or a plural. */
-const looseKey = (name: string): string =>
+export const looseKey = (name: string): string =>
   searchKey(name)
     .split(/[\s.,-]+/)
     .map(stemOf)

@@ -1,16 +1,15 @@
-import { readFileSync } from "node:fs";
 import { planItemImport } from "../items";
+import { totalsOf } from "../plan";
 import { MAX_CSV_BYTES, MAX_CSV_ROWS } from "../../model/limits";
 import { Refusal } from "../../work";
-import { aHousehold, anItem, aStock, finish, run, TODAY } from "../../__tests__/support";
+import { aHousehold, anItem, aStock, TODAY } from "../../__tests__/support";
+import { guessedDetails } from "../../starter/guess";
+import { sampleFile } from "../samples";
+import { applied, empty, example, fixture, planned } from "./support";
 
 const HEADER = "name,category,mode,value,unit,quantity";
-const empty = aHousehold({ items: [], stocks: [] });
 
-const planOf = (file, household = empty) =>
-  finish(planItemImport(Buffer.from(file), household, TODAY));
-const applied = (plan, household, keepCounts = false) =>
-  run(household, (draft) => plan.apply(draft, keepCounts));
+const planOf = (file, household) => planned(planItemImport, file, household);
 
 function imported(file) {
   const plan = planOf(file);
@@ -23,7 +22,7 @@ function imported(file) {
 }
 
 test("the example file imports whole", () => {
-  const { rows, skipped } = imported(readFileSync(`${__dirname}/../../../../examples/items.csv`));
+  const { rows, skipped } = imported(example("items"));
   expect([rows.length, skipped]).toEqual([12, []]);
   expect(rows[8]).toEqual({
     name: "Shampoo",
@@ -53,6 +52,8 @@ describe("a file as people save it", () => {
     ["an exponent", clean.replace("1500", "1.5E+03")],
     ["a sep= line", `sep=|\n${clean.replaceAll(",", "|")}`],
     ["titles and comments", `"Pantry, 2027\n# name: ours\n,,\n${clean}\n# the end`],
+    ["a title that is also a heading", `Products,,\nName:,Our pantry\n${clean}`],
+    ["a Markdown table", `${clean.replace("\n", "\n---,:---:\n").replace(/^|,|$/gm, " | ")}`],
     ["a code fence", `\`\`\`csv\n${clean}\n\`\`\``],
     ["empty rows", `${HEADER}\n\n${muesli}\n,,,,,\n${litter}\n \n`],
     ["spaces and quotes", clean.replace(/[^,\n]+/g, ' " $& " ')],
@@ -102,15 +103,18 @@ test.each([
   const file = `${HEADER}\nRice,,daysPerUnit,10,bag,1\n\n${row}\nSoap,,daysPerUnit,30,bar,`;
   const { rows, skipped } = imported(file);
   expect(rows.map(({ name }) => name)).toEqual(["Rice", "Soap"]);
-  expect(skipped).toEqual([{ line: 4, column, cause: expect.stringContaining(cause) }]);
+  const name = row.split(",")[0].trim();
+  expect(skipped).toEqual([{ line: 4, name, column, cause: expect.stringContaining(cause) }]);
 });
 
 test.each([
-  ['save it as "CSV UTF-8"', Buffer.from(`${HEADER}\nMüsli,,daysPerUnit,7,box,2`, "latin1")],
+  ['save it as "CSV UTF-8"', fixture("windows-1252")],
   ['save it as "CSV UTF-8"', "PK\u0003\u0004\u0014\u0000[Content_Types].xml"],
   ['save it as "CSV UTF-8"', Buffer.from(`${HEADER}\nРис,,daysPerUnit,7,box,2`, "utf16le")],
   ["no header row", ""],
-  ['no "value" column', "name,mode\nRice,daysPerUnit"],
+  ['line 1 has no "name" column', "mode,value\ndaysPerUnit,3"],
+  ['Choose "Import shops"', sampleFile("shops", TODAY)],
+  ['Choose "Import history"', sampleFile("history", TODAY)],
   ['two "value" columns', "name,mode,value,Value\nRice,daysPerUnit,1,2"],
   ["no rows below its header", HEADER],
   ["limit of 5 MB", Buffer.alloc(MAX_CSV_BYTES + 1)],
@@ -140,6 +144,23 @@ describe("a row that names an existing item", () => {
     expect([...stocks.values()]).toEqual([aStock(), expect.objectContaining({ baseQuantity: 2 })]);
   });
 
+  test("is no update when only its count differs and counts are kept", () => {
+    const recount = planOf("name,qty\nRice,4", household);
+    expect(totalsOf(recount.rows, false)).toEqual({ added: 0, updated: 1, unchanged: 0 });
+    expect(totalsOf(recount.rows, true)).toEqual({ added: 0, updated: 0, unchanged: 1 });
+    expect(recount.rows[0].describe(false)).toBe("Stock from 0.2 to 4 bags");
+    expect(applied(recount, household, true).edits).toEqual([]);
+  });
+
+  test("tracks a one-off, which keeps its id", () => {
+    const before = aHousehold({ items: [anItem({ active: false, oneOff: true })] });
+    const tracking = planOf(`${HEADER}\nrice,,daysPerUnit,20,sack,3`, before);
+    const { items, stocks } = applied(tracking, before, true).household;
+    expect(tracking).toMatchObject({ added: 1, overwrittenCounts: 0 });
+    expect([...items.values()]).toMatchObject([{ id: "rice", active: true, consumptionValue: 20 }]);
+    expect([items.get("rice").oneOff, stocks.get("rice").baseQuantity]).toEqual([undefined, 3]);
+  });
+
   test("changes nothing the second time", () => {
     const once = applied(plan, household).household;
     expect(applied(plan, once).edits).toEqual([]);
@@ -149,7 +170,78 @@ describe("a row that names an existing item", () => {
   test("is skipped when two items have the name", () => {
     const twins = aHousehold({ items: [anItem(), anItem({ id: "twin" })] });
     expect(planOf(`${HEADER}\nRice,,,,,4`, twins).skipped).toEqual([
-      { line: 2, column: "name", cause: "matches more than one item" },
+      { line: 2, name: "Rice", column: "name", cause: "matches more than one item" },
     ]);
   });
+});
+
+test.each([
+  ["excel-utf8", { Rice: [10, 1], "Beans, baked": [4, 6] }, []],
+  ["semicolons-title", { Müsli: [7.5, 2] }, []],
+  ["bad-rows", { Rice: [10, 1], Soap: [30, 0.5] }, ["3 Salt value", "4 Beans ", "5 Tea mode"]],
+  [
+    "digits-and-fractions",
+    { Flour: [14, 1.5], Sugar: [30, 0.5], Dates: [10, 3], Ghee: [20, 1] },
+    [],
+  ],
+  ["apostrophe", { "Baker's yeast": [30, 1] }, ["3 Baker’s yeast name"]],
+])("%s.csv gives the rates and stocks %j, and skips %j", (file, items, faults) => {
+  const { rows, skipped } = imported(fixture(file));
+  expect(rows.map((row) => [row.name, [row.consumptionValue, row.quantity]])).toEqual(
+    Object.entries(items)
+  );
+  expect(skipped.map(({ line, name, column }) => [line, name, column].join(" "))).toEqual(faults);
+});
+
+test("a file with no header is told which to add, and nothing about encodings", () => {
+  expect(() => planOf(fixture("no-header"))).toThrow(
+    new Refusal(
+      `This file has no header row. Add a first line that names its columns, as in "${HEADER}". Only name must be there.`
+    )
+  );
+});
+
+describe("a file with no rate columns", () => {
+  test("gets guessed rates, and the preview says so", () => {
+    expect(imported(fixture("pantry-no-rates")).rows).toEqual([
+      { ...guessedDetails("Lentils"), quantity: 2 },
+      expect.objectContaining({ name: "Mustard", unitLabel: "jar", quantity: 1 }),
+      { ...guessedDetails("Bin bags"), quantity: 0 },
+    ]);
+    expect(planOf(fixture("pantry-no-rates"))).toMatchObject({
+      warnings: [expect.stringContaining("guessed rates")],
+      remarks: ['Reads "Product" as name, "Qty" as quantity.', 'Leaves out "Where".'],
+    });
+  });
+
+  test("does not give a box of eggs the rate of one egg", () => {
+    expect(imported("item,unit\nEggs,box").rows).toMatchObject([{ consumptionValue: 7 }]);
+  });
+
+  test("may be a bare list, whose names can be headings too", () => {
+    const { rows } = imported("Our cupboard\nName\nRice\nProduct\n7UP");
+    expect(rows.map(({ name }) => name)).toEqual(["Rice", "Product", "7UP"]);
+  });
+});
+
+test("uses a day with no uses per unit is pointed out", () => {
+  const { warnings } = planOf(`${HEADER}\nShampoo,Bath,usesPerDay,2,bottle,1`);
+  expect(warnings).toEqual([
+    expect.stringContaining(
+      "Shampoo on line 2 has no usesPerUnit, so it goes through 2 bottles a day"
+    ),
+  ]);
+  expect(planOf(sampleFile("items", TODAY))).toMatchObject({ added: 3, warnings: [], remarks: [] });
+});
+
+test("a first row with no name and no digits is reported, not taken for units", () => {
+  const { skipped } = planOf(`${HEADER}\n,Pantry,daysPerUnit,ten,bag,one\nRice,,daysPerUnit,9,,`);
+  expect(skipped).toEqual([{ line: 2, name: "", column: "name", cause: "is required" }]);
+});
+
+test("a name of 240,000 accents is refused, and only its start is shown", () => {
+  const name = `a${"\u0301\u0316".repeat(120_000)}`;
+  const { added, skipped } = planOf(`name\n${name}\nRice`);
+  expect(skipped).toMatchObject([{ line: 2, cause: "must be at most 60 characters" }]);
+  expect([added, skipped[0].name.length]).toEqual([1, 21]);
 });

@@ -1,19 +1,20 @@
-import { readFileSync } from "node:fs";
 import fc from "fast-check";
 import { planShopImport } from "../shops";
-import { aHousehold, aShop, finish, run, TODAY } from "../../__tests__/support";
+import { aHousehold, aShop, TODAY } from "../../__tests__/support";
+import { sampleFile } from "../samples";
+import { applied, example, fixture, planned } from "./support";
 
 const HEADER = "name,lat,lng,note\n";
 
 function imported(file, existing = []) {
   const household = aHousehold({ shops: existing });
-  const plan = finish(planShopImport(Buffer.from(file), household, TODAY));
-  const draft = run(household, (draft) => plan.apply(draft, false));
+  const plan = planned(planShopImport, file, household);
+  const draft = applied(plan, household);
   return { ...plan, shops: [...draft.household.shops.values()], edits: draft.edits };
 }
 
 test("the example file imports whole", () => {
-  const { shops, skipped } = imported(readFileSync(`${__dirname}/../../../../examples/shops.csv`));
+  const { shops, skipped } = imported(example("shops"));
   expect(skipped).toEqual([]);
   expect(shops).toMatchObject([
     { name: "Corner Market", lat: 51.5007, lng: -0.1246, note: "Open late, cash only" },
@@ -29,14 +30,14 @@ test("coordinates take a decimal comma, and their longer headings", () => {
 
 test("a bad or half place is reported", () => {
   expect(imported(`${HEADER}A,95,10,\nB,10,181,\nC,10,,`).skipped).toEqual([
-    { line: 2, column: "lat", cause: "must be from -90 to 90" },
-    { line: 3, column: "lng", cause: "must be from -180 to 180" },
-    { line: 4, column: "lng", cause: "is required when lat is given" },
+    { line: 2, name: "A", column: "lat", cause: "must be from -90 to 90" },
+    { line: 3, name: "B", column: "lng", cause: "must be from -180 to 180" },
+    { line: 4, name: "C", column: "lng", cause: "is required when lat is given" },
   ]);
 });
 
 test("an item file is not taken for shops", () => {
-  expect(() => imported("name,mode,value\nRice,daysPerUnit,1")).toThrow('no "lat" or "lng" column');
+  expect(() => imported("name,mode,value\nRice,daysPerUnit,1")).toThrow('Choose "Import items"');
 });
 
 test("a last row named Total is a shop unless it adds up the others", () => {
@@ -74,4 +75,28 @@ test("importing any file twice changes nothing the second time", () => {
       expect(imported(file, once.shops)).toMatchObject({ added: 0, updated: 0, edits: [] });
     })
   );
+});
+
+test("a file with a bad place imports the rest, and nothing the second time", () => {
+  const { shops, skipped } = imported(fixture("shops"));
+  expect(shops.map(({ lat }) => lat)).toEqual([51.5007, undefined]);
+  expect(skipped).toMatchObject([{ line: 4, name: "Nowhere", column: "lat" }]);
+  expect(imported(fixture("shops"), shops).edits).toEqual([]);
+});
+
+test("a file with no place columns gives shops with no place, and the preview says so", () => {
+  expect(imported(fixture("shops-no-place"))).toMatchObject({
+    shops: [
+      { name: "Corner Market", lat: undefined },
+      { name: "Big Store", lat: undefined },
+    ],
+    warnings: [expect.stringContaining("no place")],
+  });
+  expect(imported(sampleFile("shops", TODAY))).toMatchObject({ added: 2, warnings: [] });
+});
+
+test("a stray quote that swallows other rows is pointed out", () => {
+  const { shops, warnings } = imported(fixture("open-quote"));
+  expect(shops.map(({ name }) => name)).toEqual(["North", "West"]);
+  expect(warnings).toEqual(["North's note runs from line 2 to line 4. Check its quotes."]);
 });
