@@ -48,11 +48,14 @@ test("filters work together, show prices, and clear in one tap", async ({ app, p
   await openHistory(app, small());
   await app.id("filter-item").tap();
   await app.row("option", "Rice").tap();
-  await expect(app.id("item-prices")).toContainText("$2.50Last$2.00Lowest$2.63Average");
-  await expect(app.id("item-prices")).toContainText("Cheapest shop: Closed Down");
+  await expect(app.id("item-prices")).toContainText(
+    "Last $2.50Corner · 5 JanLowest $2.00Closed Down · 27 NovAverage $2.63"
+  );
+  await expect(app.id("item-prices")).not.toContainText("Cheapest");
   await expect(app.id("item-prices")).toContainText("Purchase cycle: 19.5 days");
-  await page.getByRole("checkbox", { name: "December 2026: $6.00" }).tap();
-  await expect(app.id("history-summary")).toHaveText("1 entry · $6.00");
+  await app.id("filter-dates").tap();
+  await app.button("This year").tap();
+  await expect(app.id("history-summary")).toHaveText("1 entry · $2.50");
   await app.id("filter-shop").tap();
   await app.row("option", "deleted").tap();
   await expect(app.text("No purchases match")).toBeVisible();
@@ -114,13 +117,86 @@ test("a whole day and another entry are deleted together", async ({ app }) => {
   expect((await app.backUp()).stocks).toEqual(expect.arrayContaining(small().stocks));
 });
 
-test("the export holds what is shown, and a formula stays text", async ({ app }) => {
+test("the export holds what is shown, once for a double tap, and a formula stays text", async ({
+  app,
+  page,
+}) => {
   await openHistory(app, small());
   await app.id("search").fill("tea");
   await expect(app.id("history-summary")).toContainText("1 entry");
-  expect(await app.downloaded(() => app.id("history-export").tap())).toBe(
-    "\uFEFFdate,item,quantity,unitPrice,total,shop\r\n2027-01-05,'=Tea,1,,,\r\n"
+  let files = 0;
+  page.on("download", () => files++);
+  const csv = await app.downloaded(() => app.id("history-export").dblclick({ delay: 40 }));
+  expect(csv).toMatch(
+    /^\uFEFFdate,item,quantity,unitPrice,total,shop.*\r\n2027-01-05,'=Tea,1,,,.*\r\n$/
   );
+  await app.settle();
+  expect(files).toBe(1);
+});
+
+test("a month's bar replaces a range, stays put, and leads to its entries", async ({
+  app,
+  page,
+}) => {
+  const data = small();
+  data.purchases.push({ id: "early", ...purchase("=Tea", 35, { unitPrice: 4 }) });
+  await openHistory(app, data);
+  await app.id("filter-dates").tap();
+  await app.button("Last 30 days").tap();
+  await page.getByRole("radio", { name: "Spending" }).tap();
+  await expect(app.id("month-chart")).toContainText("8 Dec 2026 – 6 Jan 2027$8.50");
+  await expect(app.id("spending-unpriced")).toContainText("1 unpriced purchase");
+
+  const december = page.getByRole("radio", { name: "December 2026: $10.00" });
+  const place = await december.boundingBox();
+  await december.tap();
+  await expect(app.id("spending-comparison")).toContainText("$8.00 more than November 2026");
+  await expect.poll(() => december.boundingBox()).toEqual(place);
+  await app.tab("home");
+  await app.tab("history");
+  await expect(app.id("month-chart")).toContainText("December 2026$10.00");
+
+  await app.id("spending-entries").tap();
+  await expect(app.id("filter-dates")).toContainText("December 2026");
+  await expect(app.id("history-summary")).toHaveText("2 entries · $10.00");
+  expect(await app.downloaded(() => app.id("history-export").tap())).toContain("2026-12-02");
+
+  await page.getByRole("radio", { name: "Spending" }).tap();
+  await page.getByRole("radio", { name: "Shop" }).tap();
+  await expect(app.id("share-row")).toHaveText(["Corner$6.00", "No shop$4.00"]);
+  await app.row("share", "Corner").tap();
+  await expect(app.id("history-summary")).toHaveText("1 entry · $6.00");
+});
+
+test("a shop's entries of a day change shop or date, or go, together", async ({ app, page }) => {
+  await openHistory(app, small());
+  await expect(app.id("history-shop")).toContainText(["Corner$2.50", "No shop1 unpriced"]);
+  await app.id("history-shop").nth(1).tap();
+  await app.id("visit-shop").tap();
+  await app.row("option", "Corner").tap();
+  const visit = app.id("history-shop").filter({ hasText: "Corner$2.50 + 1 unpriced" });
+  await visit.tap();
+  await app.id("visit-date").tap();
+  await page.getByRole("checkbox", { name: "Saturday 2 January 2027" }).tap();
+  await expect(app.id("visit-effect")).toHaveText("Stock will not change");
+  await app.save();
+  await expect(app.row("history", "2 Jan")).toHaveCount(2);
+  await visit.tap();
+  await app.id("visit-delete").tap();
+  await app.id("dialog-confirm").tap();
+  await expect(app.id("history-summary")).toHaveText("2 entries · $8.00");
+});
+
+test("Restore ends the filter and the selection", async ({ app }) => {
+  await openHistory(app, small());
+  await app.id("search").fill("tea");
+  await expect(app.id("history-summary")).toContainText("1 entry");
+  await app.button("Select").tap();
+  await app.row("history", "=Tea").tap();
+  await expect(app.button("Delete 1")).toBeVisible();
+  await app.restore(small());
+  await expect(app.id("history-summary")).toContainText("4 entries");
+  await expect(app.id("history-delete-selected")).toHaveCount(0);
 });
 
 test("scrolling opens nothing, and a recycled row never shows another's swipe", async ({ app }) => {

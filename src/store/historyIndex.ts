@@ -1,29 +1,48 @@
-import { shopKeyOf } from "@/rules/history/historyQuery";
-import type { Purchase } from "@/rules/model";
+import { RunningSums } from "@/rules/history/spending/runningSums";
+import type { Household, Purchase } from "@/rules/model";
+import type { Edit } from "@/rules/model/draft";
 import { LedgerIndex } from "@/rules/model/ledgers";
 
-/** Purchase history in memory, with the figures that are kept up as it changes. */
+/** Purchase history in memory, with the sums that are kept up as it changes. */
 export class HistoryIndex extends LedgerIndex<"purchases"> {
-  /** Each shop that history mentions, deleted or not, by its `shopKeyOf`. */
-  readonly shops = new Map<string, { name?: string; count: number }>();
+  readonly sums = new RunningSums();
+  private readonly changedCategories = new Map<string, string>();
 
-  constructor() {
+  /** Takes the items as loading begins, and follows their edits from then on. */
+  constructor(private readonly itemsAtStart?: Household["items"]) {
     super("purchases");
+  }
+
+  override apply(edits: readonly Edit[]): boolean {
+    for (const edit of edits) {
+      if (edit.collection === "items" && edit.after)
+        this.refile(edit.after.id, edit.after.category);
+    }
+    return super.apply(edits);
   }
 
   protected override add(purchase: Purchase): void {
     super.add(purchase);
-    const key = shopKeyOf(purchase);
-    const shop = this.shops.get(key);
-    if (shop) shop.count += 1;
-    else this.shops.set(key, { name: purchase.shopName, count: 1 });
+    this.sums.add(purchase, this.categoryOf(purchase.itemId), 1);
   }
 
   protected override drop(purchase: Purchase): boolean {
     if (!super.drop(purchase)) return false;
-    const key = shopKeyOf(purchase);
-    const shop = this.shops.get(key);
-    if (shop && --shop.count === 0) this.shops.delete(key);
+    this.sums.add(purchase, this.categoryOf(purchase.itemId), -1);
     return true;
+  }
+
+  private categoryOf(itemId: string): string {
+    return this.changedCategories.get(itemId) ?? this.itemsAtStart?.get(itemId)?.category ?? "";
+  }
+
+  private refile(itemId: string, category = ""): void {
+    const old = this.categoryOf(itemId);
+    if (old === category) return;
+    this.changedCategories.set(itemId, category);
+    for (const purchase of this.loadedOfItem(itemId)) {
+      this.sums.add(purchase, category, 1);
+      this.sums.add(purchase, old, -1);
+    }
   }
 }

@@ -1,24 +1,41 @@
-import { emptyView, type HistoryFilter, queryHistory } from "@/rules/history/historyQuery";
-import type { Household } from "@/rules/model";
+import type { Catalogue, HistoryFilter } from "@/rules/history/filter";
+import { emptyView, queryHistory } from "@/rules/history/historyQuery";
+import type { Work } from "@/rules/work";
 import { nextTask, pacer } from "./slices";
 import type { ShopperState } from "./state";
 
-/** Does the first slice of a query now, which is enough for a screen, and the rest on `finish`. */
+export interface Started<T> {
+  /** The result, if one slice was enough. */
+  atOnce?: T;
+  /** Gives nothing when it was given up. */
+  finish: (stillWanted: () => boolean) => Promise<T | undefined>;
+}
+
+/** Does the first slice of some work now, and the rest between frames on `finish`. */
+export function startWork<T>(work: Work<T>): Started<T> {
+  let step = work.next();
+  const result = () => (step.done ? step.value : undefined);
+  async function finish(stillWanted: () => boolean) {
+    await nextTask();
+    const pause = pacer();
+    while (stillWanted() && !step.done) {
+      step = work.next();
+      await pause();
+    }
+    return result();
+  }
+  return { atOnce: result(), finish };
+}
+
+/** `view` fills as the work goes on, and its first slice is enough for a screen. */
 export function startHistoryQuery(
   { index }: ShopperState["history"],
-  items: Household["items"],
+  catalogue: Catalogue,
   filter: HistoryFilter
 ) {
   const source =
     filter.itemId !== undefined && index.complete ? index.ofItem(filter.itemId) : index.entries;
   const view = emptyView();
-  const work = queryHistory(source, filter, items, view);
-  const doneAtOnce = work.next().done === true;
-
-  async function finish(stillWanted: () => boolean): Promise<void> {
-    await nextTask();
-    const pause = pacer();
-    while (stillWanted() && !work.next().done) await pause();
-  }
-  return { filter, view, doneAtOnce, ofWholeHistory: index.complete, finish };
+  const started = startWork(queryHistory(source, filter, catalogue, view));
+  return { ...started, filter, view, ofWholeHistory: index.complete };
 }

@@ -1,16 +1,16 @@
 import { daysBetween } from "../text/days";
 import { groupedBy } from "../groups";
 import type { Day, Household, Purchase } from "../model";
-import { formatPrice, toCents } from "../text/money";
+import { formatPrice, tallyOf, toCents } from "../text/money";
 import { shortDay } from "../text/wording";
 import { NO_SHOP, shopDirectory } from "./shopDirectory";
-import { type HasUnit, isInUnitOf } from "./units";
+import { type HasUnit, isInUnitOf, isSameUnit, unitOf } from "./units";
 
 // Every function here takes one item's purchases, newest first.
 
 export type PricedPurchase = Purchase & { unitPrice: number };
+export type DatedPrice = Pick<PricedPurchase, "date" | "unitPrice">;
 
-const RECENT_DAYS = 180;
 const USUAL_OF_LAST = 5;
 /** Prices further apart than this say more about the times than about the shops. */
 const SAME_TIME_DAYS = 60;
@@ -29,14 +29,14 @@ export const unitPriceOf = ({ unitPrice, total, quantity }: Purchase): number | 
   unitPrice ?? (total === undefined ? undefined : total / quantity);
 
 /** Those that cost something. A free unit says nothing about what a shop charges. */
-export const paidFor = (purchases: readonly Purchase[]): PricedPurchase[] =>
+const paidFor = (purchases: readonly Purchase[]): PricedPurchase[] =>
   purchases.flatMap((purchase) => {
     const unitPrice = unitPriceOf(purchase);
     if (!unitPrice) return [];
     return isPriced(purchase) ? purchase : { ...purchase, unitPrice };
   });
 
-export interface CheapestShop {
+interface CheapestShop {
   /** Each is a shop's latest price, with `shopName` as the shop is called now. */
   best: PricedPurchase;
   next: PricedPurchase;
@@ -71,23 +71,15 @@ export function cheapestShop(
   return { best: { ...best, shopName: nameOf(best) }, next: { ...next, shopName: nameOf(next) } };
 }
 
+/** "$2.00 on 1 Dec" */
+export const describeDatedPrice = ({ unitPrice, date }: DatedPrice, currency: string, today: Day) =>
+  `${formatPrice(unitPrice, currency)} on ${shortDay(date, today)}`;
+
 /** "Cheapest shop: Depot, $2.00 on 1 Dec. Next: Corner, $3.00 on 5 Jan." */
 export function describeCheapestShop({ best, next }: CheapestShop, currency: string, today: Day) {
-  const named = ({ shopName, unitPrice, date }: PricedPurchase) =>
-    `${shopName}, ${formatPrice(unitPrice, currency)} on ${shortDay(date, today)}`;
+  const named = (price: PricedPurchase) =>
+    `${price.shopName}, ${describeDatedPrice(price, currency, today)}`;
   return `Cheapest shop: ${named(best)}. Next: ${named(next)}.`;
-}
-
-/** Among equals, the latest. */
-const cheapest = (priced: readonly PricedPurchase[]) =>
-  priced.reduce<PricedPurchase | undefined>(
-    (best, purchase) => (best && best.unitPrice <= purchase.unitPrice ? best : purchase),
-    undefined
-  );
-
-export function cheapestRecent(purchases: readonly Purchase[], today: Day) {
-  const end = purchases.findIndex((purchase) => daysBetween(purchase.date, today) > RECENT_DAYS);
-  return cheapest(purchases.slice(0, end < 0 ? undefined : end).filter(isPriced));
 }
 
 /** The commonest of the last few quantities; among equals, the latest. */
@@ -100,33 +92,22 @@ export function usualQuantity(purchases: readonly Purchase[], item?: HasUnit): n
   return [...recent].sort((a, b) => times(b) - times(a))[0];
 }
 
-/** Weighted by quantity: what a unit cost on average. */
-function averageCents(priced: readonly PricedPurchase[]): number {
-  let cents = 0;
-  let units = 0;
-  for (const { unitPrice, quantity } of priced) {
-    cents += toCents(unitPrice) * quantity;
-    units += quantity;
-  }
-  return Math.round(cents / units);
-}
-
-export function priceSummary(purchases: readonly Purchase[]) {
-  const priced = purchases.filter(isPriced);
-  const [last] = priced;
-  const lowest = cheapest(priced);
-  if (!last || !lowest) return undefined;
-
-  const byShop = new Map<string, PricedPurchase[]>();
-  for (const purchase of priced) {
-    if (purchase.shopName === undefined) continue;
-    const key = purchase.shopId ?? purchase.shopName;
-    const bought = byShop.get(key) ?? [];
-    bought.push(purchase);
-    byShop.set(key, bought);
-  }
-  const [cheapestShop] = [...byShop.values()]
-    .map((bought) => ({ name: bought[0]?.shopName ?? "", cents: averageCents(bought) }))
-    .sort((a, b) => a.cents - b.cents);
-  return { priced, last, lowest, averageCents: averageCents(priced), cheapestShop };
+/** What the item has cost, in the unit that it was last paid for in. */
+export function priceSummary(purchases: readonly Purchase[], item: HasUnit) {
+  const everyPrice = paidFor(purchases);
+  const [last] = everyPrice;
+  if (!last) return undefined;
+  const unit = unitOf(last, item);
+  const paid = everyPrice.filter((price) => isSameUnit(unitOf(price, item), unit));
+  const units = paid.reduce((sum, { quantity }) => sum + quantity, 0);
+  return {
+    unit,
+    paid,
+    range: { from: (paid.at(-1) ?? last).date, to: last.date },
+    inOtherUnits: everyPrice.length - paid.length,
+    last,
+    /** Among equals, the latest. */
+    lowest: paid.reduce((best, price) => (price.unitPrice < best.unitPrice ? price : best)),
+    averageCents: Math.round(tallyOf(paid).cents / units),
+  };
 }

@@ -1,6 +1,7 @@
 import { groupedBy } from "../groups";
 import type { Household, Purchase } from "../model";
 import { nameKey } from "../text/names";
+import { onceEach } from "./onceEach";
 
 /** How an entry names its shop. An imported one can have the name alone. */
 export type ShopMention = Pick<Purchase, "shopId" | "shopName">;
@@ -9,19 +10,16 @@ export const NO_SHOP = "";
 
 function buildDirectory(shops: Household["shops"]) {
   const namesakes = groupedBy(shops.values(), (shop) => nameKey(shop.name));
-  const textKeys = new Map<string, string>();
 
   /** A name alone means the household's shop of that name, if it has just one. */
-  function keyOfText(name: string): string {
+  const keyOfText = onceEach((name) => {
     const [shop, branch] = namesakes.get(nameKey(name)) ?? [];
-    const key = shop && !branch ? shop.id : `named ${nameKey(name)}`;
-    textKeys.set(name, key);
-    return key;
-  }
+    return shop && !branch ? shop.id : `named ${nameKey(name)}`;
+  });
 
   /** Tells shops apart by id, which outlives a rename or a deletion. */
   const keyOf = ({ shopId, shopName }: ShopMention): string =>
-    shopId ?? (shopName === undefined ? NO_SHOP : (textKeys.get(shopName) ?? keyOfText(shopName)));
+    shopId ?? (shopName === undefined ? NO_SHOP : keyOfText(shopName));
 
   return {
     keyOf,

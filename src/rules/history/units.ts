@@ -5,13 +5,13 @@ import { describeAmount } from "../text/wording";
 export type HasUnit = Pick<Item, "unitLabel">;
 
 /** The unit that it was bought in. */
-export const unitOf = (purchase: Purchase & Partial<HasUnit>, item: HasUnit | undefined): string =>
+export const unitOf = (purchase: Purchase, item: HasUnit | undefined): string =>
   purchase.unitLabel ?? item?.unitLabel ?? "";
 
-const singular = (unit: string) => nameKey(describeAmount(1, unit));
-
 /** "Bags" and "bag" are one unit. */
-export const isSameUnit = (a: string, b: string): boolean => a === b || singular(a) === singular(b);
+export const unitKey = (unit: string): string => nameKey(describeAmount(1, unit));
+
+export const isSameUnit = (a: string, b: string): boolean => a === b || unitKey(a) === unitKey(b);
 
 /** With no item, any unit will do. */
 export const isInUnitOf = (item: HasUnit | undefined, purchase: Purchase): boolean =>

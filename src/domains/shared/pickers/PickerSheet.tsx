@@ -11,6 +11,8 @@ import { Toolbar } from "../lists/Toolbar";
 interface Option {
   id: string;
   name: string;
+  /** Other words that find it. */
+  keywords?: string;
 }
 
 interface Props<T extends Option> {

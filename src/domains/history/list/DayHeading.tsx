@@ -46,6 +46,6 @@ export function DayHeading({ day, selected, onToggle }: Props) {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: SPACE.sm, padding: SPACE.sm, rowGap: 0 },
+  heading: { padding: SPACE.sm, rowGap: 0 },
   choosing: { paddingLeft: 13 },
 });

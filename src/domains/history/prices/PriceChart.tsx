@@ -5,8 +5,7 @@ import { Row } from "@/components/layout/Row";
 import { useMeasured } from "@/components/layout/useMeasured";
 import { daysBetween } from "@/rules/text/days";
 import { formatPrice } from "@/rules/text/money";
-import type { PricedPurchase } from "@/rules/history/prices";
-import { shortDay } from "@/rules/text/wording";
+import { describeDatedPrice, type PricedPurchase } from "@/rules/history/prices";
 import { useCurrency, useToday } from "@/store";
 import { useColors } from "@/theme";
 
@@ -32,9 +31,7 @@ export function PriceChart({ priced }: { priced: readonly PricedPurchase[] }) {
     x: EDGE + (daysBetween(first.date, date) / span) * (width - 2 * EDGE),
     y: EDGE + (high === low ? 0.5 : (high - unitPrice) / (high - low)) * (HEIGHT - 2 * EDGE),
   }));
-  const [start, end] = [first, last].map(
-    ({ unitPrice, date }) => `${formatPrice(unitPrice, currency)} on ${shortDay(date, today)}`
-  );
+  const [start, end] = [first, last].map((price) => describeDatedPrice(price, currency, today));
 
   return (
     <View

@@ -6,10 +6,10 @@ import { Row } from "@/components/layout/Row";
 import { Sheet } from "@/components/overlays/Sheet";
 import { shiftDay } from "@/rules/text/days";
 import type { Day, DayRange } from "@/rules/model";
-import { describeRange } from "@/rules/text/wording";
+import { periodName } from "@/rules/history/periods";
 import { useToday } from "@/store";
-import { RangeCalendar } from "../shared/pickers/RangeCalendar";
-import { narrowFilter } from "./filter";
+import { RangeCalendar } from "../../shared/pickers/RangeCalendar";
+import { narrowFilter } from "../filter";
 
 function presets(today: Day): Record<string, DayRange> {
   const year = Number(today.slice(0, 4));
@@ -36,7 +36,7 @@ export function DateFilterSheet({ onClose }: { onClose: () => void }) {
         footer={
           <Button
             grow
-            label={picked ? `Show ${describeRange(picked, today)}` : "Tap a first and last day"}
+            label={picked ? `Show ${periodName(picked)}` : "Tap a first and last day"}
             testID="sheet-save"
             disabled={!picked}
             onPress={() => show(picked)}

@@ -7,13 +7,14 @@ import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import { Touchable } from "@/components/controls/Touchable";
 import { useOwnedSwipes } from "@/components/controls/useOwnedSwipes";
+import { describeEntryAmount } from "@/rules/history/entryWords";
 import type { Purchase } from "@/rules/model";
-import { describeQuantityAndPrice, formatCents, lineCents } from "@/rules/text/money";
+import { formatCents, lineCents } from "@/rules/text/money";
 import { dotted, shortDay } from "@/rules/text/wording";
 import { useCurrency, useItem, useToday } from "@/store";
 import { RADIUS, SPACE, themed, useStacked } from "@/theme";
-import { goTo } from "../shared/navigation";
-import { Thumb } from "../shared/Thumb";
+import { goTo } from "../../shared/navigation";
+import { Thumb } from "../../shared/Thumb";
 import { REVEAL_WIDTH, useSwipeLeft } from "./useSwipeLeft";
 
 interface Props {
@@ -47,7 +48,7 @@ export const EntryRow = memo(function EntryRow({
   const stacked = useStacked();
   const today = useToday();
   const currency = useCurrency();
-  const imageUri = useItem(entry.itemId)?.imageUri;
+  const item = useItem(entry.itemId);
   const selecting = selected !== undefined;
   const { gesture, style, slid } = useSwipeLeft({
     id: entry.id,
@@ -121,15 +122,13 @@ export const EntryRow = memo(function EntryRow({
                 size={26}
               />
             )}
-            {!selecting && !stacked && !swiped && (
-              <Thumb name={entry.itemName} imageUri={imageUri} />
-            )}
+            {!selecting && !stacked && !swiped && <Thumb name={entry.itemName} {...item} />}
             <View style={styles.text}>
               <Label type="title">{entry.itemName}</Label>
               <Label type="meta" color="secondary">
                 {dotted(
                   shortDay(entry.date, today),
-                  describeQuantityAndPrice(entry, currency),
+                  describeEntryAmount(entry, item, currency),
                   entry.shopName
                 )}
               </Label>
@@ -152,7 +151,11 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.card,
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  last: {
+    marginBottom: SPACE.sm,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
   // Inset, so that no red shows round a closed row's corners.
   behind: {
     position: "absolute",

@@ -1,0 +1,52 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Button } from "@/components/controls/Button";
+import { Choices } from "@/components/controls/Choices";
+import { IconButton } from "@/components/controls/IconButton";
+import { useCardStyles } from "@/components/layout/Card";
+import { Row } from "@/components/layout/Row";
+import { useTextScale } from "@/theme";
+import { Toolbar } from "../shared/lists/Toolbar";
+import { goTo } from "../shared/navigation";
+import { useHistoryPart } from "./filter";
+
+const PARTS = [
+  { value: "purchases", label: "Purchases" },
+  { value: "spending", label: "Spending" },
+] as const;
+
+const WIDTH_FOR_WORDS = 370;
+
+export function HistoryBar() {
+  const { ground } = useCardStyles();
+  const { part } = useHistoryPart();
+  const roomy = useWindowDimensions().width / useTextScale() >= WIDTH_FOR_WORDS;
+  const add = {
+    label: "Add a past shop",
+    testID: "add-past-shop",
+    onPress: goTo.pastShop,
+    style: ground,
+  };
+  return (
+    <Toolbar>
+      <Row>
+        <View style={styles.parts}>
+          <Choices
+            hideLabel
+            label="Show"
+            testID="history-parts"
+            options={PARTS}
+            value={part}
+            onChange={(chosen) => useHistoryPart.setState({ part: chosen })}
+          />
+        </View>
+        {roomy ? (
+          <Button kind="link" {...add} />
+        ) : (
+          <IconButton icon="add-circle-outline" {...add} />
+        )}
+      </Row>
+    </Toolbar>
+  );
+}
+
+const styles = StyleSheet.create({ parts: { flex: 1 } });

@@ -1,0 +1,45 @@
+import { useCallback } from "react";
+import { View } from "react-native";
+import { Label } from "@/components/Label";
+import { Card } from "@/components/layout/Card";
+import { periodName } from "@/rules/history/periods";
+import { describeRise, priceChanges } from "@/rules/history/priceChanges";
+import type { Day } from "@/rules/model";
+import { counted } from "@/rules/text/wording";
+import { useShopper } from "@/store";
+import { ShortList } from "../ShortList";
+import { useCatalogue } from "../useCatalogue";
+import { useWork } from "../useWork";
+import { PriceChangeRow } from "./PriceChangeRow";
+
+/** What got dearer or cheaper at the same shop. Nothing while there is too little to compare. */
+export function PriceChanges({ upTo }: { upTo: Day }) {
+  const history = useShopper((state) => state.history);
+  const catalogue = useCatalogue();
+  const compare = useCallback(
+    () => priceChanges(history.index.entries, upTo, catalogue),
+    [history, upTo, catalogue]
+  );
+  const { changes = [], basket } = useWork(compare) ?? {};
+  if (!basket && changes.length === 0) return null;
+
+  return (
+    <Card testID="price-changes">
+      <View>
+        <Label type="label" color="secondary" role="heading" aria-level={2}>
+          {basket ? `Your prices: ${describeRise(basket.rise)}` : "Price changes"}
+        </Label>
+        {basket && (
+          <Label type="meta" color="secondary">
+            {`${periodName(basket.range)}, across ${counted(basket.itemCount, "item")}`}
+          </Label>
+        )}
+      </View>
+      {changes.length > 0 && (
+        <ShortList members={changes} atFirst={5}>
+          {(change) => <PriceChangeRow key={change.id} change={change} />}
+        </ShortList>
+      )}
+    </Card>
+  );
+}
