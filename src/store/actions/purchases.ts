@@ -1,43 +1,72 @@
+import type { LineEdit } from "@/rules/checks/checks";
 import { dismissReceipt, markNotBought } from "@/rules/checks/receipt";
-import type { Day, PurchaseDetails } from "@/rules/model";
+import type { Day } from "@/rules/model";
+import { editLine, type LineKey, removeLine } from "@/rules/purchases/lines";
+import { addPastShop, type PastShopLine } from "@/rules/purchases/pastShop";
 import {
-  editPurchase,
-  type PurchaseChanges,
-  type PurchaseKey,
-  recordPurchase,
-  takeBackPurchases,
-} from "@/rules/stock/purchases";
+  correctPurchase,
+  isHistoryOnly,
+  type StockEffect,
+  summariseEffect,
+  withdrawPurchases,
+} from "@/rules/purchases/stockEffect";
+import type { PurchaseChanges, PurchaseKey } from "@/rules/stock/purchases";
 import { counted } from "@/rules/text/wording";
 import type { Engine } from "../engine";
 import { nameOf } from "./nameOf";
 
+/** "3 purchases added, 1 in history only" */
+function describeAll(effects: readonly (StockEffect | undefined)[], done: string): string {
+  const historyOnly = effects.filter((effect) => effect && isHistoryOnly(effect)).length;
+  const all = `${counted(effects.length, "purchase")} ${done}`;
+  return historyOnly > 0 ? `${all}, ${historyOnly} in history only` : all;
+}
+
 /** Putting right what was, or was not, bought. */
 export const purchaseActions = (engine: Engine) => ({
-  editPurchase: (key: PurchaseKey, changes: PurchaseChanges) =>
+  editLine: (key: LineKey, edit: LineEdit) =>
     engine.changeWithUndo((draft) => {
-      editPurchase(draft, key, changes);
+      editLine(draft, key, edit);
       return `${nameOf(draft, key.itemId)} updated`;
     }),
 
-  takeBackPurchases: (keys: readonly PurchaseKey[]) =>
-    engine.changeWithUndo(
-      (draft) => `${counted(takeBackPurchases(draft, keys).length, "purchase")} taken back`
-    ),
-
-  addPastShop: (date: Day, lines: readonly (PurchaseDetails & { itemId: string })[]) =>
+  removeLine: (key: LineKey) =>
     engine.changeWithUndo((draft) => {
-      for (const line of lines) recordPurchase(draft, line.itemId, line, date);
-      return `${counted(lines.length, "purchase")} added`;
+      removeLine(draft, key);
+      return `${nameOf(draft, key.itemId)} removed`;
     }),
 
+  priceLines: (prices: readonly (LineKey & { unitPrice: number })[]) =>
+    engine.changeWithUndo((draft) => {
+      for (const price of prices) editLine(draft, price, { unitPrice: price.unitPrice });
+      const [first, second] = prices;
+      return `${first && !second ? nameOf(draft, first.itemId) : counted(prices.length, "line")} priced`;
+    }),
+
+  editPurchase: (key: PurchaseKey, changes: PurchaseChanges) =>
+    engine.changeWithUndo((draft) => {
+      const effect = correctPurchase(draft, key, changes);
+      const updated = `${nameOf(draft, key.itemId)} updated`;
+      const stockMoved = draft.household.stocks !== draft.original.stocks;
+      return stockMoved ? `${updated}. ${summariseEffect(effect)}` : updated;
+    }),
+
+  takeBackPurchases: (keys: readonly PurchaseKey[]) =>
+    engine.changeWithUndo((draft) => describeAll(withdrawPurchases(draft, keys), "taken back")),
+
+  addPastShop: (date: Day, lines: readonly PastShopLine[], shopId?: string) =>
+    engine.changeWithUndo((draft) => describeAll(addPastShop(draft, date, lines, shopId), "added")),
+
   markNotBought: (purchaseIds: readonly string[]) =>
-    engine.changeWithUndo(
-      (draft) => `${counted(markNotBought(draft, purchaseIds), "item")} back on the check`
-    ),
+    engine.changeWithUndo((draft) => {
+      const effects = markNotBought(draft, purchaseIds);
+      const back = `${counted(effects.length, "item")} back on the check`;
+      return effects.some(isHistoryOnly) ? `${back}. Stock counted since stays as it is` : back;
+    }),
 
   dismissReceipt: () =>
     engine.changeWithUndo((draft) => {
       dismissReceipt(draft);
-      return "Receipt dismissed";
+      return "Kept as bought";
     }),
 });

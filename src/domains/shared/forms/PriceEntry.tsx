@@ -1,9 +1,11 @@
+import { type Ref, useImperativeHandle, useRef } from "react";
 import { useController } from "react-hook-form";
-import { StyleSheet, type TextInputProps, View } from "react-native";
+import { StyleSheet, type TextInput, View } from "react-native";
 import { Field } from "@/components/controls/Field";
 import { LiveLabel } from "@/components/LiveLabel";
 import { useCurrency } from "@/store";
 import { SPACE, useStacked } from "@/theme";
+import { NEXT_KEY } from "./nextKey";
 import { type PriceField, priceProblem, priceText } from "./priceInput";
 import { type PurchaseForm, useTypedDetails } from "./purchaseForm";
 
@@ -12,26 +14,38 @@ const FIELDS = [
   { field: "total", label: "Total" },
 ] as const;
 
-interface Props extends Pick<TextInputProps, "onSubmitEditing" | "enterKeyHint"> {
+export type Focusable = Pick<TextInput, "focus">;
+
+interface Props {
   form: PurchaseForm;
-  /** The field that takes the keyboard at once. */
-  startIn?: PriceField;
+  /** The field that gets `ref` and `autoFocus`, until the other has been typed in. */
+  first?: PriceField;
+  ref?: Ref<Focusable>;
+  autoFocus?: boolean;
+  /** The unit price that stays if nothing is typed. */
+  standing?: number;
+  /** The keyboard's Next key. */
+  onNext?: () => unknown;
 }
 
 /** A line's price, typed as the unit price or as the total. The other field follows. */
-export function PriceEntry({ form, startIn, ...keyboard }: Props) {
+export function PriceEntry({ form, first = "unitPrice", ref, autoFocus, standing, onNext }: Props) {
   const stacked = useStacked();
   const currency = useCurrency();
   const quantity = useTypedDetails(form)?.quantity ?? 1;
   const {
-    field: { ref, value: price, onChange, onBlur },
+    field: { ref: register, value: price, onChange, onBlur },
     fieldState: { error },
   } = useController({
     control: form.control,
     name: "price",
     rules: { validate: (typed) => priceProblem(typed) ?? true },
   });
-  const typedIn = "field" in price ? price.field : "unitPrice";
+  const typedIn = "field" in price ? price.field : first;
+  const inputs = useRef<Partial<Record<PriceField, TextInput | null>>>({});
+  const focus = () => inputs.current[typedIn]?.focus();
+  useImperativeHandle(ref, () => ({ focus }));
+  useImperativeHandle(register, () => ({ focus }));
 
   return (
     <View style={styles.entry}>
@@ -39,18 +53,19 @@ export function PriceEntry({ form, startIn, ...keyboard }: Props) {
         {FIELDS.map(({ field, label }) => (
           <View key={field} style={!stacked && styles.half}>
             <Field
-              ref={field === typedIn ? ref : undefined}
+              ref={(input) => void (inputs.current[field] = input)}
               testID={`field-${field}`}
               label={`${label} (${currency})`}
-              placeholder="Unknown"
+              placeholder={priceText({ kept: standing }, field, quantity) || "Unknown"}
               inputMode="decimal"
               selectTextOnFocus
-              autoFocus={field === startIn}
+              autoFocus={autoFocus && field === first}
               aria-invalid={field === typedIn && error !== undefined}
               value={priceText(price, field, quantity)}
               onChangeText={(text) => onChange({ field, text })}
               onBlur={onBlur}
-              {...keyboard}
+              onSubmitEditing={onNext}
+              {...(onNext && NEXT_KEY)}
             />
           </View>
         ))}

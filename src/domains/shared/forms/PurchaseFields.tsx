@@ -12,8 +12,6 @@ import { PriceEntry } from "./PriceEntry";
 import { type PurchaseForm, useTypedDetails } from "./purchaseForm";
 import { PurchaseHints } from "./PurchaseHints";
 
-export { typedDetails, usePurchaseForm } from "./purchaseForm";
-
 interface Props {
   item: Item;
   form: PurchaseForm;

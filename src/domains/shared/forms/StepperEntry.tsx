@@ -5,14 +5,13 @@ import {
   type UseFormReturn,
   useWatch,
 } from "react-hook-form";
+import type { TextInputProps } from "react-native";
 import { IconButton } from "@/components/controls/IconButton";
 import { withoutFloatError } from "@/rules/stock/estimate";
 import type { FieldRule } from "@/rules/model/fields";
 import { themed } from "@/theme";
 import { asTyped, typedNumber } from "./formValues";
 import { NumberEntry } from "./NumberEntry";
-
-export type QuantityForm = UseFormReturn<{ quantity: string; unitPrice: string }>;
 
 /** Puts text in a field as if it had been typed. */
 export const fill = <Values extends FieldValues>(
@@ -25,7 +24,7 @@ export const fill = <Values extends FieldValues>(
     shouldValidate: true,
   });
 
-interface Props<Values extends FieldValues> {
+interface Props<Values extends FieldValues> extends TextInputProps {
   form: UseFormReturn<Values>;
   label: string;
   rule: FieldRule;
@@ -40,6 +39,7 @@ export function StepperEntry<Values extends { quantity: string }>({
   rule,
   min,
   max,
+  ...input
 }: Props<Values>) {
   const styles = useStyles();
   const name = "quantity" as FieldPathByValue<Values, string>;
@@ -75,6 +75,7 @@ export function StepperEntry<Values extends { quantity: string }>({
           onPress={() => set(Math.floor(exact) + 1)}
         />
       }
+      {...input}
     />
   );
 }

@@ -11,7 +11,7 @@ export type PriceField = "unitPrice" | "total";
 export type PriceInput = { field: PriceField; text: string } | { kept: number | undefined };
 
 /** A total's unit price is not rounded, so that multiplying it back gives the same cents. */
-export function unitPriceOf(price: PriceInput, quantity: number): number | undefined {
+export function typedUnitPrice(price: PriceInput, quantity: number): number | undefined {
   if ("kept" in price) return price.kept;
   const typed = typedNumber(price.text, FIELD.typedPrice);
   return typed !== undefined && price.field === "total" ? typed / quantity : typed;
@@ -26,7 +26,7 @@ export const priceProblem = (price: PriceInput): string | undefined =>
 /** What a field shows: what was typed in it, or else what follows from the price. */
 export function priceText(price: PriceInput, field: PriceField, quantity: number): string {
   if ("text" in price && price.field === field) return price.text;
-  const unitPrice = unitPriceOf(price, quantity);
+  const unitPrice = typedUnitPrice(price, quantity);
   if (unitPrice === undefined) return "";
   const cents = field === "total" ? lineCents({ quantity, unitPrice }) : toCents(unitPrice);
   return priceAsTyped(cents && cents / 100);

@@ -1,8 +1,9 @@
 import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
+import type { LineDetails } from "@/rules/checks/checks";
 import type { PurchaseDetails } from "@/rules/model";
 import { FIELD } from "@/rules/model/fields";
 import { asTyped, typedNumber } from "./formValues";
-import { type PriceInput, unitPriceOf } from "./priceInput";
+import { type PriceInput, typedUnitPrice } from "./priceInput";
 
 interface PurchaseValues {
   quantity: string;
@@ -12,23 +13,25 @@ interface PurchaseValues {
 
 export type PurchaseForm = UseFormReturn<PurchaseValues>;
 
+const valuesOf = (line: LineDetails | undefined): PurchaseValues => ({
+  quantity: asTyped(line?.quantity ?? 1),
+  price: { kept: line?.unitPrice },
+  note: line?.note ?? "",
+});
+
 /** Starts from a check or a purchase. Whatever is untouched follows it when it changes. */
-export const usePurchaseForm = (line: (PurchaseDetails & { note?: string }) | undefined) =>
-  useForm<PurchaseValues>({
-    mode: "onTouched",
-    resetOptions: { keepDirtyValues: true },
-    values: {
-      quantity: asTyped(line?.quantity ?? 1),
-      price: { kept: line?.unitPrice },
-      note: line?.note ?? "",
-    },
-  });
+export const usePurchaseForm = (line: LineDetails | undefined): PurchaseForm =>
+  useForm({ mode: "onTouched", resetOptions: { keepDirtyValues: true }, values: valuesOf(line) });
+
+/** For a form that serves one line after another. Nothing typed for the last is kept. */
+export const turnTo = (form: PurchaseForm, line: LineDetails | undefined) =>
+  form.reset(valuesOf(line), { keepDirtyValues: false });
 
 export function typedDetails(values: Omit<PurchaseValues, "note">): PurchaseDetails | undefined {
   const quantity = typedNumber(values.quantity, FIELD.boughtQuantity);
   return quantity === undefined
     ? undefined
-    : { quantity, unitPrice: unitPriceOf(values.price, quantity) };
+    : { quantity, unitPrice: typedUnitPrice(values.price, quantity) };
 }
 
 /** The quantity and price as they now stand in the form. None while the quantity is not valid. */

@@ -11,10 +11,16 @@ const SHOWN_AS_CHIPS = 4;
 const distanceOf = ({ meters }: { meters: number }) =>
   Number.isFinite(meters) ? describeDistance(meters) : undefined;
 
+interface Props {
+  choice: ShopChoice;
+  /** An entry's shop that is not among the household's, which it may keep. */
+  former?: { value: string; label: string };
+}
+
 /** The nearest few shops are one tap away, and the rest are behind a search. */
-export function ShopPicker({ choice: { ranked, shopId, pick } }: { choice: ShopChoice }) {
+export function ShopPicker({ choice: { ranked, shopId, pick }, former }: Props) {
   const [searching, setSearching] = useState(false);
-  if (ranked.length === 0) {
+  if (ranked.length === 0 && !former) {
     return (
       <Label type="meta" color="secondary">
         Add shops on the Shops tab to record where you buy.
@@ -29,7 +35,7 @@ export function ShopPicker({ choice: { ranked, shopId, pick } }: { choice: ShopC
       <Choices<string | undefined>
         label="Shop"
         testID="field-shopId"
-        options={[...chips, { value: undefined, label: "No shop" }]}
+        options={[...(former ? [former] : []), ...chips, { value: undefined, label: "No shop" }]}
         value={shopId}
         onChange={pick}
       >

@@ -1,6 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
-import type { Position } from "@/rules/model";
-import { nearbyShop, nearestFirst } from "@/rules/shops";
+import { type Fix, nearbyShop, nearestFirst } from "@/rules/shops";
 import { actions, useShopper } from "@/store";
 
 interface ShopSoFar {
@@ -10,11 +9,10 @@ interface ShopSoFar {
 }
 
 /** The shop for a purchase: the one picked, else the one it has, else the nearest if it is nearby. */
-export function useShopChoice(given?: ShopSoFar | string, locating = true) {
-  const current = typeof given === "string" ? { shopId: given } : given;
+export function useShopChoice(current?: ShopSoFar, locating = true) {
   const shops = useShopper((state) => state.household.shops);
   const nearbyMeters = useShopper((state) => state.household.settings.nearbyMeters);
-  const [here, setHere] = useState<Position>();
+  const [here, setHere] = useState<Fix>();
   const [picked, setPicked] = useState<{ id: string | undefined }>();
   useEffect(() => {
     if (locating) void actions.locate().then(setHere);

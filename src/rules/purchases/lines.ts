@@ -1,0 +1,50 @@
+import { editCheck, type LineEdit } from "../checks/checks";
+import type { Purchase, PurchaseCheck } from "../model";
+import type { Draft } from "../model/draft";
+import { editPurchase, takeBackPurchases } from "../stock/purchases";
+
+// A sheet can be open on a check while midnight books it. What is entered follows the line.
+
+export type Line = PurchaseCheck | Purchase;
+
+/** The id is that of a purchase, or of a check, booked since or not. */
+export type LineKey = Pick<Line, "id" | "itemId">;
+
+export const isBooked = (line: Line): line is Purchase => "date" in line;
+
+/** `purchases` gives the item's own, and is not called while the check is open. */
+export function findLine(
+  { id }: LineKey,
+  open: PurchaseCheck | undefined,
+  purchases: () => readonly Purchase[]
+): Line | undefined {
+  return open?.id === id ? open : purchases().find((it) => it.id === id || it.checkId === id);
+}
+
+const lineIn = (draft: Draft, key: LineKey) =>
+  findLine(key, draft.household.checks.get(key.itemId), () =>
+    draft.recordsOf("purchases", key.itemId)
+  );
+
+export function editLine(draft: Draft, key: LineKey, edit: LineEdit): void {
+  const line = lineIn(draft, key);
+  if (!line) return;
+  if (!isBooked(line)) return editCheck(draft, line.itemId, edit);
+
+  const { note, shopChosen = true, ...details } = edit;
+  editPurchase(draft, line, details);
+  // The receipt keeps what only a check can hold, for "Not bought yet".
+  const onReceipt = draft.household.receipt.get(line.id);
+  const kept = {
+    ...("note" in edit && { note: note?.trim() || undefined }),
+    ...("shopId" in edit && { shopChosen: shopChosen || undefined }),
+  };
+  if (onReceipt && Object.keys(kept).length > 0) draft.put("receipt", { ...onReceipt, ...kept });
+}
+
+export function removeLine(draft: Draft, key: LineKey): void {
+  const line = lineIn(draft, key);
+  if (!line) return;
+  if (isBooked(line)) takeBackPurchases(draft, [line]);
+  else draft.remove("checks", line.itemId);
+}
