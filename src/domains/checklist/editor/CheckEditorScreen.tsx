@@ -1,11 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
-import { useItem, useOpenCheck } from "@/store";
+import { useMemo } from "react";
+import { engine, useItem, useShopper } from "@/store";
+import { lineOf } from "@/store/lines";
 import { Vanished } from "../../shared/sheets/Vanished";
 import { CheckEditor } from "./CheckEditor";
 
 export function CheckEditorScreen() {
   const { itemId } = useLocalSearchParams<{ itemId: string }>();
   const item = useItem(itemId);
-  const check = useOpenCheck(itemId);
-  return item && check ? <CheckEditor key={check.id} item={item} check={check} /> : <Vanished />;
+  const opened = useMemo(() => engine.store.getState().household.checks.get(itemId), [itemId]);
+  const line = useShopper((state) => opened && lineOf(state, opened));
+  return item && line ? <CheckEditor key={itemId} item={item} line={line} /> : <Vanished />;
 }
