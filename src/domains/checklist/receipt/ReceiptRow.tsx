@@ -2,26 +2,33 @@ import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/controls/Chip";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
-import type { Purchase } from "@/rules/model";
+import type { Purchase, ReceiptLine } from "@/rules/model";
 import { describeQuantityAndPrice } from "@/rules/text/money";
 import { dotted } from "@/rules/text/wording";
-import { actions, useCurrency } from "@/store";
+import { actions, useCurrency, useItem } from "@/store";
 import { SPACE } from "@/theme";
 
-export function ReceiptRow({ purchase }: { purchase: Purchase }) {
+/** It has no `purchase` once that has been taken back. */
+export function ReceiptRow({ line, purchase }: { line: ReceiptLine; purchase?: Purchase }) {
   const currency = useCurrency();
+  const name = useItem(line.itemId)?.name;
   return (
     <Row wrap testID="receipt-line" style={styles.row}>
       <View style={styles.text}>
-        <Label type="title">{purchase.itemName}</Label>
+        <Label type="title" color={purchase ? "text" : "secondary"}>
+          {name}
+        </Label>
         <Label type="meta" color="secondary">
-          {dotted(describeQuantityAndPrice(purchase, currency), purchase.shopName)}
+          {purchase
+            ? dotted(describeQuantityAndPrice(purchase, currency), purchase.shopName)
+            : "Back on the check"}
         </Label>
       </View>
       <Chip
         label="Not bought yet"
-        aria-label={`Not bought yet: ${purchase.itemName}`}
-        onPress={() => actions.markNotBought([purchase.id])}
+        aria-label={`Not bought yet: ${name}`}
+        disabled={!purchase}
+        onPress={() => actions.markNotBought([line.purchaseId])}
       />
     </Row>
   );

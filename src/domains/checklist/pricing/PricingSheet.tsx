@@ -1,0 +1,93 @@
+import { useRef } from "react";
+import { Button } from "@/components/controls/Button";
+import { Chip } from "@/components/controls/Chip";
+import { IconButton } from "@/components/controls/IconButton";
+import { Label } from "@/components/Label";
+import { Row } from "@/components/layout/Row";
+import { describeLastPaid } from "@/rules/purchases/lastPaid";
+import type { LineKey } from "@/rules/purchases/lines";
+import { formatPrice } from "@/rules/text/money";
+import { counted } from "@/rules/text/wording";
+import { useCurrency, useToday } from "@/store";
+import { type Focusable, PriceEntry } from "../../shared/forms/PriceEntry";
+import { SheetScreen } from "../../shared/sheets/SheetScreen";
+import { Vanished } from "../../shared/sheets/Vanished";
+import { PricingStep } from "./PricingStep";
+import { usePricingWalk } from "./usePricingWalk";
+
+export function PricingSheet({ keys }: { keys: readonly LineKey[] }) {
+  const today = useToday();
+  const currency = useCurrency();
+  const input = useRef<Focusable>(null);
+  const walk = usePricingWalk(keys);
+  if (!walk) return <Vanished />;
+
+  const { form, field, step, at, count, rest } = walk;
+  const known = rest.filter(({ last }) => last).length;
+  /** In a browser a button takes the focus, and the keyboard would go with it. */
+  function keepTyping(act: () => Promise<boolean>) {
+    input.current?.focus();
+    return act();
+  }
+
+  return (
+    <SheetScreen
+      title="Prices"
+      unsaved={form.formState.isDirty}
+      footer={
+        <>
+          <IconButton
+            icon="arrow-back"
+            label="Previous line"
+            disabled={at === 0}
+            onPress={() => keepTyping(walk.back)}
+          />
+          <Button
+            kind="quiet"
+            label="Skip"
+            testID="price-skip"
+            onPress={() => keepTyping(walk.skip)}
+          />
+          <Button
+            grow
+            label={walk.isLast ? "Done" : "Next"}
+            testID="sheet-save"
+            onPress={() => keepTyping(walk.next)}
+          />
+        </>
+      }
+    >
+      <PricingStep step={step} place={`${at + 1} of ${count}`} />
+      <PriceEntry
+        autoFocus
+        ref={input}
+        form={form}
+        first={field}
+        standing={step.line.unitPrice}
+        onNext={walk.next}
+      />
+      {/* Both chips keep their places from line to line, so that neither slides under a finger. */}
+      <Row wrap justify="space-between">
+        <Chip
+          label={step.last ? `Last ${formatPrice(step.last.unitPrice, currency)}` : "No last price"}
+          testID="use-last-price"
+          disabled={!step.last}
+          onPress={() => keepTyping(walk.takeLastPrice)}
+        />
+        <Chip
+          accent
+          label="Use last prices"
+          accessibilityHint={`Fills in ${counted(known, "line")}`}
+          testID="use-last-prices"
+          disabled={known === 0}
+          onPress={() => keepTyping(walk.takeLastPrices)}
+        />
+      </Row>
+      <Label type="meta" color="secondary">
+        {step.last ? describeLastPaid(step.last, currency, today) : "No earlier price is recorded."}
+        {keys.length > count &&
+          `\n${counted(keys.length - count, "more entry waits", "more entries wait")} in History.`}
+      </Label>
+    </SheetScreen>
+  );
+}
