@@ -1,8 +1,11 @@
 import type { Purchase } from "@/rules/model";
-import { describeQuantityAndPrice, describeTally, tallyOf } from "@/rules/text/money";
-import { counted, shortDay } from "@/rules/text/wording";
+import { explainEffect } from "@/rules/purchases/stockEffect";
+import { describeTally, tallyOf } from "@/rules/text/money";
+import { counted } from "@/rules/text/wording";
 import { actions, useCurrency, useToday } from "@/store";
 import { DangerDialog } from "../../shared/sheets/DangerDialog";
+import { describeEntry } from "./describeEntry";
+import { useNotBoughtEffect } from "./useNotBoughtEffect";
 
 const NAMED = 3;
 
@@ -15,29 +18,28 @@ interface Props {
 export function DeleteDialog({ entries, onClose, onDeleted }: Props) {
   const today = useToday();
   const currency = useCurrency();
-  const lines = entries
-    .slice(0, NAMED)
-    .map(
-      (entry) =>
-        `${entry.itemName}, ${describeQuantityAndPrice(entry, currency)}, ${shortDay(entry.date, today)}`
-    );
+  const only = entries.length === 1 ? entries[0] : undefined;
+  const effect = useNotBoughtEffect(only);
+  const lines = entries.slice(0, NAMED).map((entry) => describeEntry(entry, currency, today));
   if (entries.length > NAMED) lines.push(`and ${entries.length - NAMED} more`);
-  if (entries.length > 1) lines.push(`Total: ${describeTally(tallyOf(entries), currency)}`);
+  if (!only) lines.push(`Total: ${describeTally(tallyOf(entries), currency)}`);
+  const otherwise = effect ? explainEffect(effect, today) : "That corrects the stock too";
 
-  function remove() {
+  const removeBy = (remove: typeof actions.deletePurchases) => () => {
     onClose();
     onDeleted?.();
-    return actions.deletePurchases(entries);
-  }
+    return remove(entries);
+  };
   return (
     <DangerDialog
-      title={
-        entries.length === 1
-          ? "Delete this entry?"
-          : `Delete ${counted(entries.length, "entry", "entries")}?`
-      }
-      message={`${lines.join("\n")}\n\nStock will not change.`}
-      confirm={{ label: "Delete", onPress: remove }}
+      title={only ? "Delete this entry?" : `Delete ${counted(entries.length, "entry", "entries")}?`}
+      message={[
+        lines.join("\n"),
+        "Stock will not change.",
+        `If you never bought ${only ? "it" : "them"}, choose “Not bought” instead. ${otherwise}.`,
+      ].join("\n\n")}
+      confirm={{ label: "Delete", onPress: removeBy(actions.deletePurchases) }}
+      other={{ label: "Not bought", onPress: removeBy(actions.takeBackPurchases) }}
       onCancel={onClose}
     />
   );

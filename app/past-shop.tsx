@@ -1,0 +1,1 @@
+export { PastShopSheet as default } from "@/domains/history/pastShop/PastShopSheet";

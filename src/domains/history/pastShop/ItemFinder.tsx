@@ -1,0 +1,82 @@
+import { type Ref, useMemo, useState } from "react";
+import type { TextInput } from "react-native";
+import { Chip } from "@/components/controls/Chip";
+import { SearchField } from "@/components/controls/SearchField";
+import { Label } from "@/components/Label";
+import { Row } from "@/components/layout/Row";
+import type { Item } from "@/rules/model";
+import { FIELD, problemWith } from "@/rules/model/fields";
+import { findByName } from "@/rules/text/names";
+import { searchByName } from "@/rules/text/search";
+import { useShopper } from "@/store";
+import { linesMostOftenBought } from "@/store/selectors";
+import { NEXT_KEY } from "../../shared/forms/nextKey";
+
+const OFFERED = 24;
+
+interface Props {
+  ref: Ref<TextInput>;
+  /** Items that have a line. Only a search offers them again. */
+  entered: ReadonlySet<string | undefined>;
+  /** Is given an item or a new name, and resolves to whether it was taken. */
+  onPick: (thing: Item | string) => Promise<boolean>;
+}
+
+/** What to add next: the items most often bought, or those that match what is typed. */
+export function ItemFinder({ ref, entered, onPick }: Props) {
+  const [query, setQuery] = useState("");
+  const name = query.trim();
+  const lines = useShopper(linesMostOftenBought);
+  const { matches, isNew } = useMemo(() => {
+    const found = searchByName(
+      lines.map((line) => line.item),
+      name
+    );
+    const exact = name ? findByName(found, name) : undefined;
+    return { matches: exact ? [...new Set([exact, ...found])] : found, isNew: !!name && !exact };
+  }, [lines, name]);
+  const offered = matches.filter((item) => name || !entered.has(item.id)).slice(0, OFFERED);
+  const problem = isNew ? problemWith(FIELD.name, name) : undefined;
+
+  async function pick(thing: Item | string) {
+    if (await onPick(thing)) setQuery("");
+  }
+
+  return (
+    <>
+      <SearchField
+        {...NEXT_KEY}
+        ref={ref}
+        label={entered.size > 0 ? "What else?" : "What did you buy?"}
+        testID="picker-search"
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={() => name && !problem && pick(offered[0] ?? name)}
+      />
+      <Row wrap>
+        {offered.map((item, at) => (
+          <Chip
+            key={item.id}
+            label={item.name}
+            accent={at === 0 && name !== ""}
+            testID="past-item"
+            onPress={() => pick(item)}
+          />
+        ))}
+        {isNew && !problem && (
+          <Chip
+            label={`Add “${name}”`}
+            accent={offered.length === 0}
+            testID="create-item"
+            onPress={() => pick(name)}
+          />
+        )}
+      </Row>
+      {problem !== undefined && (
+        <Label type="meta" color="danger" role="alert">
+          The name {problem}
+        </Label>
+      )}
+    </>
+  );
+}
