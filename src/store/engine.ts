@@ -30,7 +30,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     household: toHousehold(blank()),
     clockDay: dayOf(now()),
     today: dayOf(now()),
-    ...unloadedLedgers(),
+    ...unloadedLedgers(new Map()),
   }));
   const { getState, setState } = store;
   const { publish, whenLoaded, onReadFault, ...persistence } = createPersistence(store, {

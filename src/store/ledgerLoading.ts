@@ -1,12 +1,14 @@
-import type { Ledger } from "@/rules/model";
+import type { Household, Ledger } from "@/rules/model";
 import { LedgerIndex, type Ledgers } from "@/rules/model/ledgers";
 import type { Repository } from "@/services/storage/repository";
 import { HistoryIndex } from "./historyIndex";
 import { nextTask, pacer } from "./slices";
 import type { ShopperState } from "./state";
 
-export function unloadedLedgers(): Pick<ShopperState, "ledgers" | "history"> {
-  const index = new HistoryIndex();
+export function unloadedLedgers(
+  items: Household["items"]
+): Pick<ShopperState, "ledgers" | "history"> {
+  const index = new HistoryIndex(items);
   const events = new LedgerIndex("events");
   const confirmedChecks = new LedgerIndex("confirmedChecks");
   return { ledgers: { events, purchases: index, confirmedChecks }, history: { index } };

@@ -85,7 +85,7 @@ export function createPersistence(
       fault: undefined,
       household,
       today: todayBy(household.settings, getState().clockDay),
-      ...unloadedLedgers(),
+      ...unloadedLedgers(household.items),
       undo: undefined,
       notice: standingError(getState()),
     });

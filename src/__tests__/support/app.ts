@@ -4,7 +4,6 @@ import { getDocumentAsync } from "expo-document-picker";
 import * as Location from "expo-location";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { AccessibilityInfo, AppState, Dimensions } from "react-native";
-import { replaceFilter } from "@/domains/history/filter";
 import { cachedFile } from "@/services/__tests__/diskFileSystem";
 import { createRepository } from "@/services/storage/repository";
 import { actions, engine } from "@/store";
@@ -49,7 +48,6 @@ async function store(data) {
 export async function launch(data) {
   if (data) await store(data);
   // A real start begins with nothing in memory.
-  replaceFilter({});
   engine.store.setState(engine.store.getInitialState(), true);
   renderRouter("./app");
   await wait();

@@ -1,10 +1,9 @@
 import type { Day, Household, Item, Purchase, PurchaseDetails, StockEvent } from "../model";
 import { differences, type Draft } from "../model/draft";
 import { groupedBy } from "../groups";
+import { isSameUnit } from "../history/units";
 import { earlierDay } from "../text/days";
 import { lineCents } from "../text/money";
-import { nameKey } from "../text/names";
-import { describeAmount } from "../text/wording";
 import { dailyRate } from "./estimate";
 import { daysAwayOf } from "./journal/daysAway";
 import { folded } from "./journal/fold";
@@ -112,8 +111,7 @@ export const movedTo = (
 export function keepUnitOnEntries(draft: Draft, item: Item, newUnit: string): void {
   for (const before of draft.recordsOf("purchases", item.id)) {
     const boughtIn = before.unitLabel ?? item.unitLabel;
-    const same = describeAmount(1, nameKey(boughtIn)) === describeAmount(1, nameKey(newUnit));
-    const unitLabel = same || !boughtIn ? undefined : boughtIn;
+    const unitLabel = isSameUnit(boughtIn, newUnit) || !boughtIn ? undefined : boughtIn;
     if (unitLabel !== before.unitLabel)
       draft.log({ collection: "purchases", before, after: { ...before, unitLabel } });
   }
