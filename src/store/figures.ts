@@ -1,34 +1,47 @@
 import type { Item, Stock } from "@/rules/model";
 import { type PurchaseCycle, purchaseCycle } from "@/rules/stock/cycle";
-import { daysAwayOf } from "@/rules/stock/journal/daysAway";
-import { readJournal } from "@/rules/stock/tips/spans";
+import { type Past, pastOf } from "@/rules/stock/tips/past";
 import { type RateSuggestion, suggestRate } from "@/rules/stock/tips/suggestion";
 import type { Work } from "@/rules/work";
-import { linesMostOftenBought } from "./selectors";
+import { householdLapses, linesMostOftenBought } from "./selectors";
 import type { ShopperState } from "./state";
 
 interface ItemFigures {
   cycle?: PurchaseCycle;
+  /** For an untracked item, an offer to track it. */
   suggestion?: RateSuggestion;
+}
+
+export interface Tip {
+  item: Item;
+  suggestion: RateSuggestion;
 }
 
 const NO_FIGURES: ItemFigures = {};
 const figureCache = new WeakMap<Stock, { sources: unknown[]; figures: ItemFigures }>();
 
+export function pastIn(
+  state: Pick<ShopperState, "household" | "ledgers" | "today">,
+  item: Item
+): Past {
+  const events = state.ledgers.events.ofItem(item.id);
+  return pastOf(item, events, state.household, householdLapses(state), state.today);
+}
+
 /** What the ledgers say about an item. Empty until they have loaded. */
-export function figuresOf({ household, ledgers }: ShopperState, itemId: string): ItemFigures {
+export function figuresOf(state: ShopperState, itemId: string): ItemFigures {
+  const { household, ledgers, today } = state;
   const item = household.items.get(itemId);
   const stock = household.stocks.get(itemId);
   if (!item || !stock || !ledgers.purchases.complete || !ledgers.events.complete) return NO_FIGURES;
   const purchases = ledgers.purchases.ofItem(itemId);
   const events = ledgers.events.ofItem(itemId);
-  const sources = [item, purchases, events, household.trips];
+  const sources = [item, purchases, events, household.trips, householdLapses(state), today];
   const cached = figureCache.get(stock);
   if (cached?.sources.every((source, at) => source === sources[at])) return cached.figures;
-  const use = readJournal(events.slice().reverse(), daysAwayOf(item, household.trips.values()));
   const figures = {
     cycle: purchaseCycle(purchases),
-    suggestion: suggestRate(item, { ...stock, ...use }, use.purchases),
+    suggestion: suggestRate(item, stock, pastIn(state, item)),
   };
   figureCache.set(stock, { sources, figures });
   return figures;
@@ -41,12 +54,6 @@ export function* warmFigures(getState: () => ShopperState): Work<void> {
     figuresOf(getState(), itemId);
     yield at / itemIds.length;
   }
-}
-
-/** For an untracked item, a tip is an offer to track it. */
-export interface Tip {
-  item: Item;
-  suggestion: RateSuggestion;
 }
 
 /** The tips that have been worked out so far, most often bought first. */

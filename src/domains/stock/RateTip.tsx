@@ -18,7 +18,7 @@ export function RateTip({ item }: { item: Item }) {
     >
       <Button
         kind="link"
-        label={`Use ${suggestion.consumptionValue}`}
+        label={item.active ? `Use ${suggestion.consumptionValue}` : "Track it"}
         onPress={() => actions.applySuggestion(item.id, suggestion)}
       />
       <IconButton

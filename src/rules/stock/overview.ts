@@ -65,20 +65,21 @@ export function searchLines(lines: readonly StockLine[], query: string): readonl
   return searchByName([...lineOf.keys()], query).flatMap((item) => lineOf.get(item) ?? []);
 }
 
+export function estimateIn({ items, stocks }: Household, itemId: string, today: Day): number {
+  const [item, stock] = [items.get(itemId), stocks.get(itemId)];
+  return item && stock ? outlookOn(item, stock, today).estimate : 0;
+}
+
 /** The items whose estimate reads differently after this draft, in name order. */
 export function estimatesChangedBy({ original, household, edits, today }: Draft) {
-  const estimateIn = ({ items, stocks }: Household, id: string) => {
-    const [item, stock] = [items.get(id), stocks.get(id)];
-    return item && stock ? outlookOn(item, stock, today).estimate : 0;
-  };
   const touched = edits.flatMap(
     (edit) => (edit.collection === "stocks" && household.items.get(edit.after?.itemId ?? "")) || []
   );
   return inNameOrder(new Set(touched))
     .map((item) => ({
       item,
-      before: estimateIn(original, item.id),
-      after: estimateIn(household, item.id),
+      before: estimateIn(original, item.id, today),
+      after: estimateIn(household, item.id, today),
     }))
     .filter(({ before, after }) => oneDecimal(before) !== oneDecimal(after));
 }

@@ -56,7 +56,7 @@ export function inLowOrder(
   function groupOf(line: StockLine): LowLine["group"] {
     if (line.estimate === 0) return notBoughtLately(line) ? "notBoughtLately" : "neededNow";
     if (lastBoughtDay(line.stock) === today) return "boughtToday";
-    return line.daysLeft <= shopGap ? "neededNow" : "later";
+    return Math.floor(line.daysLeft) <= shopGap ? "neededNow" : "later";
   }
 
   return lines

@@ -1,0 +1,1 @@
+export { TidyUpScreen as default } from "@/domains/checklist/low/TidyUpScreen";
