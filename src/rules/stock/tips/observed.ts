@@ -14,9 +14,9 @@ interface ObservedRate {
 }
 
 const LEAST_DOUBT = 0.15;
-/** How far chance can move one counted week, or one gap between purchases. */
+/** How far chance can move one counted week, or one purchase. */
 const CHANCE = 0.7;
-const STANDARD_ERRORS = 2;
+const STANDARD_ERRORS = { counts: 2, purchases: 1.5 };
 
 const sumOf = (values: readonly number[]) => values.reduce((sum, value) => sum + value, 0);
 
@@ -34,7 +34,7 @@ function averageOf(stretches: readonly Stretch[], today: Day) {
 
 function doubtOf(stretches: number, scatter: number, chances: number): number {
   if (stretches < 2) return Infinity;
-  return Math.max(LEAST_DOUBT, Math.hypot(STANDARD_ERRORS * scatter, CHANCE / Math.sqrt(chances)));
+  return Math.max(LEAST_DOUBT, Math.hypot(scatter, CHANCE / Math.sqrt(chances)));
 }
 
 /**
@@ -50,12 +50,16 @@ export function observedRate({ kind, stretches }: Evidence, today: Day): Observe
     kind === "counts"
       ? {
           rate: Math.max(all.rate, seen.rate),
-          doubt: doubtOf(stretches.length, all.scatter, weeks),
+          doubt: doubtOf(stretches.length, STANDARD_ERRORS.counts * all.scatter, weeks),
           atLeast: closed.length === 0,
         }
       : {
           rate: Math.min(all.rate, seen.rate),
-          doubt: doubtOf(closed.length, seen.scatter, closed.length),
+          doubt: doubtOf(
+            closed.length,
+            STANDARD_ERRORS.purchases * seen.scatter,
+            closed.length + 1
+          ),
           atLeast: false,
         };
   return withoutFloatError(all.rate) > 0 ? observed : undefined;
