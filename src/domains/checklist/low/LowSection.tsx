@@ -15,7 +15,7 @@ import type { LowList } from "./useLowList";
 
 function addAll(itemIds: readonly string[]) {
   haptics.flick();
-  return actions.listOnCheck(itemIds.map((itemId) => ({ itemId, quantity: 1 })));
+  return actions.listOnCheck(itemIds.map((itemId) => ({ itemId })));
 }
 
 const LOW: RowKind = {
