@@ -1,1 +1,1 @@
-export { AddToCheckSheet as default } from "@/domains/checklist/check/AddToCheckSheet";
+export { AddToCheckSheet as default } from "@/domains/checklist/check/add/AddToCheckSheet";

@@ -1,1 +1,1 @@
-export { CheckOptionsSheet as default } from "@/domains/checklist/check/CheckOptionsSheet";
+export { CheckOptionsSheet as default } from "@/domains/checklist/check/options/CheckOptionsSheet";

@@ -13,6 +13,7 @@ function play(feedback: () => Promise<void>): void {
 
 export const haptics = {
   flick: () => play(() => impactAsync(ImpactFeedbackStyle.Light)),
+  tick: () => play(() => impactAsync(ImpactFeedbackStyle.Medium)),
   success: () => play(() => notificationAsync(NotificationFeedbackType.Success)),
   warning: () => play(() => notificationAsync(NotificationFeedbackType.Warning)),
 };

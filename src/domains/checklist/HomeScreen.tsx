@@ -1,78 +1,61 @@
-import { useMemo, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useMeasured } from "@/components/layout/useMeasured";
-import { useStacked, useTextScale } from "@/theme";
-import { CheckFooter } from "./check/CheckFooter";
+import { SPACE, useTextScale } from "@/theme";
+import { NoticeToast } from "../shared/NoticeToast";
+import { holdsBoth, isNarrow, leastHeight } from "./board/layout";
+import { useBoardLayout } from "./board/useBoardLayout";
+import { CheckNote } from "./check/CheckNote";
 import { CheckSection } from "./check/CheckSection";
-import { HomeNotice } from "./notices/HomeNotice";
-import {
-  holdsBoth,
-  landingOf,
-  metricsFor,
-  type Placement,
-  type SectionName,
-  shareRows,
-} from "./board/layout";
+import { CheckFooter } from "./check/footer/CheckFooter";
+import { FlickHint } from "./check/footer/FlickHint";
+import { StayAwake } from "./check/StayAwake";
+import { useCheckList, useSteadyChecks } from "./check/useCheckList";
 import { LowSection } from "./low/LowSection";
 import { useLowList } from "./low/useLowList";
-import { useSteadyOrder } from "./check/useSteadyOrder";
+import { HomeNotice } from "./notices/HomeNotice";
 
-/** About what the full receipt takes at normal text size. */
-const RECEIPT_HEIGHT = 190;
+/** About what the tallest notice takes in full, at normal text size. */
+const NOTICE_HEIGHT = 190;
+/** The toast has a strip of its own, so that it covers no row. It is the first thing to give way. */
+const STRIP_HEIGHT = 48;
 
 /** Never scrolls vertically: that axis belongs to flicks. */
 export function HomeScreen() {
   const scale = useTextScale();
-  const stacked = useStacked();
-  const windowHeight = useWindowDimensions().height;
-  const metrics = useMemo(
-    () => metricsFor(scale, stacked, windowHeight),
-    [scale, stacked, windowHeight]
-  );
   const [body, measureBody] = useMeasured();
-  const [area, measureArea] = useMeasured();
-  const [expanded, setExpanded] = useState<SectionName>();
-  const low = useLowList();
-  const checkIds = useSteadyOrder();
-  const counts = { low: low.ids.length, check: checkIds.length };
-
-  const roomForBoth = holdsBoth(area.height, metrics);
-  const likelier = counts.low === 0 && counts.check > 0 ? "check" : "low";
-  const only = expanded ?? (roomForBoth ? undefined : likelier);
-  const rows = shareRows(area.height, metrics, counts, only);
-
-  const place = (name: SectionName): Placement => ({
-    rows: rows[name],
-    width: area.width,
-    fills: name === (only ?? "check"),
-    metrics,
-    expanded: only === name,
-    roomForBoth,
-    onExpand: setExpanded,
+  const lowList = useLowList();
+  const steady = useSteadyChecks();
+  const { measure, metrics, expanded, low, check } = useBoardLayout({
+    low: lowList.ids.length,
+    check: steady.state.household.checks.size,
+    lowNote: lowList.hasNote,
   });
+  const checkList = useCheckList(steady, check);
+  const roomy = holdsBoth(body.height - STRIP_HEIGHT - NOTICE_HEIGHT * scale, metrics);
 
   return (
     <>
       <View style={styles.body} onLayout={measureBody}>
-        <HomeNotice
-          brief={
-            expanded !== undefined || !holdsBoth(body.height - RECEIPT_HEIGHT * scale, metrics)
-          }
-        />
-        <View testID="home-sections" style={styles.sections} onLayout={measureArea}>
-          {area.width > 0 && (
+        <HomeNotice brief={expanded !== undefined || !roomy} />
+        <View
+          testID="home-sections"
+          style={[styles.sections, { flexBasis: leastHeight(metrics) }]}
+          onLayout={measure}
+        >
+          {check.width > 0 && (
             <>
-              <LowSection list={low} {...place("low")} />
-              <CheckSection
-                ids={checkIds}
-                {...landingOf(area.height, metrics, counts, only)}
-                {...place("check")}
-              />
+              {low && <LowSection list={lowList} {...low} />}
+              <CheckSection list={checkList} {...check} />
             </>
           )}
         </View>
+        <View style={styles.strip}>
+          {check.width > 0 && (check.noted ? <FlickHint /> : <CheckNote list={checkList} />)}
+        </View>
+        <NoticeToast style={styles.toast} />
       </View>
-      <CheckFooter />
+      <CheckFooter ids={checkList.ids} narrow={isNarrow(check)} />
+      {check.expanded && <StayAwake />}
     </>
   );
 }
@@ -80,5 +63,7 @@ export function HomeScreen() {
 const styles = StyleSheet.create({
   // Clips the neighbouring pages at the sides.
   body: { flex: 1, overflow: "hidden" },
-  sections: { flex: 1 },
+  sections: { flexGrow: 1 },
+  strip: { flexBasis: STRIP_HEIGHT, flexShrink: 1, overflow: "hidden", justifyContent: "center" },
+  toast: { position: "absolute", left: SPACE.md, right: SPACE.md, bottom: SPACE.xs },
 });

@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { Dialog } from "@/components/overlays/Dialog";
-import { tickedLines } from "@/rules/checks/ticks";
 import { counted } from "@/rules/text/wording";
 import { haptics } from "@/services/haptics";
 import { actions, engine } from "@/store";
+import { countTicked } from "@/store/checkFigures";
 import type { ShopperState } from "@/store/state";
 
 /** What Check confirm would do now. */
-export function confirmHint({ household: { checks } }: ShopperState): string {
-  const ticked = tickedLines(checks).length;
+export function confirmHint(state: ShopperState): string {
+  const ticked = countTicked(state);
   if (ticked > 0) return `Adds ${counted(ticked, "item")} to stock now`;
-  return checks.size === 0 ? "Nothing is on the check" : "Nothing is ticked yet";
+  return state.household.checks.size === 0 ? "Nothing is on the check" : "Nothing is ticked yet";
 }
 
 /** Check confirm. With nothing ticked it asks first, so render `question`. */
@@ -27,9 +27,10 @@ export function useCheckConfirm(onDone?: () => void) {
 
   function confirm() {
     engine.keepUpIfNewDay();
-    const { checks } = engine.store.getState().household;
-    if (checks.size > 0 && tickedLines(checks).length === 0) return setWaiting(checks.size);
-    return finish(actions.confirmChecks(), checks.size > 0);
+    const state = engine.store.getState();
+    const lines = state.household.checks.size;
+    if (lines > 0 && countTicked(state) === 0) return setWaiting(lines);
+    return finish(actions.confirmChecks(), lines > 0);
   }
 
   const question = waiting > 0 && (

@@ -1,22 +1,6 @@
-import { useEffect, useState } from "react";
 import { engine } from "@/store";
+import { useStoreSoon } from "@/store/useStoreSoon";
 
-const currentNotice = () => engine.store.getState().notice;
-
-/**
- * The store's notice. A flick's follows its row by one frame, and does not wait for the rest of the
- * flick's transition, as Undo may be tapped at once.
- */
-export function useNotice() {
-  const [notice, setNotice] = useState(currentNotice);
-  useEffect(() => {
-    const catchUp = () => setNotice(currentNotice());
-    catchUp();
-    return engine.store.subscribe((now, before) => {
-      if (now.notice === before.notice) return;
-      catchUp();
-      requestAnimationFrame(catchUp);
-    });
-  }, []);
-  return notice;
-}
+/** The store's notice. A flick's follows its row by one frame, as Undo may be tapped at once. */
+export const useNotice = () =>
+  useStoreSoon(engine.store, (state) => state.notice, { withinAFrame: true });

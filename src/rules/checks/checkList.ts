@@ -1,52 +1,72 @@
-import { inOrderAdded } from "./checks";
+import { groupedBy } from "../groups";
+import { shopDirectory } from "../history/shopDirectory";
 import type { CheckOrder, Household, PurchaseCheck } from "../model";
-import { describeTally, formatPrice, tallyOf } from "../text/money";
-import { compareNames } from "../text/names";
-import { describeAmount, dotted } from "../text/wording";
+import { compareNames, nameKey } from "../text/names";
+import { inOrderAdded, type Line, lineOrNext } from "./checks";
 
-type Listed = Pick<Household, "checks" | "items" | "shops">;
-type Grouped = Pick<PurchaseCheck, "itemId" | "shopId">;
+/** The shop that a line counts under. */
+export type ShopOf = (line: Line) => string | undefined;
 
-const shopNameOf = ({ shops }: Listed, check: Grouped) =>
-  check.shopId === undefined ? undefined : shops.get(check.shopId)?.name;
-
-function groupOf(household: Listed, order: CheckOrder | undefined, check: Grouped): string {
-  if (order === "shop") return shopNameOf(household, check) ?? "";
-  return order === "category" ? (household.items.get(check.itemId)?.category ?? "") : "";
+interface Group<L> {
+  name: string;
+  lines: L[];
 }
 
-/** Rows with no shop, or no category, come last. */
-const compareGroups = (a: string, b: string) =>
-  a === b ? 0 : Number(!a) - Number(!b) || compareNames(a, b);
+export const DEFAULT_ORDER: CheckOrder = "category";
 
-export const orderedChecks = (household: Listed, order?: CheckOrder): PurchaseCheck[] =>
-  inOrderAdded(household.checks)
-    .map((check) => ({ check, group: groupOf(household, order, check) }))
-    .sort((a, b) => compareGroups(a.group, b.group))
-    .map(({ check }) => check);
+const BLANK_GROUP: Record<CheckOrder, string> = { added: "", shop: "No shop", category: "Other" };
+
+export const ownShop: ShopOf = (line) => line.shopId;
+
+/** Those that the shopper has placed come first, then the rest by name, then a blank. */
+export function inWalkingOrder<T extends { name: string }>(
+  groups: Iterable<T>,
+  placed: readonly string[] = []
+): T[] {
+  const ranks = new Map(placed.map((name, at) => [nameKey(name), at]));
+  const rankOf = (name: string) =>
+    name === "" ? placed.length + 1 : (ranks.get(nameKey(name)) ?? placed.length);
+  return [...groups]
+    .map((group) => ({ group, rank: rankOf(group.name) }))
+    .sort((a, b) => a.rank - b.rank || compareNames(a.group.name, b.group.name))
+    .map(({ group }) => group);
+}
+
+/** Lines in the order given, gathered under their headings. */
+export function inGroups<L extends Line>(
+  { items, shops, settings }: Household,
+  lines: readonly L[],
+  shopOf = ownShop,
+  order = settings.checkOrder ?? DEFAULT_ORDER
+): Group<L>[] {
+  function nameOf(line: Line): string {
+    if (order === "category") return items.get(line.itemId)?.category ?? "";
+    const shopId = order === "shop" ? shopOf(line) : undefined;
+    return shopId === undefined ? "" : shopDirectory(shops).nameOf({ shopId });
+  }
+  // "Dairy" and "dairy" are one group.
+  const spellings = groupedBy(new Set(lines.map(nameOf)), nameKey);
+  const firstSpelling = new Map(
+    [...spellings.values()].flatMap((names) => names.map((name) => [name, names[0]] as const))
+  );
+  const groups = [...groupedBy(lines, (line) => firstSpelling.get(nameOf(line)) ?? "")];
+  return inWalkingOrder(
+    groups.map(([name, own]) => ({ name, lines: own })),
+    order === "category" ? settings.categoryOrder : []
+  ).map((group) => ({ ...group, name: group.name || BLANK_GROUP[order] }));
+}
+
+export const orderedChecks = (household: Household, order?: CheckOrder): PurchaseCheck[] =>
+  inGroups(household, inOrderAdded(household.checks), ownShop, order).flatMap(({ lines }) => lines);
 
 /** Where an item comes in the chosen order when it is the latest to be put on the check. */
-export function placeOnCheck(household: Household, itemId: string): number {
-  const { checkOrder } = household.settings;
-  const own = groupOf(household, checkOrder, { itemId });
-  return [...household.checks.values()].filter(
-    (check) =>
-      check.itemId !== itemId && compareGroups(groupOf(household, checkOrder, check), own) <= 0
-  ).length;
-}
-
-export function checkListText(household: Household): string {
-  const { currency, checkOrder } = household.settings;
-  const checks = orderedChecks(household, checkOrder);
-  const lines = checks.map((check) => {
-    const item = household.items.get(check.itemId);
-    return dotted(
-      `- ${item?.name}: ${describeAmount(check.quantity, item?.unitLabel ?? "")}`,
-      check.unitPrice !== undefined && `${formatPrice(check.unitPrice, currency)} each`,
-      shopNameOf(household, check)
-    );
-  });
-  const tally = tallyOf(checks);
-  const total = tally.unpriced < tally.count ? [`Total: ${describeTally(tally, currency)}`] : [];
-  return ["Purchase check", ...lines, ...total].join("\n");
+export function placeOnCheck(household: Household, itemId: string, shopOf?: ShopOf) {
+  const own = lineOrNext(household, itemId);
+  const others = [...household.checks.values()].filter((check) => check !== own);
+  let index = -1;
+  for (const { name, lines } of inGroups(household, [...others, own], shopOf)) {
+    index += lines.length;
+    if (lines.at(-1) === own) return { index, group: name };
+  }
+  throw new Error("A line is always in a group.");
 }

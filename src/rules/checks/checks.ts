@@ -5,6 +5,9 @@ import type { Household, PurchaseCheck, PurchaseDetails } from "../model";
 /** What the shopper can say about a line. */
 export type LineDetails = PurchaseDetails & Pick<PurchaseCheck, "note">;
 
+/** An open check, or the one that an item is about to get. */
+export type Line = LineDetails & Pick<PurchaseCheck, "itemId" | "planned" | "shopChosen">;
+
 export const ONE_UNIT: LineDetails = { quantity: 1 };
 
 /** Whether a line added now would wait unticked. */
@@ -14,11 +17,15 @@ export function isListing({ checks, settings }: Pick<Household, "checks" | "sett
   return false;
 }
 
+/** The item's line, or else the one that a flick would make. */
+export const lineOrNext = (household: Household, itemId: string): Line =>
+  household.checks.get(itemId) ?? { ...ONE_UNIT, itemId, planned: isListing(household) };
+
 /** Does nothing when the item is already on the check. */
 export function addCheck(
   draft: Draft,
   itemId: string,
-  details: LineDetails & Pick<PurchaseCheck, "planned" | "shopChosen"> = ONE_UNIT
+  details: Omit<Line, "itemId"> = ONE_UNIT
 ): PurchaseCheck | undefined {
   if (draft.household.checks.has(itemId) || !draft.household.items.has(itemId)) return undefined;
   const { planned = isListing(draft.household), ...rest } = details;

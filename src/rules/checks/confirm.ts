@@ -34,6 +34,7 @@ function book(draft: Draft, checks: readonly PurchaseCheck[], bookedBy: ReceiptL
       bookedOn: draft.today,
       bookedBy,
       note: check.note,
+      shopChosen: check.shopChosen,
     });
   }
 }

@@ -1,9 +1,21 @@
-import { createItem, deleteItem, STARTER_DETAILS } from "../items";
+import { createItem, deleteItem, type ItemDetails, STARTER_DETAILS } from "../items";
 import type { Draft } from "../model/draft";
+import { guessedDetails } from "../starter/guess";
 import { nameKey } from "../text/names";
 
 /** An item, or a valid name that may be new. `unitLabel` serves only a new one. */
 export type ItemOrName = { itemId: string } | { name: string; unitLabel?: string };
+
+/** An item of which only the name is known. */
+export const detailsFromName = (name: string): ItemDetails => ({
+  ...(guessedDetails(name) ?? STARTER_DETAILS),
+  name: name.trim(),
+});
+
+function createOneOff(draft: Draft, name: string, unitLabel?: string): string {
+  const details = { ...detailsFromName(name), active: false, oneOff: true };
+  return createItem(draft, { ...details, unitLabel: unitLabel ?? details.unitLabel }, 0).id;
+}
 
 /** Finds the item that each line means. A name that no item has becomes a one-off. */
 export function withItemIds<Line extends ItemOrName>(
@@ -14,16 +26,9 @@ export function withItemIds<Line extends ItemOrName>(
   function idOf(line: ItemOrName): string {
     if ("itemId" in line) return line.itemId;
     known ??= new Map([...draft.household.items.values()].map((it) => [nameKey(it.name), it.id]));
-    const { name, unitLabel = "" } = line;
-    const oneOff = {
-      ...STARTER_DETAILS,
-      name: name.trim(),
-      unitLabel,
-      active: false,
-      oneOff: true,
-    };
-    const id = known.get(nameKey(name)) ?? createItem(draft, oneOff, 0).id;
-    known.set(nameKey(name), id);
+    const key = nameKey(line.name);
+    const id = known.get(key) ?? createOneOff(draft, line.name, line.unitLabel);
+    known.set(key, id);
     return id;
   }
   return lines.map((line) => ({ ...line, itemId: idOf(line) }));

@@ -85,3 +85,70 @@ describe("a late fix", () => {
     expect(phone.check()).toMatchObject({ quantity: 1, shopId: "A" });
   });
 });
+
+describe("a tick", () => {
+  const [AT_A, AT_B, NOWHERE] = [SHOPS[1], SHOPS[0], { lat: 10, lng: 10 }];
+  let phone, here;
+  const settled = async (acting) => (await acting, await nextTask(), phone.idle());
+  const tick = (itemId = "rice", shownShopId = undefined) =>
+    settled(phone.actions.tickChecks([itemId], shownShopId));
+
+  beforeEach(async () => {
+    here = AT_A;
+    phone = await shopping(async () => here, { settings: { nearbyMeters: 200 } });
+    await settled(phone.actions.listOnCheck([{ itemId: "rice" }, { itemId: "milk" }]));
+    expect(phone.check().shopId).toBe("A");
+    await phone.foregroundOn("2027-01-09");
+  });
+
+  it.each([
+    ["in another shop records that one", AT_B, "B"],
+    ["far from every shop records none", NOWHERE, undefined],
+    ["with no fix does not record where the list was made", undefined, undefined],
+    [
+      "ignores a fix that is vaguer than the nearby distance",
+      { ...AT_B, accuracy: 201 },
+      undefined,
+    ],
+  ])("%s", async (_, fix, shopName) => {
+    here = fix;
+    await tick();
+    await phone.actions.confirmChecks();
+    expect(phone.history.map((entry) => entry.shopName)).toEqual([shopName]);
+  });
+
+  it.each(["A", undefined])("keeps a chosen shop of %s, also after a restart", async (shopId) => {
+    await phone.actions.editCheck("rice", { shopId });
+    await phone.actions.editCheck("rice", { unitPrice: 2 });
+    phone = await phone.restarted();
+    here = AT_B;
+    await tick();
+    expect(phone.check().shopId).toBe(shopId);
+  });
+
+  it("leaves today's shop alone when the next fix is too vague", async () => {
+    here = AT_B;
+    await tick();
+    await phone.actions.untickCheck("rice");
+    here = { ...AT_A, accuracy: 5000 };
+    await tick();
+    expect(phone.check().shopId).toBe("B");
+  });
+
+  it("has the shop of the tick before it when it is confirmed ahead of its own fix", async () => {
+    here = AT_B;
+    await tick();
+    await Promise.all([phone.actions.tickChecks(["milk"]), phone.actions.confirmChecks()]);
+    expect(phone.history.map((entry) => entry.shopName)).toEqual(["B", "B"]);
+  });
+
+  it.each([
+    [undefined, "corner"],
+    [NOWHERE, "corner"],
+    [AT_B, "B"],
+  ])("under a shop's chip takes that shop, unless the phone is in another", async (fix, shopId) => {
+    here = fix;
+    await tick("rice", "corner");
+    expect(phone.check().shopId).toBe(shopId);
+  });
+});

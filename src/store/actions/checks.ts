@@ -9,9 +9,9 @@ import {
 } from "@/rules/checks/checks";
 import { confirmAll } from "@/rules/checks/confirm";
 import { type ListedLine, listLines } from "@/rules/checks/listing";
-import { withItemIds } from "@/rules/checks/oneOffs";
+import { detailsFromName, withItemIds } from "@/rules/checks/oneOffs";
 import { tickedLines, tickLines, untickLines } from "@/rules/checks/ticks";
-import { createItem, STARTER_DETAILS } from "@/rules/items";
+import { createItem } from "@/rules/items";
 import type { CheckOrder, PurchaseCheck } from "@/rules/model";
 import type { Draft } from "@/rules/model/draft";
 import { findByName } from "@/rules/text/names";
@@ -41,7 +41,7 @@ export function checkActions(engine: Engine, locator: Locator) {
     rule: (draft: Draft) => { lines: readonly PurchaseCheck[]; message: string },
     { extendUndo, shopId }: { extendUndo?: boolean; shopId?: string } = {}
   ) {
-    let lines: readonly PurchaseCheck[] = [];
+    let lines: readonly PurchaseCheck[] | undefined;
     const saved = engine.changeWithUndo(
       (draft) => {
         const outcome = rule(draft);
@@ -50,7 +50,9 @@ export function checkActions(engine: Engine, locator: Locator) {
       },
       { extendUndo }
     );
-    void fillNearestShop(lines, shopId);
+    const look = () => fillNearestShop(lines ?? [], shopId);
+    // A rule that needs history has not run yet while that is loading.
+    void (lines ? look() : saved.then(look));
     return saved;
   }
 
@@ -100,7 +102,7 @@ export function checkActions(engine: Engine, locator: Locator) {
     addNewItemToCheck: (name: string, { track = false } = {}) =>
       changeAndLocate((draft) => {
         if (track && !findByName(draft.household.items.values(), name)) {
-          createItem(draft, { ...STARTER_DETAILS, name }, 0);
+          createItem(draft, detailsFromName(name), 0);
         }
         const itemIds = withItemIds(draft, [{ name }]).map((line) => line.itemId);
         return addEach(draft, itemIds);

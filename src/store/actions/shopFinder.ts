@@ -1,15 +1,13 @@
 import { guessShop } from "@/rules/checks/checks";
 import type { PurchaseCheck } from "@/rules/model";
 import type { Draft } from "@/rules/model/draft";
-import { hasPlace, nearbyShop, nearestFirst } from "@/rules/shops";
+import { type Fix, hasPlace, isTooVague, nearbyShop, nearestFirst } from "@/rules/shops";
 import type { Locator } from "@/services/location";
 import type { Engine } from "../engine";
 import { nextTask } from "../slices";
 
 /** Nobody gets from one shop's aisle to another's in less. */
 const FRESH_MS = 120_000;
-
-type Fix = NonNullable<Awaited<ReturnType<Locator["locate"]>>>;
 
 function shopIdAt(draft: Draft, here: Fix): string | undefined {
   const { shops, settings } = draft.household;
@@ -43,6 +41,7 @@ export function shopFinder(engine: Engine, locator: Locator) {
       const here = await locate();
       if (!here) return;
       await engine.changeUnannounced((draft) => {
+        if (isTooVague(here, draft.household.settings.nearbyMeters)) return;
         latest = { here, at: Date.parse(draft.moment.now) };
         const shopId = shopIdAt(draft, here) ?? draft.household.shops.get(otherwise ?? "")?.id;
         for (const { id, itemId } of checks) {

@@ -2,78 +2,85 @@ import { useDeferredValue, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { SPACE } from "@/theme";
-import { keyProps } from "./browserInput";
+import { keyProps } from "./gestures/browserInput";
+import { SwipeArea } from "./gestures/SwipeArea";
+import type { Board } from "./gestures/swipes";
+import { useSectionGesture } from "./gestures/useSectionGesture";
 import { Glide } from "./Glide";
-import { NARROW_WIDTH, type Placement, ROW_GAP } from "./layout";
+import { GroupHeading } from "./GroupHeading";
+import { isNarrow, pitchOf, type Placement, ROW_GAP } from "./layout";
+import type { Pagination, Rows } from "./pagination";
 import type { RowKind } from "./rowKind";
 import { Slot } from "./Slot";
-import { SwipeArea } from "./SwipeArea";
-import type { Board } from "./swipes";
 import { useArrival } from "./useArrival";
 import type { Paging } from "./usePaging";
-import { useSectionGesture } from "./useSectionGesture";
 
 const PEEK = 12;
 /** How far above its place a row first shows, in rows. */
 const DROP = 0.3;
 const NONE: readonly string[] = [];
 
-interface Props extends Placement {
+interface Props extends Placement, Rows {
   kind: RowKind;
-  ids: readonly string[];
+  pagination: Pagination;
   paging: Paging;
 }
 
 /** Rows on pages that turn sideways. Only the page in view and its neighbours are mounted. */
 export function Pages(props: Props) {
-  const { kind, ids, rows, width, metrics, paging, nextRows = rows, growth = 0 } = props;
-  const { page, count, showPage } = paging;
+  const { kind, ids, width, height, nextHeight = height, metrics } = props;
+  const { tops, starts, headings } = props.pagination;
+  const { page, count, showPage } = props.paging;
   const rowWidth = width - 2 * SPACE.md - (count > 1 ? PEEK : 0);
   const stride = rowWidth + ROW_GAP;
-  const pitch = metrics.rowHeight + ROW_GAP;
-  const arrival = useArrival(kind, ids);
-  const landingRow = (arrival?.index ?? 0) % nextRows;
-  const drop = useReducedMotion() ? 0 : DROP;
+  const pitch = pitchOf(metrics);
+  const arrival = useArrival(kind, props);
+  const growth = nextHeight - height;
+  const drop = useReducedMotion() ? 0 : DROP * pitch;
 
+  const startOf = (itsPage: number) => starts[Math.max(0, itsPage)] ?? ids.length;
+  const [from, to] = [startOf(page), startOf(page + 1)];
   const inView = useMemo(
     (): Board => ({
-      ids: ids.slice(page * rows, (page + 1) * rows),
-      arrival: arrival && { id: arrival.itemId, row: landingRow - growth },
+      rows: ids.slice(from, to).map((id, at) => ({ id, top: tops[from + at] ?? 0 })),
+      arrival: arrival && { id: arrival.itemId, top: arrival.top - growth },
       pitch,
       left: SPACE.md,
       right: SPACE.md + rowWidth,
       page,
       pageCount: count,
     }),
-    [ids, arrival, landingRow, growth, page, rows, pitch, rowWidth, count]
+    [ids, tops, from, to, arrival, growth, page, pitch, rowWidth, count]
   );
   const { gesture, pull, pageOffset } = useSectionGesture(kind, inView, showPage);
 
-  const first = Math.max(0, page - 1) * rows;
-  const near = useMemo(() => ids.slice(first, (page + 2) * rows), [ids, first, page, rows]);
+  const [first, end] = [startOf(page - 1), startOf(page + 2)];
+  const near = useMemo(() => ids.slice(first, end), [ids, first, end]);
   // The rows in view never wait for those beside them to mount.
   const mounted = useDeferredValue<readonly string[]>(near, NONE);
 
-  const slot = (itemId: string, itsPage: number, row: number, raise?: number) => (
-    <Slot
-      key={itemId}
-      kind={kind}
-      itemId={itemId}
-      left={SPACE.md + itsPage * stride}
-      top={row * pitch}
-      raise={raise}
-      width={rowWidth}
-      narrow={metrics.stacked || width < NARROW_WIDTH}
-      metrics={metrics}
-      active={itsPage === page}
-      pull={pull}
-    />
-  );
-  const slots = near.flatMap((itemId, at) => {
-    const itsPage = Math.floor((first + at) / rows);
-    return itsPage === page || mounted.includes(itemId) ? slot(itemId, itsPage, at % rows) : [];
+  const placeAt = (itsPage: number, top: number) => ({
+    left: SPACE.md + itsPage * stride,
+    top,
+    width: rowWidth,
+    active: itsPage === page,
   });
-  if (arrival) slots.push(slot(arrival.itemId, page, landingRow - drop, growth * pitch));
+  const row = { kind, narrow: isNarrow(props), metrics, pull };
+  const slots = near.flatMap((itemId, at) => {
+    const index = first + at;
+    const place = placeAt(page + Number(index >= to) - Number(index < from), tops[index] ?? 0);
+    if (!place.active && !mounted.includes(itemId)) return [];
+    const slot = <Slot key={itemId} itemId={itemId} {...row} {...place} />;
+    const heading = headings.get(index);
+    if (heading === undefined || !place.active) return slot;
+    return [<GroupHeading key={`above ${itemId}`} text={heading} {...place} />, slot];
+  });
+  if (arrival) {
+    const { itemId, top } = arrival;
+    slots.push(
+      <Slot key={itemId} itemId={itemId} raise={growth} {...row} {...placeAt(page, top - drop)} />
+    );
+  }
 
   return (
     <SwipeArea gesture={gesture} pageOffset={pageOffset} idle={ids.length === 0 && !arrival}>

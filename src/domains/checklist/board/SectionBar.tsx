@@ -20,8 +20,14 @@ export interface SectionBarProps extends Placement {
   action: ReactNode;
 }
 
+interface Props extends SectionBarProps {
+  paging: Paging;
+  expandable: boolean;
+  oneLine: boolean;
+}
+
 /** A section's title and controls. For a folded section, it is a button that opens it. */
-export function SectionBar(props: SectionBarProps & { paging: Paging; oneLine: boolean }) {
+export function SectionBar(props: Props) {
   const { kind, width, metrics, roomForBoth, expanded, onExpand, onFilter } = props;
   const { page, count, showPage } = props.paging;
   const { ground } = useCardStyles();
@@ -77,7 +83,7 @@ export function SectionBar(props: SectionBarProps & { paging: Paging; oneLine: b
         {count > 1 && (
           <PageTurner subject={kind.title} page={page} count={count} showPage={showPage} />
         )}
-        {roomForBoth && (count > 1 || expanded) && (
+        {roomForBoth && (props.expandable || expanded) && (
           <IconButton
             icon={expanded ? "contract" : "expand"}
             label={`${expanded ? "Shrink" : "Expand"} ${kind.title}`}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Label } from "@/components/Label";
@@ -13,7 +14,7 @@ interface Props {
 }
 
 /** One quiet line under a section's rows, with a link at its end. */
-export function SectionNote({ text, testID, action }: Props) {
+export const SectionNote = memo(function SectionNote({ text, testID, action }: Props) {
   const { ground } = useCardStyles();
   return (
     <Row style={[ground, styles.note]}>
@@ -27,10 +28,10 @@ export function SectionNote({ text, testID, action }: Props) {
       >
         {text}
       </Label>
-      <Button kind="link" {...action} />
+      <Button kind="link" maxScale={1.3} {...action} />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   note: { height: BAR_HEIGHT, marginHorizontal: SPACE.sm, paddingLeft: SPACE.sm, gap: 0 },

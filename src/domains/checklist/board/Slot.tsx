@@ -2,10 +2,10 @@ import { createContext, memo, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { Glide } from "./Glide";
-import { useHeld } from "./heldRow";
+import { useHeld } from "./gestures/heldRow";
 import type { RowKind, RowProps } from "./rowKind";
-import type { FlickDirection } from "./swipes";
-import type { Pull } from "./useSectionGesture";
+import type { FlickDirection } from "./gestures/swipes";
+import type { Pull } from "./gestures/useSectionGesture";
 
 interface SlotState {
   kind: RowKind;

@@ -8,18 +8,17 @@ export interface Metrics {
   headerHeight: number;
 }
 
-/** The check as it will be once one more row has landed. */
-interface Landing {
-  nextRows: number;
-  /** How many rows higher it will start. */
-  growth: number;
-}
-
 /** What Home decides for a section. */
-export interface Placement extends Partial<Landing> {
+export interface Placement {
   /** None folds the section into a bar. */
   rows: number;
   width: number;
+  /** The room for its rows and their headings. */
+  height: number;
+  /** The same once a row of the other section has landed here, if one can. */
+  nextHeight?: number;
+  /** Whether there is room for a note under the rows. */
+  noted: boolean;
   /** Whether the section takes the height that is left over. */
   fills: boolean;
   metrics: Metrics;
@@ -29,11 +28,22 @@ export interface Placement extends Partial<Landing> {
   onExpand: (name: SectionName | undefined) => void;
 }
 
+/** How many rows each section has, and whether the upper one has a note. The lower always has. */
+export type Needs = Record<SectionName, number> & { lowNote?: boolean };
+
 export const ROW_GAP = 6;
 export const BAR_HEIGHT = 44;
+/** Less than a note's target, which leans into the gaps around it. */
+export const NOTE_HEIGHT = 36;
+export const TOOLBAR_HEIGHT = 50;
+export const HEADING_HEIGHT = 22;
+/** The leading part of a row, where a tap ticks it. */
+export const TICK_WIDTH = 56;
 export const NARROW_WIDTH = 350;
 /** An empty section shows a title, a hint and perhaps a button. */
 const ROWS_FOR_EMPTY = 2;
+/** With fewer rows than this, none is given up for a note. */
+const FEW_ROWS = 3;
 
 /** Rows have one known height, so that a section can hold a whole number of them. */
 export function metricsFor(textScale: number, stacked: boolean, windowHeight: number): Metrics {
@@ -48,40 +58,53 @@ export function metricsFor(textScale: number, stacked: boolean, windowHeight: nu
   };
 }
 
-const rowsIn = (height: number, { rowHeight }: Metrics) =>
-  Math.floor(height / (rowHeight + ROW_GAP));
+/** From one row to the next. */
+export const pitchOf = ({ rowHeight }: Metrics): number => rowHeight + ROW_GAP;
+
+export const rowsIn = (height: number, metrics: Metrics): number =>
+  Math.floor(height / pitchOf(metrics));
+
+export const isNarrow = ({ width, metrics }: Pick<Placement, "width" | "metrics">): boolean =>
+  metrics.stacked || width < NARROW_WIDTH;
+
+/** One section with one row, and the other's bar. */
+export const leastHeight = (metrics: Metrics): number =>
+  metrics.headerHeight + pitchOf(metrics) + BAR_HEIGHT;
+
+const sharedRoom = (height: number, metrics: Metrics) =>
+  height - 2 * metrics.headerHeight - NOTE_HEIGHT;
 
 export const holdsBoth = (height: number, metrics: Metrics): boolean =>
-  rowsIn(height - 2 * metrics.headerHeight, metrics) >= 2;
+  rowsIn(sharedRoom(height, metrics), metrics) >= 2;
 
-/** How many rows each section gets. A section with none is shown as a bar that opens it. */
-export function shareRows(
-  height: number,
-  metrics: Metrics,
-  counts: Record<SectionName, number>,
-  only: SectionName | undefined
-): Record<SectionName, number> {
-  if (only) {
-    const rows = Math.max(1, rowsIn(height - metrics.headerHeight - BAR_HEIGHT, metrics));
-    return { low: 0, check: 0, [only]: rows };
-  }
-  const total = rowsIn(height - 2 * metrics.headerHeight, metrics);
-  const bothFit = counts.check > 0 && counts.low + counts.check <= total;
+/** A folded section keeps its bar when that is the only way back, or counts the rows sent to it. */
+export const keepsOtherBar = (height: number, metrics: Metrics, only: SectionName): boolean =>
+  only === "low" || !holdsBoth(height, metrics);
+
+function lowRowsOf(total: number, { low, check }: Needs): number {
+  const bothFit = check > 0 && low + check <= total;
   // Otherwise the check keeps the room that it had when empty, so that its first row moves nothing.
-  const checkNeeds = Math.max(counts.check, total > 3 && !bothFit ? ROWS_FOR_EMPTY : 1);
+  const checkNeeds = Math.max(check, total > 3 && !bothFit ? ROWS_FOR_EMPTY : 1);
   const half = Math.floor(total / 2);
-  const lowNeeds = counts.low || (counts.check === 0 ? Math.max(ROWS_FOR_EMPTY, half) : 1);
+  const lowNeeds = low || (check === 0 ? Math.max(ROWS_FOR_EMPTY, total - half) : 1);
   // Each may have half, and whatever the other does not need.
-  const low = Math.min(lowNeeds, Math.max(half, total - checkNeeds));
-  return { low, check: total - low };
+  return Math.min(lowNeeds, Math.max(half, total - checkNeeds));
 }
 
-/** A flicked row is painted where it will end up, and the check then grows or turns under it. */
-export function landingOf(
-  ...[height, metrics, counts, only]: Parameters<typeof shareRows>
-): Landing {
-  const now = shareRows(height, metrics, counts, only);
-  const low = Math.max(0, counts.low - 1);
-  const next = shareRows(height, metrics, { low, check: counts.check + 1 }, only);
-  return { nextRows: next.check, growth: now.low - next.low };
+/** The height that each section gets for its rows. A section with none is folded. */
+export function shareHeight(
+  height: number,
+  metrics: Metrics,
+  needs: Needs,
+  only: SectionName | undefined
+): Required<Needs> {
+  const otherBar = only && keepsOtherBar(height, metrics, only) ? BAR_HEIGHT : 0;
+  const whole = only ? height - metrics.headerHeight - otherBar : sharedRoom(height, metrics);
+  const affordsNote =
+    rowsIn(whole - NOTE_HEIGHT, metrics) >= Math.min(FEW_ROWS, rowsIn(whole, metrics));
+  const lowNote = needs.lowNote === true && only !== "check" && affordsNote;
+  const room = whole - (lowNote ? NOTE_HEIGHT : 0);
+  if (only) return { low: 0, check: 0, [only]: Math.max(pitchOf(metrics), room), lowNote };
+  const low = lowRowsOf(rowsIn(room, metrics), needs) * pitchOf(metrics);
+  return { low, check: room - low, lowNote };
 }

@@ -1,8 +1,8 @@
 import { useMemo, useSyncExternalStore } from "react";
-import { placeOnCheck } from "@/rules/checks/checkList";
-import { justAdded } from "@/rules/checks/checks";
 import { engine } from "@/store";
-import { heldRow } from "./heldRow";
+import { heldRow } from "./gestures/heldRow";
+import type { Placement } from "./layout";
+import { paginate, type Rows } from "./pagination";
 import type { RowKind } from "./rowKind";
 
 function subscribe(listener: () => void) {
@@ -10,20 +10,31 @@ function subscribe(listener: () => void) {
   return () => stops.forEach((stop) => stop());
 }
 
+const inserted = (list: readonly string[], index: number, entry: string) =>
+  list.slice(0, index).concat(entry, list.slice(index));
+
 /**
- * An item that is on its way to this section, and its index once it is in the list. Its row mounts
- * unseen when the finger comes down, so that letting go has only to show it.
+ * A row that is on its way to this section, and its top once it is in the list. It mounts unseen
+ * when the finger comes down, so that letting go has only to show it.
  */
-export function useArrival({ fedBy }: RowKind, ids: readonly string[]) {
+export function useArrival(
+  { feed }: RowKind,
+  { ids, groups, nextHeight, metrics }: Rows & Placement
+) {
   const itemId = useSyncExternalStore(subscribe, () => {
-    if (!fedBy) return undefined;
+    if (!feed || nextHeight === undefined) return undefined;
     const held = heldRow.getState();
-    const addedId = justAdded(engine.store.getState().household)?.itemId;
-    const heldId = held?.section === fedBy ? held.id : undefined;
+    const heldId = held?.section === feed.from ? held.id : undefined;
+    const addedId = feed.justAdded(engine.store.getState());
     return [addedId, heldId].find((id) => id !== undefined && !ids.includes(id));
   });
   return useMemo(() => {
-    const { household } = engine.store.getState();
-    return itemId === undefined ? undefined : { itemId, index: placeOnCheck(household, itemId) };
-  }, [itemId]);
+    if (!feed || nextHeight === undefined || itemId === undefined) return undefined;
+    const { index, group } = feed.placeOf(engine.store.getState(), itemId);
+    const { tops } = paginate(
+      { ids: inserted(ids, index, itemId), groups: groups && inserted(groups, index, group) },
+      { height: nextHeight, metrics, expanded: false }
+    );
+    return { itemId, top: tops[Math.min(index, ids.length)] ?? 0 };
+  }, [feed, itemId, ids, groups, nextHeight, metrics]);
 }

@@ -1,15 +1,16 @@
+import { memo } from "react";
 import { Label } from "@/components/Label";
 import { ONE_UNIT } from "@/rules/checks/checks";
-import { useShopper, useShopperSoon } from "@/store";
+import { useRowPart } from "../board/useRowPart";
 
-export function CheckQuantity({ itemId }: { itemId: string }) {
-  const quantity = useShopper(
-    ({ household }) => (household.checks.get(itemId) ?? ONE_UNIT).quantity
+export const CheckQuantity = memo(function CheckQuantity({ itemId }: { itemId: string }) {
+  const { value, landed } = useRowPart(
+    ({ household }) => household.checks.get(itemId)?.quantity,
+    () => ONE_UNIT.quantity
   );
-  const checked = useShopperSoon(({ household }) => household.checks.has(itemId));
   return (
-    <Label type="sheetTitle" testID={checked ? "check-quantity" : undefined} maxScale={1.5}>
-      {quantity}
+    <Label type="header" testID={landed ? "check-quantity" : undefined} maxScale={1.6}>
+      {value}
     </Label>
   );
-}
+});

@@ -3,60 +3,83 @@ import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
-import { ONE_UNIT } from "@/rules/checks/checks";
+import { lineOrNext } from "@/rules/checks/checks";
 import { MAX_BOUGHT } from "@/rules/model/limits";
+import { emojiOf } from "@/rules/starter/known";
+import { isolated } from "@/rules/text/direction";
 import { formatCents, formatPrice, lineCents } from "@/rules/text/money";
-import { lastPriced } from "@/rules/history/prices";
-import { dotted } from "@/rules/text/wording";
-import { useCurrency, useItem, useShop, useShopper, useShopperSoon } from "@/store";
+import { dotted, unitFor } from "@/rules/text/wording";
+import { useShopperSoon } from "@/store";
+import { lastPriceIn, shopOfIn } from "@/store/checkFigures";
+import type { ShopperState } from "@/store/state";
 import { RADIUS, SIZE, SPACE, themed } from "@/theme";
 import { Thumb } from "../../shared/Thumb";
-import { CheckQuantity } from "./CheckQuantity";
 import { FlickRow } from "../board/FlickRow";
 import type { RowProps } from "../board/rowKind";
+import { CheckQuantity } from "./CheckQuantity";
+import { CheckTick } from "./CheckTick";
+
+/** The longest total that leaves the name beside it enough room. */
+const SHORT_TOTAL = { narrow: 6, wide: 9 };
+
+function rowOf(state: ShopperState, itemId: string) {
+  const { items, shops, settings } = state.household;
+  const line = lineOrNext(state.household, itemId);
+  const cents = lineCents(line);
+  const known = line.unitPrice ?? lastPriceIn(state)(itemId);
+  const amount = known === undefined ? undefined : formatPrice(known, settings.currency);
+  return {
+    item: items.get(itemId),
+    quantity: line.quantity,
+    ticked: !line.planned,
+    note: line.note && isolated(line.note),
+    price: cents === undefined ? amount && `Last ${amount}` : `${amount} each`,
+    total: cents === undefined ? undefined : formatCents(cents, settings.currency),
+    where: isolated(shops.get(shopOfIn(state)(line) ?? "")?.name ?? "No shop"),
+  };
+}
 
 export const CheckRow = memo(function CheckRow({ itemId, narrow, metrics }: RowProps) {
   const styles = useStyles();
-  const currency = useCurrency();
-  const item = useItem(itemId);
-  // The quantity answers a flick by itself, and the rest of the row follows.
-  const { quantity, unitPrice, shopId } = useShopperSoon(
-    useShallow(({ household }) => {
-      // A row that is about to land has no check yet.
-      const details = household.checks.get(itemId) ?? ONE_UNIT;
-      return { quantity: details.quantity, unitPrice: details.unitPrice, shopId: details.shopId };
-    })
-  );
-  const shop = useShop(shopId);
-  const lastPrice = useShopper(
-    (state) => lastPriced(state.history.index.ofItem(itemId))?.unitPrice
-  );
+  const row = useShopperSoon(useShallow((state) => rowOf(state, itemId)));
+  const { item, quantity, ticked, note, price = "No price", total, where } = row;
   if (!item) return null;
 
-  const cents = lineCents({ quantity, unitPrice });
-  const total = cents === undefined ? undefined : formatCents(cents, currency);
-  const hint = lastPrice === undefined ? "No price" : `Last ${formatPrice(lastPrice, currency)}`;
-  const price = unitPrice === undefined ? hint : `${formatPrice(unitPrice, currency)} each`;
-  const where = shop?.name ?? "No shop";
-  const metaLines = metrics.stacked ? [price, dotted(total, where)] : [dotted(price, where)];
+  const photo = !narrow && item.imageUri !== undefined;
+  const emoji = !photo && !metrics.stacked && emojiOf(item);
+  const beside =
+    !metrics.stacked && total && total.length <= SHORT_TOTAL[narrow ? "narrow" : "wide"];
+  // In the aisle, a note matters more than a hint at the price.
+  const about = dotted(note, (!note || total !== undefined) && price);
+  const metaLines = metrics.stacked
+    ? [about, dotted(total, where)]
+    : [dotted(!beside && total, about, where)];
 
   return (
     <FlickRow
       itemId={itemId}
-      label={[item.name, `quantity ${quantity}`, price, total && `total ${total}`, where]
+      label={[item.name, note, `quantity ${quantity}`, price, total && `total ${total}`, where]
+        .concat(ticked ? "ticked" : "not ticked")
         .filter(Boolean)
         .join(", ")}
       down={quantity < MAX_BOUGHT ? `Make it ${quantity + 1}` : `Stays ${MAX_BOUGHT}`}
       up={quantity > 1 ? `Make it ${quantity - 1}` : "Remove"}
+      ticked={ticked}
     >
-      {!narrow && <Thumb name={item.name} imageUri={item.imageUri} />}
+      <CheckTick itemId={itemId} />
+      {photo && <Thumb {...item} />}
       <View style={styles.text}>
-        <Row justify="space-between">
-          <Label type="tightTitle" numberOfLines={metrics.nameLines}>
+        <Row style={styles.name}>
+          {emoji && (
+            <Label type="tightTitle" aria-hidden style={styles.whole}>
+              {emoji}
+            </Label>
+          )}
+          <Label type="tightTitle" numberOfLines={metrics.nameLines} style={styles.text}>
             {item.name}
           </Label>
-          {!metrics.stacked && total !== undefined && (
-            <Label type="strong" style={styles.total}>
+          {beside && (
+            <Label type="strong" style={styles.whole}>
               {total}
             </Label>
           )}
@@ -67,8 +90,13 @@ export const CheckRow = memo(function CheckRow({ itemId, narrow, metrics }: RowP
           </Label>
         ))}
       </View>
-      <View style={styles.quantity}>
+      <View style={[styles.quantity, ticked && styles.onTint]}>
         <CheckQuantity itemId={itemId} />
+        {item.unitLabel !== "" && (
+          <Label type="meta" color="secondary" numberOfLines={1} maxScale={1.3}>
+            {unitFor(quantity, item.unitLabel)}
+          </Label>
+        )}
       </View>
     </FlickRow>
   );
@@ -76,14 +104,18 @@ export const CheckRow = memo(function CheckRow({ itemId, narrow, metrics }: RowP
 
 const useStyles = themed((colors) => ({
   text: { flex: 1 },
-  total: { flexShrink: 0 },
+  name: { gap: SPACE.xs },
+  whole: { flexShrink: 0 },
   quantity: {
-    minWidth: SIZE.touch,
-    minHeight: SIZE.tile,
+    minWidth: 54,
+    maxWidth: 72,
+    minHeight: SIZE.touch + 2,
+    marginRight: -SPACE.xs,
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.tile,
     backgroundColor: colors.fill,
   },
+  onTint: { backgroundColor: colors.card },
 }));

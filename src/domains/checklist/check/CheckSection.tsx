@@ -1,48 +1,62 @@
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { EmptyState } from "@/components/layout/EmptyState";
-import { IconButton } from "@/components/controls/IconButton";
+import { placeOnCheck } from "@/rules/checks/checkList";
+import { justAdded } from "@/rules/checks/checks";
 import { dotted } from "@/rules/text/wording";
 import { haptics } from "@/services/haptics";
-import { actions } from "@/store";
+import { actions, engine } from "@/store";
+import { shopOfIn } from "@/store/checkFigures";
 import { goTo } from "../../shared/navigation";
-import { CheckRow } from "./CheckRow";
-import type { Placement } from "../board/layout";
+import { isNarrow, type Placement } from "../board/layout";
 import type { RowKind } from "../board/rowKind";
 import { Section } from "../board/Section";
+import { AddButton } from "./add/AddButton";
+import { CheckNote } from "./CheckNote";
+import { CheckRow } from "./CheckRow";
+import { ShopChips } from "./ShopChips";
+import type { CheckList } from "./useCheckList";
 
-const CHECK: RowKind = {
+/** `shopId` is the shop whose lines are on show. */
+const checkRowsAt = (shopId: string | undefined): RowKind => ({
   name: "check",
   title: "Purchase check",
   Row: CheckRow,
-  fedBy: "low",
+  feed: {
+    from: "low",
+    justAdded: ({ household }) => justAdded(household)?.itemId,
+    placeOf: (state, itemId) => placeOnCheck(state.household, itemId, shopOfIn(state)),
+  },
   canGoUp: true,
-  leaves: false,
-  flick(itemId, step) {
+  holds: ({ household }, itemId) => household.checks.has(itemId),
+  flick(itemId, step, inRun) {
     haptics.flick();
-    void actions.stepCheck(itemId, step);
+    void actions.stepCheck(itemId, step, inRun);
     void actions.markFlickLearned();
   },
   open: goTo.checkEditor,
-};
+  tick(itemId) {
+    haptics.tick();
+    const waiting = engine.store.getState().household.checks.get(itemId)?.planned;
+    void (waiting ? actions.tickChecks([itemId], shopId) : actions.untickCheck(itemId));
+  },
+});
 
 export const CheckSection = memo(function CheckSection({
-  ids,
+  list,
   ...placement
-}: Placement & { ids: readonly string[] }) {
+}: Placement & { list: CheckList }) {
+  const kind = useMemo(() => checkRowsAt(list.shopId), [list.shopId]);
   return (
     <Section
       {...placement}
-      kind={CHECK}
-      title={dotted(CHECK.title, ids.length > 0 && String(ids.length))}
-      action={
-        <IconButton
-          icon="add-circle-outline"
-          label="Add an item to the check"
-          testID="add-to-check"
-          onPress={goTo.addToCheck}
-        />
-      }
-      ids={ids}
+      kind={kind}
+      title={dotted(kind.title, list.count > 0 && String(list.count))}
+      action={isNarrow(placement) && <AddButton />}
+      toolbar={list.shops.length > 0 && <ShopChips list={list} />}
+      topKey={list.shopName}
+      ids={list.ids}
+      groups={list.groups}
+      note={<CheckNote list={list} />}
       empty={
         <EmptyState
           icon={placement.rows > 1 && !placement.metrics.stacked ? "basket-outline" : undefined}

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { Captioned } from "@/components/layout/Captioned";
 import { Icon, type IconName } from "@/components/Icon";
 import { Label } from "@/components/Label";
@@ -5,15 +6,17 @@ import { Touchable, type TouchableProps } from "@/components/controls/Touchable"
 import { SPACE, themed } from "@/theme";
 
 interface Props extends Omit<TouchableProps, "children"> {
+  picture?: ReactNode;
   name: string;
   meta?: string;
   icon?: IconName;
 }
 
-export function OptionRow({ name, meta, icon, ...rest }: Props) {
+export function OptionRow({ picture, name, meta, icon, ...rest }: Props) {
   const styles = useStyles();
   return (
     <Touchable testID="option-row" style={styles.row} {...rest}>
+      {picture}
       <Captioned caption={meta}>
         <Label type="title">{name}</Label>
       </Captioned>

@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { checkListText, orderedChecks, placeOnCheck } from "../checkList";
+import { inGroups, orderedChecks, placeOnCheck } from "../checkList";
+import { checkListText } from "../listText";
 import { aCheck, aHousehold, anItem, aShop } from "../../__tests__/support";
 
 const documents = {
@@ -26,16 +27,54 @@ it.each([
   expect(orderedChecks(aHousehold(documents), order).map(({ itemId }) => itemId)).toEqual(ids);
 });
 
-it("writes the list as text in the chosen order", () => {
-  const household = aHousehold({ ...documents, settings: { checkOrder: "category" } });
-  expect(checkListText(household).split("\n")).toEqual([
+it("puts categories in the shopper's order, whatever their case, and then the rest by name", () => {
+  const items = ["Pantry", "Bakery", "dairy", undefined, "Dairy", "Apples"].map((category, at) =>
+    anItem({ id: `item${at}`, category })
+  );
+  const household = aHousehold({ items, settings: { categoryOrder: ["pantry", "Gone", "DAIRY"] } });
+  const groups = inGroups(
+    household,
+    items.map(({ id }) => ({ itemId: id }))
+  );
+  expect(groups.map(({ name, lines }) => `${name} ${lines.length}`)).toEqual([
+    "Pantry 1",
+    "dairy 2",
+    "Apples 1",
+    "Bakery 1",
+    "Other 1",
+  ]);
+});
+
+it("writes the list as text, under its headings", () => {
+  expect(checkListText(aHousehold(documents)).split("\n")).toEqual([
     "Purchase check",
+    "Dairy:",
     "- Milk: 3 cartons · $1.10 each",
+    "Pantry:",
     "- Rice: 1 bag · $2.50 each · Depot",
     "- Oats: 1 bag · Corner Market",
+    "Other:",
     "- Soap: 1 unit",
     "Total: $5.80 + 2 unpriced",
   ]);
+});
+
+it("writes notes, and marks the ticked lines of a mixed list", () => {
+  const checks = [aCheck(), aCheck({ itemId: "oats", planned: true, note: "jumbo", sequence: 2 })];
+  expect(checkListText(aHousehold({ ...documents, checks }))).toBe(
+    "Purchase check\n✓ Rice: 1 bag\n- Oats: 1 bag (jumbo)"
+  );
+});
+
+it("isolates right-to-left text from the figures beside it", () => {
+  const household = aHousehold({
+    items: [anItem({ name: "אורז" })],
+    shops: [aShop({ name: "السوق" })],
+    checks: [aCheck({ quantity: 2, unitPrice: 3, note: "מלא", shopId: "corner" })],
+  });
+  expect(checkListText(household).split("\n")[1]).toBe(
+    "- \u2068אורז\u2069: 2 bags (\u2068מלא\u2069) · $3.00 each · \u2068السوق\u2069"
+  );
 });
 
 it("gives no total when nothing has a price", () => {
@@ -61,7 +100,10 @@ it("tells an added item's place in any order, both before and after it is added"
         aHousehold({ ...documents, items, checks: open, settings: { checkOrder } })
       );
       const place = orderedChecks(after, checkOrder).findIndex((check) => check.itemId === itemId);
-      expect([placeOnCheck(before, itemId), placeOnCheck(after, itemId)]).toEqual([place, place]);
+      expect([before, after].map((household) => placeOnCheck(household, itemId).index)).toEqual([
+        place,
+        place,
+      ]);
     })
   );
 });

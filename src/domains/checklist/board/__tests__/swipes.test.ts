@@ -1,7 +1,17 @@
 import fc from "fast-check";
-import { flickStep, pageAfter, rowAt } from "../swipes";
+import { flickStep, pageAfter, rowAt } from "../gestures/swipes";
 
-const BOARD = { ids: ["milk", "rice"], pitch: 66, left: 16, right: 362, page: 1, pageCount: 3 };
+const BOARD = {
+  rows: [
+    { id: "milk", top: 0 },
+    { id: "rice", top: 66 },
+  ],
+  pitch: 66,
+  left: 16,
+  right: 362,
+  page: 1,
+  pageCount: 3,
+};
 
 test.each([
   ["a slow pull of 16", 16, 0, true, 1],
@@ -22,15 +32,27 @@ test("a touch finds its row, and none on the page that peeks in or below the las
     [370, 30],
     [8, 30],
     [100, 132],
-  ].map(([x, y]) => rowAt(BOARD, x, y));
+  ].map(([x, y]) => rowAt(BOARD, x, y)?.id);
   expect(found).toEqual(["milk", "milk", "rice", undefined, undefined, undefined]);
 });
 
+test("a touch on a heading finds no row", () => {
+  const board = {
+    ...BOARD,
+    rows: [
+      { id: "milk", top: 22 },
+      { id: "rice", top: 110 },
+    ],
+  };
+  const found = [10, 22, 87, 100, 110].map((y) => rowAt(board, 100, y)?.id);
+  expect(found).toEqual([undefined, "milk", "milk", undefined, "rice"]);
+});
+
 test("an arriving row takes its place's touches only once it has been flicked", () => {
-  const board = { ...BOARD, arrival: { id: "tea", row: 1 } };
-  const found = [undefined, "milk", "tea"].map((flickedId) => rowAt(board, 100, 90, flickedId));
+  const board = { ...BOARD, arrival: { id: "tea", top: 66 } };
+  const found = [undefined, "milk", "tea"].map((flickedId) => rowAt(board, 100, 90, flickedId).id);
   expect(found).toEqual(["rice", "rice", "tea"]);
-  expect(rowAt(board, 100, 30, "tea")).toBe("milk");
+  expect(rowAt(board, 100, 30, "tea").id).toBe("milk");
 });
 
 test("a swipe turns at most one page, the way that it went, and never past an end", () => {

@@ -6,12 +6,17 @@ const FLING_SPEED = 300;
 
 export type FlickDirection = -1 | 0 | 1;
 
+interface PlacedRow {
+  id: string;
+  top: number;
+}
+
 /** What a section has in view, as its gesture needs to know it. */
 export interface Board {
-  /** The rows of the page, top first. */
-  ids: readonly string[];
+  /** The rows of the page. */
+  rows: readonly PlacedRow[];
   /** A row that lies over this place from the moment it is flicked until it joins them. */
-  arrival?: { id: string; row: number };
+  arrival?: PlacedRow;
   /** From one row to the next. */
   pitch: number;
   /** Where the rows start and end, across. */
@@ -49,8 +54,8 @@ export function pageAfter(board: Board, travel: number, speed: number): number {
 /** The gap under a row counts as part of it. */
 export function rowAt(board: Board, x: number, y: number, flickedId?: string) {
   "worklet";
-  const { ids, arrival, pitch, left, right } = board;
+  const { rows, arrival, pitch, left, right } = board;
   if (x < left || x > right) return undefined;
-  const row = Math.floor(y / pitch);
-  return arrival?.row === row && arrival.id === flickedId ? arrival.id : ids[row];
+  const touchable = arrival && arrival.id === flickedId ? [arrival, ...rows] : rows;
+  return touchable.find(({ top }) => y >= top && y < top + pitch);
 }

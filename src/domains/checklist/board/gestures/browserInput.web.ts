@@ -4,7 +4,7 @@ import type { Keys } from "./browserInput";
 /** A screen reader activates with a click that no pointer made, which gestures never see. */
 export const keyProps = (keys: Keys) => ({
   onKeyDown(event: KeyboardEvent) {
-    const action = keys[event.key === " " ? "Enter" : event.key];
+    const action = event.key === " " ? (keys.Space ?? keys.Enter) : keys[event.key];
     if (!action) return;
     event.preventDefault();
     if (!event.repeat) action();

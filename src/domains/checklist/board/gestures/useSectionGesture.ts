@@ -4,9 +4,10 @@ import { Easing, type SharedValue, useSharedValue, withTiming } from "react-nati
 import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 import { isStrayTap } from "@/components/controls/doubleTap";
 import { MOTION } from "@/theme";
+import { TICK_WIDTH } from "../layout";
+import type { RowKind } from "../rowKind";
 import { holdRow, releaseRow } from "./heldRow";
-import type { RowKind } from "./rowKind";
-import { isSettling, justFlickedId, noteFlick } from "./settling";
+import { type Flick, joinRun, justFlickedId, noteFlick, unsettledBy } from "./settling";
 import {
   type Board,
   flickStep,
@@ -34,12 +35,13 @@ export interface Pull {
  * and it counts only if it ends along that axis too, so it can never do both.
  */
 export function useSectionGesture(
-  { name, canGoUp, flick, open }: RowKind,
+  { name, canGoUp, flick, open, tick }: RowKind,
   inView: Board,
   showPage: (page: number) => void
 ) {
   const start = useSharedValue({ x: 0, y: 0, rowTop: 0, id: "" });
   const owner = useSharedValue<"row" | "pages" | undefined>(undefined);
+  const blockedBy = useSharedValue<Flick | null>(null);
   const shownStep = useSharedValue<FlickDirection | undefined>(undefined);
   const pulledId = useSharedValue<string | undefined>(undefined);
   const offset = useSharedValue(0);
@@ -67,7 +69,7 @@ export function useSectionGesture(
     function finish(id: string, step: FlickDirection) {
       // Only the flicked row reads the store urgently. The rest of Home follows once it is painted.
       startTransition(() => {
-        if (step !== 0) flick(id, step);
+        if (step !== 0) flick(id, step, joinRun());
         releaseRow(name);
       });
     }
@@ -84,15 +86,15 @@ export function useSectionGesture(
       .minDistance(SLOP)
       .maxPointers(1)
       .onBegin(({ x, y, absoluteX, absoluteY }) => {
-        const rowTop = absoluteY - (y % board.get().pitch);
-        const id = rowAt(board.get(), x, y, justFlickedId()) ?? "";
-        start.set({ x: absoluteX, y: absoluteY, rowTop, id });
+        const { id = "", top = 0 } = rowAt(board.get(), x, y, justFlickedId()) ?? {};
+        start.set({ x: absoluteX, y: absoluteY, rowTop: absoluteY - y + top, id });
+        blockedBy.set(unsettledBy(name, id, absoluteY));
         if (id !== "") scheduleOnRN(hold, id);
       })
       .onStart((event) => {
-        const { id, y } = start.get();
+        const { id } = start.get();
         if (!travelOf(event).upright) owner.set("pages");
-        else if (id !== "" && !isSettling(name, id, y)) {
+        else if (id !== "" && blockedBy.get() === null) {
           owner.set("row");
           offset.set(0);
           pulledId.set(id);
@@ -112,6 +114,7 @@ export function useSectionGesture(
       .onFinalize((event, finished) => {
         const { dx, dy, upright } = travelOf(event);
         const { id, rowTop } = start.get();
+        const repeated = blockedBy.get();
         let step: FlickDirection = 0;
         if (owner.get() === "pages") {
           const { page } = board.get();
@@ -120,12 +123,17 @@ export function useSectionGesture(
           else scheduleOnRN(showPage, to);
         } else if (owner.get() === "row") {
           if (finished && upright) step = flickStep(dy, event.velocityY, canGoUp);
-          if (step !== 0) noteFlick(name, id, rowTop, board.get().pitch);
+          const bottom = rowTop + board.get().pitch;
+          if (step !== 0)
+            noteFlick({ section: name, id, top: rowTop, bottom, sendsAway: !canGoUp });
           if (step === 0 || canGoUp) {
             // Half of the way back at once, so that a rapid next flick finds the row in its place.
             offset.set(offset.get() / 2);
             offset.set(withTiming(0, RETURN));
           }
+        } else if (finished && repeated) {
+          // The finger is still flicking a row that has gone, so the wait starts again.
+          noteFlick(repeated);
         }
         scheduleOnRN(finish, id, step);
         owner.set(undefined);
@@ -138,8 +146,10 @@ export function useSectionGesture(
       .maxDuration(1000)
       .runOnJS(true)
       .onEnd(({ x, y, absoluteX: pageX, absoluteY: pageY }, finished) => {
-        const id = rowAt(board.get(), x, y, justFlickedId());
-        if (finished && id && !isStrayTap(name + id, { pageX, pageY })) open(id);
+        const id = rowAt(board.get(), x, y, justFlickedId())?.id;
+        if (!finished || !id || isStrayTap(name + id, { pageX, pageY })) return;
+        if (tick && x < board.get().left + TICK_WIDTH) startTransition(() => tick(id));
+        else open(id);
       });
     return Gesture.Exclusive(pan, tap);
   }, [
@@ -147,10 +157,12 @@ export function useSectionGesture(
     canGoUp,
     flick,
     open,
+    tick,
     board,
     showPage,
     start,
     owner,
+    blockedBy,
     shownStep,
     pulledId,
     offset,

@@ -1,6 +1,6 @@
 import { createStore } from "zustand";
 import { useStoreSoon } from "@/store/useStoreSoon";
-import type { SectionName } from "./layout";
+import type { SectionName } from "../layout";
 import type { FlickDirection } from "./swipes";
 
 interface Held {

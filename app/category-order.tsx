@@ -1,0 +1,1 @@
+export { CategoryOrderSheet as default } from "@/domains/checklist/check/options/CategoryOrderSheet";

@@ -1,0 +1,1 @@
+export { SameAsUsualSheet as default } from "@/domains/checklist/check/add/SameAsUsualSheet";

@@ -1,0 +1,14 @@
+import { useEffect } from "react";
+import { keepScreenAwake } from "@/services/keepAwake";
+import { useShopperSoon } from "@/store";
+import { countTicked } from "@/store/checkFigures";
+
+/** Keeps the screen on in mid-shop, when some lines are ticked and others are not. */
+export function StayAwake() {
+  const shopping = useShopperSoon((state) => {
+    const ticked = countTicked(state);
+    return ticked > 0 && ticked < state.household.checks.size;
+  });
+  useEffect(() => (shopping ? keepScreenAwake() : undefined), [shopping]);
+  return null;
+}

@@ -1,0 +1,19 @@
+import { memo } from "react";
+import { Button } from "@/components/controls/Button";
+import { useCheckConfirm } from "../../../shared/useCheckConfirm";
+
+export const ConfirmButton = memo(function ConfirmButton({ disabled }: { disabled: boolean }) {
+  const { confirm, question } = useCheckConfirm();
+  return (
+    <>
+      <Button
+        label="Check confirm"
+        testID="check-confirm"
+        maxScale={1.3}
+        disabled={disabled}
+        onPress={confirm}
+      />
+      {question}
+    </>
+  );
+});
