@@ -1,1 +1,1 @@
-export { ItemFormScreen as default } from "@/domains/items/ItemFormScreen";
+export { ItemFormScreen as default } from "@/domains/items/form/ItemFormScreen";

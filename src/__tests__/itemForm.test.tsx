@@ -1,8 +1,9 @@
 import { backup, launch, openTab, press, shown, type } from "./support/app";
 import { pressBack } from "./support/backButton";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker";
 import { AccessibilityInfo, Keyboard, Linking } from "react-native";
+import { actions, engine } from "@/store";
 
 beforeEach(async () => {
   await launch(backup());
@@ -60,4 +61,82 @@ test("a question that opens over a raised keyboard lowers it", async () => {
   expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
   expect(dismiss).toHaveBeenCalledTimes(1);
   raised.mockRestore();
+});
+
+const saved = (name) =>
+  [...engine.store.getState().household.items.values()].find((item) => item.name === name);
+const tap = (label) => press(screen.getByText(label));
+
+test("saving keeps what was changed elsewhere while the form was open", async () => {
+  await act(() => actions.editItem("Rice", { consumptionValue: 20, category: "Grains" }));
+  await type("name", "Brown rice");
+  await press("sheet-save");
+  expect(saved("Brown rice")).toMatchObject({ consumptionValue: 20, category: "Grains" });
+});
+
+test("Deactivate instead keeps the form's other edits", async () => {
+  await type("unitLabel", "sack");
+  await press("item-delete");
+  await tap("Deactivate instead");
+  expect(screen).toHavePathname("/items");
+  expect(saved("Rice")).toMatchObject({ unitLabel: "sack", active: false });
+});
+
+test("a spoken rate is stored exactly as days per unit, and survives another save", async () => {
+  await tap("We use…");
+  expect(screen.getByTestId("field-consumptionValue")).toHaveDisplayValue("3");
+  await type("consumptionValue", "12");
+  await tap("week");
+  expect(screen.getByText(/12 bags a week.*the estimate goes from 0.2 to 0.0/)).toBeOnTheScreen();
+  await press("sheet-save");
+
+  await press("item-row");
+  expect(screen.getByTestId("field-consumptionValue")).toHaveDisplayValue("0.5833");
+  await press("field-perishable");
+  await press("sheet-save");
+  expect(saved("Rice")).toMatchObject({
+    consumptionMode: "daysPerUnit",
+    consumptionValue: 7 / 12,
+    perishable: true,
+  });
+});
+
+describe("a new item", () => {
+  const fields = () =>
+    ["unitLabel", "consumptionValue", "category"].map(
+      (name) => screen.getByTestId(`field-${name}`).props.value
+    );
+
+  beforeEach(async () => {
+    await press("sheet-close");
+    await press("add-item");
+  });
+
+  test("with a known name is filled in, until the name is another", async () => {
+    await type("name", "Milk");
+    expect(fields()).toEqual(["bottle", "3.5", "Fridge"]);
+    expect(screen.getByTestId("field-perishable")).toBeChecked();
+    await type("name", "Milk frother");
+    expect(fields()).toEqual(["", "", ""]);
+    expect(screen.getByTestId("field-perishable")).not.toBeChecked();
+
+    await type("name", "Shampoo");
+    await tap("Uses per day");
+    expect(fields()).toEqual(["bottle", "", "Bathroom"]);
+    await tap("One lasts…");
+    await tap("Save and add another");
+    expect(saved("Shampoo")).toMatchObject({ consumptionValue: 42, category: "Bathroom" });
+    expect(fields()).toEqual(["", "", ""]);
+  });
+
+  test("never loses to a guess what the shopper has entered", async () => {
+    await type("unitLabel", "bottle");
+    await type("consumptionValue", "2");
+    await type("name", "Milk");
+    await type("category", "");
+    await press("field-perishable");
+    await type("name", "Bread");
+    expect(fields()).toEqual(["bottle", "2", ""]);
+    expect(screen.getByTestId("field-perishable")).not.toBeChecked();
+  });
 });

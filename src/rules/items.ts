@@ -27,13 +27,18 @@ export function createItem(draft: Draft, details: ItemDetails, haveNow: number):
   return item;
 }
 
-/** Adds an item whose name is not taken. A one-off of that name becomes it, history and all. */
-export function trackItem(draft: Draft, details: ItemDetails, haveNow: number): void {
-  const oneOff = findByName(draft.household.items.values(), details.name);
-  if (!oneOff) return void createItem(draft, details, haveNow);
+/** Adds an item, and gives its id. The one-off that has its name becomes it, history and all. */
+export function trackItem(
+  draft: Draft,
+  details: ItemDetails,
+  haveNow: number,
+  oneOff: Item | undefined
+): string {
+  if (!oneOff) return createItem(draft, details, haveNow).id;
   updateItem(draft, oneOff.id, { ...details, oneOff: undefined });
   if (haveNow > 0)
     recordFact(draft, oneOff.id, { kind: "count", date: draft.today, quantity: haveNow });
+  return oneOff.id;
 }
 
 /**

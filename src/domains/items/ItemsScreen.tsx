@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from "react";
 import { SearchField } from "@/components/controls/SearchField";
 import { searchByName } from "@/rules/text/search";
 import { useShopper } from "@/store";
-import { itemsByName } from "@/store/selectors";
+import { listedItems } from "@/store/selectors";
 import { AddBar } from "../shared/lists/AddBar";
 import { goTo } from "../shared/navigation";
 import { NoItems } from "../shared/lists/NoItems";
@@ -10,10 +10,11 @@ import { NoMatch } from "../shared/lists/NoMatch";
 import { PageList } from "../shared/lists/PageList";
 import { TabPage } from "../shared/lists/TabPage";
 import { Toolbar } from "../shared/lists/Toolbar";
+import { AddSeveral } from "./AddSeveral";
 import { ItemRow } from "./ItemRow";
 
 export function ItemsScreen() {
-  const items = useShopper(itemsByName);
+  const items = useShopper(listedItems);
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed);
   const matches = useMemo(() => searchByName(items, query), [items, query]);
@@ -28,6 +29,7 @@ export function ItemsScreen() {
         topKey={query}
         data={matches}
         keyExtractor={(item) => item.id}
+        ListHeaderComponent={query === "" ? AddSeveral : undefined}
         ListEmptyComponent={<NoMatch onClear={() => setTyped("")} />}
         renderItem={({ item }) => <ItemRow item={item} />}
       />

@@ -2,7 +2,7 @@ import { type ItemDetails, STARTER_DETAILS } from "../items";
 import { knownThing } from "./known";
 import type { Thing } from "./thing";
 
-const USUAL_PEOPLE = 2;
+export const USUAL_PEOPLE = 2;
 
 /** Days a unit, for the rates that people say: so many a day, so many a week, or one in so long. */
 const SAYABLE_DAYS = [

@@ -9,10 +9,12 @@ export interface Thing {
   daysForTwo: number;
   /** Use grows as the number of people to this power: 1 in step with it, 0 not at all. */
   growth: number;
-  otherNames: readonly string[];
+  synonyms: readonly string[];
+  /** Other things that are near enough to share its emoji and guesses. */
+  relatives: readonly string[];
 }
 
-type Traits = Partial<Pick<Thing, "perishable" | "growth">> & { also?: readonly string[] };
+type Traits = Partial<Pick<Thing, "perishable" | "growth" | "synonyms" | "relatives">>;
 
 type Entry = [name: string, emoji: string, unitLabel: string, daysForTwo: number, traits?: Traits];
 
@@ -21,7 +23,9 @@ export const SHARED = 0.5;
 
 /** The things of one category. An entry's own traits outrank the `usual` ones. */
 export const shelf = (category: string, usual: Traits, entries: readonly Entry[]): Thing[] =>
-  entries.map(([name, emoji, unitLabel, daysForTwo, own]) => {
-    const { perishable = false, growth = 1, also = [] } = { ...usual, ...own };
-    return { name, emoji, category, unitLabel, perishable, daysForTwo, growth, otherNames: also };
-  });
+  entries.map(([name, emoji, unitLabel, daysForTwo, own]) => ({
+    ...{ name, emoji, category, unitLabel, daysForTwo },
+    ...{ perishable: false, growth: 1, synonyms: [], relatives: [] },
+    ...usual,
+    ...own,
+  }));

@@ -23,7 +23,7 @@ const PLURALS = new Map([
 const SINGULARS = new Map([...PLURALS].map(([one, many]) => [many, one]));
 
 /** The singular of a known noun, however it was typed. */
-function nounOf(unitLabel: string): string | undefined {
+export function nounOf(unitLabel: string): string | undefined {
   const word = unitLabel.toLowerCase() || "unit";
   return PLURALS.has(word) ? word : SINGULARS.get(word);
 }
@@ -133,7 +133,7 @@ const FIRST_GLYPH =
   /^(?:[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D.)*)/u;
 
 /** What a reader takes for the first character. */
-const firstGlyph = (text: string): string => FIRST_GLYPH.exec(text.trim())?.[0] ?? "";
+export const firstGlyph = (text: string): string => FIRST_GLYPH.exec(text.trim())?.[0] ?? "";
 
 export const initialOf = (name: string): string => firstGlyph(name).toUpperCase();
 

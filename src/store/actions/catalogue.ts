@@ -1,7 +1,10 @@
-import { deleteItem, type ItemDetails, nameTakenBy, trackItem, updateItem } from "@/rules/items";
+import { deleteItem, type ItemDetails, nameTakenBy, updateItem } from "@/rules/items";
 import type { Settings } from "@/rules/model";
 import type { Draft } from "@/rules/model/draft";
 import { deleteShop, saveShop, type ShopDetails } from "@/rules/shops";
+import { type Level, setLevel } from "@/rules/starter/levels";
+import { type NewItem, trackItems } from "@/rules/starter/newItems";
+import { counted } from "@/rules/text/wording";
 import type { ImageFiles } from "@/services/imageFiles";
 import type { Engine } from "../engine";
 import { imagesInUse } from "../imagesInUse";
@@ -54,21 +57,39 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
   const saveItem = <Fields extends Partial<ItemDetails>>(
     id: string | undefined,
     fields: Fields,
-    write: (draft: Draft, fields: Fields) => string
+    write: (draft: Draft, fields: Fields) => string,
+    change = engine.changeForGood
   ) =>
     withImage(itemImage(id), fields, async (saved) => {
       if (saved.name !== undefined && nameTakenBy(household().items, saved.name, id)) {
         engine.notify({ message: `Another item is called ${saved.name}.`, isError: true });
         return false;
       }
-      return engine.changeForGood((draft) => write(draft, saved));
+      return change((draft) => write(draft, saved));
     });
 
   return {
     addItem: (details: ItemDetails, haveNow: number) =>
       saveItem(undefined, details, (draft, saved) => {
-        trackItem(draft, saved, haveNow);
+        trackItems(draft, [{ details: saved, haveNow }]);
         return `${saved.name} saved`;
+      }),
+
+    /** Resolves to the items added, once they are saved. `people` is kept for later guesses. */
+    async addItems(wanted: readonly NewItem[], people?: number) {
+      let added: ReturnType<typeof trackItems> = [];
+      const saved = await engine.changeWithUndo((draft) => {
+        added = trackItems(draft, wanted);
+        if (people !== undefined) draft.configure({ people });
+        return `${counted(added.length, "item")} added`;
+      });
+      return saved ? added : undefined;
+    },
+
+    setLevels: (levels: readonly (readonly [itemId: string, level: Level])[]) =>
+      engine.changeWithUndo((draft) => {
+        for (const [itemId, level] of levels) setLevel(draft, itemId, level);
+        return `Stock set for ${counted(levels.length, "item")}`;
       }),
 
     /** Takes only what changed, so that a form left open undoes nothing done in another tab. */
@@ -78,11 +99,17 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
         return `${nameOf(draft, id)} saved`;
       }),
 
-    deactivateItem: (id: string) =>
-      engine.changeWithUndo((draft) => {
-        updateItem(draft, id, { active: false });
-        return `${nameOf(draft, id)} is inactive`;
-      }),
+    /** `changes` are the form's other edits. Undo cannot bring back an image that they replace. */
+    deactivateItem: (id: string, changes: Partial<ItemDetails> = {}) =>
+      saveItem(
+        id,
+        { ...changes, active: false },
+        (draft, saved) => {
+          updateItem(draft, id, saved);
+          return `${nameOf(draft, id)} is inactive`;
+        },
+        "imageUri" in changes ? engine.changeForGood : engine.changeWithUndo
+      ),
 
     deleteItem: (id: string) =>
       swapImage(itemImage(id), undefined, () =>

@@ -1,10 +1,14 @@
+import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/layout/EmptyState";
-import { goTo } from "../navigation";
+import { Row } from "@/components/layout/Row";
 import { TabPage } from "./TabPage";
-
-export const ADD_FIRST_ITEM = { label: "Add your first item", onPress: () => goTo.itemForm() };
-
-export const HOW_ITEMS_WORK = "Say how long an item lasts, and its stock falls by itself.";
+import {
+  ADD_FIRST_ITEM,
+  HOW_ITEMS_WORK,
+  IMPORT_ITEMS,
+  PASTE_ITEMS,
+  STARTER_LIST,
+} from "./waysToAdd";
 
 export const NoItems = () => (
   <TabPage>
@@ -12,7 +16,13 @@ export const NoItems = () => (
       icon="cube-outline"
       title="No items yet"
       hint={HOW_ITEMS_WORK}
-      action={ADD_FIRST_ITEM}
-    />
+      action={STARTER_LIST}
+    >
+      <Button kind="link" {...ADD_FIRST_ITEM} />
+      <Row wrap justify="center">
+        <Button kind="link" {...PASTE_ITEMS} />
+        <Button kind="link" {...IMPORT_ITEMS} />
+      </Row>
+    </EmptyState>
   </TabPage>
 );

@@ -1,22 +1,22 @@
 import type { Item } from "@/rules/model";
 import { counted } from "@/rules/text/wording";
-import { actions, usePurchasesOf, useShopper } from "@/store";
-import { attempt } from "../shared/attempt";
-import { DangerDialog } from "../shared/sheets/DangerDialog";
+import { usePurchasesOf, useShopper } from "@/store";
+import { DangerDialog } from "../../shared/sheets/DangerDialog";
 
 interface Props {
   item: Item;
   onClose: () => void;
-  onSaved: () => void;
+  onDeactivate: () => Promise<boolean>;
+  onDelete: () => Promise<boolean>;
 }
 
-export function DeleteItemDialog({ item, onClose, onSaved }: Props) {
+export function DeleteItemDialog({ item, onClose, onDeactivate, onDelete }: Props) {
   const known = useShopper((state) => state.history.index.complete);
   const purchases = counted(usePurchasesOf(item.id).length, "purchase");
 
-  const decide = (save: (id: string) => Promise<boolean>) => async () => {
+  const decide = (save: () => Promise<boolean>) => () => {
     onClose();
-    if (await attempt("The item could not be changed.", () => save(item.id))) onSaved();
+    return save();
   };
   const loss = `Its stock, any open check and ${purchases} in history go with it. This cannot be undone.`;
   return (
@@ -28,11 +28,9 @@ export function DeleteItemDialog({ item, onClose, onSaved }: Props) {
           : "Counting its purchases…"
       }
       other={
-        item.active
-          ? { label: "Deactivate instead", onPress: decide(actions.deactivateItem) }
-          : undefined
+        item.active ? { label: "Deactivate instead", onPress: decide(onDeactivate) } : undefined
       }
-      confirm={{ label: "Delete", disabled: !known, onPress: decide(actions.deleteItem) }}
+      confirm={{ label: "Delete", disabled: !known, onPress: decide(onDelete) }}
       onCancel={onClose}
     />
   );

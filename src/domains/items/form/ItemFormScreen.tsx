@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
-import { useStockLine } from "../shared/useStockLine";
-import { Vanished } from "../shared/sheets/Vanished";
+import { useStockLine } from "../../shared/useStockLine";
+import { Vanished } from "../../shared/sheets/Vanished";
 import { ItemForm } from "./ItemForm";
 
 export function ItemFormScreen() {

@@ -1,0 +1,1 @@
+export { StarterScreen as default } from "@/domains/items/starter/StarterScreen";

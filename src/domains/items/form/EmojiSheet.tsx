@@ -1,0 +1,75 @@
+import { Button } from "@/components/controls/Button";
+import { Field } from "@/components/controls/Field";
+import { Touchable } from "@/components/controls/Touchable";
+import { Label } from "@/components/Label";
+import { Row } from "@/components/layout/Row";
+import { Overlay } from "@/components/overlays/Overlay";
+import { Sheet } from "@/components/overlays/Sheet";
+import { FIELD, problemWith } from "@/rules/model/fields";
+import { THINGS } from "@/rules/starter/known";
+import { firstGlyph } from "@/rules/text/wording";
+import { RADIUS, themed } from "@/theme";
+
+const EMOJI = [...new Set(THINGS.map((thing) => thing.emoji))];
+
+interface Props {
+  /** Blank leaves it to the item's name. */
+  value: string;
+  onChange: (emoji: string) => void;
+  onClose: () => void;
+}
+
+export function EmojiSheet({ value, onChange, onClose }: Props) {
+  const styles = useStyles();
+
+  function choose(emoji: string) {
+    onChange(emoji);
+    onClose();
+  }
+
+  function type(text: string) {
+    const glyph = firstGlyph(text);
+    if (!problemWith(FIELD.emoji, glyph)) choose(glyph);
+  }
+
+  return (
+    <Overlay label="Choose an emoji" onClose={onClose}>
+      <Sheet title="Choose an emoji" onClose={onClose}>
+        <Field
+          label="Type any emoji, or tap one"
+          testID="field-emoji"
+          value=""
+          onChangeText={type}
+        />
+        {value !== "" && <Button kind="quiet" label="Go by the name" onPress={() => choose("")} />}
+        <Row wrap justify="center" role="radiogroup" aria-label="Emoji" style={styles.grid}>
+          {EMOJI.map((emoji) => (
+            <Touchable
+              key={emoji}
+              role="radio"
+              aria-checked={emoji === value}
+              style={[styles.cell, emoji === value && styles.chosen]}
+              onPress={() => choose(emoji)}
+            >
+              <Label type="figure" maxScale={1.2}>
+                {emoji}
+              </Label>
+            </Touchable>
+          ))}
+        </Row>
+      </Sheet>
+    </Overlay>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  grid: { gap: 0 },
+  cell: {
+    width: 48,
+    height: 48,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.tile,
+  },
+  chosen: { borderWidth: 1, borderColor: colors.accent, backgroundColor: colors.accentTint },
+}));

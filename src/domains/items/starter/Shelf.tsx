@@ -1,0 +1,44 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { SectionHeading } from "@/components/layout/SectionHeading";
+import type { Thing } from "@/rules/starter/thing";
+import { SIZE, SPACE, useTextScale } from "@/theme";
+import { ThingTile } from "./ThingTile";
+
+/** The longest word of any name fits in this. */
+const NARROWEST_TILE = 104;
+
+interface Props {
+  category: string;
+  things: readonly Thing[];
+  people: number;
+  chosen: ReadonlySet<string>;
+  onToggle: (name: string) => void;
+}
+
+/** One category's tiles, in as many columns as fit. */
+export function Shelf({ category, things, people, chosen, onToggle }: Props) {
+  const room = Math.min(useWindowDimensions().width, SIZE.column) - 2 * SPACE.md + SPACE.sm;
+  const columns = Math.max(1, Math.floor(room / (NARROWEST_TILE * useTextScale() + SPACE.sm)));
+  return (
+    <View style={styles.shelf}>
+      <SectionHeading>{category}</SectionHeading>
+      <View style={styles.tiles}>
+        {things.map((thing) => (
+          <ThingTile
+            key={thing.name}
+            thing={thing}
+            people={people}
+            columns={columns}
+            chosen={chosen.has(thing.name)}
+            onToggle={onToggle}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shelf: { paddingHorizontal: SPACE.md - SPACE.xs },
+  tiles: { flexDirection: "row", flexWrap: "wrap" },
+});
