@@ -79,6 +79,8 @@ const config: ExpoConfig = {
     ],
     ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKey }],
     ["./plugins/withAndroidLimits", { storageMegabytes: 256 }],
+    "./plugins/withAndroidActivityKept",
+    "./plugins/withAndroidTransfer",
   ],
 };
 

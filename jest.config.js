@@ -35,5 +35,14 @@ module.exports = {
       testPathIgnorePatterns: ["<rootDir>/src/(rules|store|services/storage)/"],
       setupFiles: ["<rootDir>/src/__tests__/seed.ts", "react-native-gesture-handler/jestSetup"],
     },
+    {
+      ...native,
+      displayName: "android",
+      preset: "jest-expo/android",
+      testMatch: [
+        "<rootDir>/src/services/__tests__/{files,imageFiles,imagePicker,location}.test.ts",
+      ],
+      setupFiles: ["<rootDir>/src/services/__tests__/idleCallbacks.ts"],
+    },
   ],
 };

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform, Share } from "react-native";
 import { filePicker } from "./filePicker";
+import { nextTask } from "./platform/nextTask";
 
 export const pickFile = filePicker(({ uri }) => new File(uri));
 
@@ -15,7 +16,7 @@ async function writeInBatches(file: File, chunks: readonly string[]): Promise<vo
     if (batch.length < BATCH_CHARACTERS) continue;
     file.write(batch, { append: true });
     batch = "";
-    await new Promise((resume) => setTimeout(resume));
+    await nextTask();
   }
   file.write(batch, { append: true });
 }

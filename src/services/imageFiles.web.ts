@@ -12,7 +12,8 @@ export const imageFiles: ImageFiles = {
     await set(uri, dataUri, database);
     return uri;
   },
-  read: (uri) => get<string>(uri, database),
+  // A picture on screen is still backed up after the site's data has been cleared.
+  read: async (uri) => shown.get(uri) ?? get<string>(uri, database),
   async remove(uris) {
     await delMany([...uris], database);
     for (const uri of uris) shown.delete(uri);
@@ -22,7 +23,7 @@ export const imageFiles: ImageFiles = {
     await imageFiles.remove((await keys<string>(database)).filter((uri) => !used.has(uri)));
   },
   async address(uri) {
-    const dataUri = shown.get(uri) ?? (await imageFiles.read(uri));
+    const dataUri = await imageFiles.read(uri);
     if (dataUri) shown.set(uri, dataUri);
     return dataUri;
   },

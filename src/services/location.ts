@@ -12,15 +12,18 @@ import type { Fix } from "@/rules/shops";
 /** "quiet" is a flick, which must not nag. "asked" is the "Use current location" button. */
 type Purpose = "quiet" | "asked";
 
+/** "failed" is an error, or ten seconds without a fix. */
+export type Finding = Fix | "refused" | "failed";
+
 export interface Locator {
-  /** Never rejects: a refusal, an error and ten seconds without a fix all give `undefined`. */
-  locate(purpose: Purpose): Promise<Fix | undefined>;
+  /** Never rejects, and never prompts twice. */
+  locate(purpose?: "quiet"): Promise<Fix | undefined>;
 }
 
 const FIX_TIMEOUT_MS = 10_000;
 
 let prompted = false;
-let pending: Promise<Fix | undefined> | undefined;
+let pending: Promise<Finding> | undefined;
 
 async function isAllowed(purpose: Purpose): Promise<boolean> {
   if (purpose === "quiet") {
@@ -34,8 +37,8 @@ async function isAllowed(purpose: Purpose): Promise<boolean> {
   return (await requestForegroundPermissionsAsync()).status === PermissionStatus.GRANTED;
 }
 
-async function readPosition(purpose: Purpose): Promise<Fix | undefined> {
-  if (!(await isAllowed(purpose))) return undefined;
+async function readPosition(purpose: Purpose): Promise<Finding> {
+  if (!(await isAllowed(purpose))) return "refused";
   // Android's "turn on location" dialog is answered before the ten seconds start. GPS may do without.
   if (purpose === "asked") await enableNetworkProviderAsync().catch(() => undefined);
   const options = {
@@ -46,7 +49,7 @@ async function readPosition(purpose: Purpose): Promise<Fix | undefined> {
     maximumAge: 0,
   };
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve(undefined), FIX_TIMEOUT_MS);
+    const timer = setTimeout(() => resolve("failed"), FIX_TIMEOUT_MS);
     getCurrentPositionAsync(options)
       .then(({ coords: { latitude, longitude, accuracy } }) =>
         resolve({ lat: latitude, lng: longitude, accuracy: accuracy ?? undefined })
@@ -56,10 +59,17 @@ async function readPosition(purpose: Purpose): Promise<Fix | undefined> {
   });
 }
 
+/** Calls share a request because a second permission request on iOS leaves the first hanging. */
+const search = (purpose: Purpose) =>
+  (pending ??= readPosition(purpose)
+    .catch((): Finding => "failed")
+    .finally(() => (pending = undefined)));
+
+export const findMe = (): Promise<Finding> => search("asked");
+
 export const deviceLocator: Locator = {
-  // Calls share a request because a second permission request on iOS leaves the first hanging.
-  locate: (purpose) =>
-    (pending ??= readPosition(purpose)
-      .catch(() => undefined)
-      .finally(() => (pending = undefined))),
+  async locate() {
+    const found = await search("quiet");
+    return typeof found === "object" ? found : undefined;
+  },
 };

@@ -1,8 +1,9 @@
 import type { Work } from "@/rules/work";
+import { nextTask } from "@/services/platform/nextTask";
 
 const SLICE_MS = 8;
 
-export const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
+export { nextTask };
 
 /** Makes a function to await often. It lets the screen have a turn whenever a slice is used up. */
 export function pacer(): () => Promise<void> {

@@ -1,7 +1,9 @@
 import { Image, type ImageStyle } from "expo-image";
 import { useEffect, useState } from "react";
-import type { StyleProp } from "react-native";
+import { type StyleProp, StyleSheet } from "react-native";
 import { imageFiles } from "@/services/imageFiles";
+
+const JPEG = /^(data:image\/|images\/\w+\.)jpeg/;
 
 interface Props {
   /** A stored image's relative URI, or the data URI of one that is not saved yet. */
@@ -27,7 +29,7 @@ export function StoredImage({ uri, style }: Props) {
   return (
     <Image
       source={{ uri: address }}
-      style={style}
+      style={[style, !JPEG.test(uri) && styles.paper]}
       contentFit="cover"
       cachePolicy="memory"
       alt=""
@@ -35,3 +37,6 @@ export function StoredImage({ uri, style }: Props) {
     />
   );
 }
+
+// A transparent picture is drawn for a light ground, and must hide the initial behind it.
+const styles = StyleSheet.create({ paper: { backgroundColor: "white" } });

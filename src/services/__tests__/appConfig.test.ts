@@ -1,4 +1,7 @@
 import { execFileSync } from "node:child_process";
+import { mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import withAndroidTransfer from "../../../plugins/withAndroidTransfer";
 
 function resolveConfig(googleMapsKey) {
   const command = [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"];
@@ -60,8 +63,30 @@ test("iOS explains only the permissions that the app uses or links", () => {
   ]);
 });
 
-test("Android's automatic backup is off", () => {
-  expect(resolved.application.$["android:allowBackup"]).toBe("false");
+test("Android moves the data straight to a new phone, and never to the cloud", async () => {
+  const attributes = resolved.application.$;
+  expect(attributes["android:allowBackup"]).toBe("false");
+
+  const platformProjectRoot = mkdtempSync(`${tmpdir()}/android-`);
+  await withAndroidTransfer({}).mods.android.dangerous({
+    mods: {},
+    modRequest: { platformProjectRoot },
+  });
+  const resource = attributes["android:dataExtractionRules"].slice(1);
+  const rules = readFileSync(`${platformProjectRoot}/app/src/main/res/${resource}.xml`, "utf8");
+  rmSync(platformProjectRoot, { recursive: true });
+  const [cloud, transfer] = rules.split("<device-transfer>");
+  for (const domain of ["database", "file"]) {
+    expect(cloud).toContain(`<exclude domain="${domain}" path="."`);
+    expect(transfer).toContain(`<include domain="${domain}"`);
+  }
+});
+
+test("Android keeps the activity, and so the pickers, through a change of text size or language", () => {
+  const activity = resolved.application.activity.find(({ $ }) => /Main/.test($["android:name"]));
+  expect(activity.$["android:configChanges"].split("|")).toEqual(
+    expect.arrayContaining(["uiMode", "fontScale", "density", "locale", "layoutDirection"])
+  );
 });
 
 test("Android's database may grow to 256 MB", () => {

@@ -12,7 +12,7 @@ test("follows the connection with the real library and makes no request", async 
     DeviceEventEmitter.emit("netInfo.networkStatusDidChange", { type: "other", isConnected });
   const listener = jest.fn();
 
-  const stop = jest.requireActual("../connectivity").watchOnline(listener);
+  const stop = jest.requireActual("../platform/connectivity").watchOnline(listener);
   await new Promise(setImmediate);
   expect(listener).toHaveBeenLastCalledWith(true);
   change(false);

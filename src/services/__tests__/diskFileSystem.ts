@@ -34,8 +34,8 @@ export class File extends Entry {
   base64() {
     return fs.promises.readFile(this.path, "base64");
   }
-  text() {
-    return fs.promises.readFile(this.path, "utf8");
+  async text() {
+    return fs.readFileSync(this.path, "utf8");
   }
   async arrayBuffer() {
     return Uint8Array.from(fs.readFileSync(this.path)).buffer;

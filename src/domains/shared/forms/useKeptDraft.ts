@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { AppState } from "react-native";
 import { reportCrash } from "@/services/crashReports";
-import { type KeptForm, keptForm } from "@/services/keptForm";
+import { type KeptForm, keptForm } from "@/services/platform/keptForm";
 
 let reopened: KeptForm | undefined;
 

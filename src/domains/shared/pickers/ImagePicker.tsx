@@ -1,9 +1,8 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { Button } from "@/components/controls/Button";
-import { Callout } from "@/components/layout/Callout";
 import { Chip } from "@/components/controls/Chip";
 import { Row } from "@/components/layout/Row";
-import { openAppSettings, pickImage, recoverPickedImage } from "@/services/imagePicker";
+import { pickImage, recoverPickedImage } from "@/services/images/imagePicker";
+import { AccessOff } from "../AccessOff";
 import { attempt } from "../attempt";
 import { type Pictured, Thumb } from "../Thumb";
 
@@ -59,13 +58,7 @@ export function ImagePicker({
         {uri !== undefined && <Chip label={removeLabel} onPress={() => onChange(undefined)} />}
       </Row>
       {denied !== undefined && (
-        <Callout
-          tone="soon"
-          icon="lock-closed-outline"
-          text={`Access to the ${denied} is turned off for this app.`}
-        >
-          <Button kind="link" label="Open settings" onPress={openAppSettings} />
-        </Callout>
+        <AccessOff to={`the ${denied}`} onFollowed={() => setDenied(undefined)} />
       )}
     </>
   );
