@@ -17,7 +17,7 @@ export function Toast({ message, isError, children }: Props) {
       testID={isError ? "error-message" : "toast"}
       style={[styles.toast, isError && styles.error]}
     >
-      <Label maxScale={1.5} style={styles.message}>
+      <Label maxScale={1.5} numberOfLines={isError ? undefined : 2} style={styles.message}>
         {message}
       </Label>
       {children}
@@ -42,5 +42,5 @@ const useStyles = themed((colors) => ({
     boxShadow: `0 2px 8px ${colors.shadow}, 0 0 0 1px ${colors.line}`,
   },
   error: { borderLeftColor: colors.danger, backgroundColor: colors.dangerTint },
-  message: { flexGrow: 1, flexBasis: 100, paddingVertical: 2 },
+  message: { flexGrow: 1, flexBasis: 100, minWidth: 0, paddingVertical: 2 },
 }));

@@ -11,23 +11,27 @@ import { type ParameterName, PARAMETERS } from "./parameters";
 
 export function SettingForm({ name }: { name: ParameterName }) {
   const { label, purpose, range, show } = PARAMETERS[name];
-  const { leaveOnceSaved } = useLeave();
+  const { leave, leaveOnceSaved } = useLeave();
   const current = useShopper((state) => state.household.settings[name]);
   const form = useForm({ defaultValues: { value: String(current) } });
+  const { isDirty } = form.formState;
   const defaults = actions.defaultSettings();
   const isText = name === "currency";
 
   const set = (value: string | number | undefined, verb: string) =>
     leaveOnceSaved(actions.configure({ [name]: value }, `${label} ${verb}`));
-  const save = () =>
-    submit(form, ({ value }) =>
+  function save() {
+    // An untouched value may be older than another tab's.
+    if (!isDirty) return leave();
+    return submit(form, ({ value }) =>
       set(isText ? value.trim() : typedNumber(value, FIELD[name]), "changed")
     );
+  }
 
   return (
     <SheetScreen
       title={label}
-      unsaved={form.formState.isDirty}
+      unsaved={isDirty}
       footer={
         <>
           <Button

@@ -1,9 +1,10 @@
 import { useIsFocused } from "expo-router";
+import { useEffect } from "react";
 import { View, type ViewStyle } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
 import { Toast } from "@/components/overlays/Toast";
-import { actions } from "@/store";
+import { actions, engine } from "@/store";
 import { useNotice } from "./useNotice";
 
 const undo = () => void actions.undo();
@@ -19,6 +20,17 @@ export function NoticeToast({
 }) {
   const notice = useNotice();
   const inFront = useIsFocused();
+
+  // An error that has been seen goes with the screen that showed it.
+  useEffect(() => {
+    if (!notice?.isError || !inFront) return undefined;
+    let seen = false;
+    requestAnimationFrame(() => (seen = true));
+    return () => {
+      if (seen && engine.store.getState().notice === notice) dismiss();
+    };
+  }, [notice, inFront]);
+
   if (!notice || !inFront) return null;
 
   const { message, isError, undoable, held } = notice;

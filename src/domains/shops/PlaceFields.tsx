@@ -1,76 +1,80 @@
-import { useState } from "react";
+import { useEffect, useMemo } from "react";
 import { type UseFormReturn, useWatch } from "react-hook-form";
-import { Button } from "@/components/controls/Button";
-import { LiveLabel } from "@/components/LiveLabel";
+import { Label } from "@/components/Label";
 import { FIELD } from "@/rules/model/fields";
-import type { Position } from "@/rules/model";
 import { readCoordinate } from "@/rules/text/numbers";
 import { hasPlace } from "@/rules/shops";
-import { roundTo } from "@/rules/text/wording";
-import { deviceLocator } from "@/services/location";
 import { useShopper } from "@/store";
-import { asTyped, numberProblem } from "../shared/forms/formValues";
+import { shopsByName } from "@/store/selectors";
+import { numberProblem } from "../shared/forms/formValues";
 import { TextEntry } from "../shared/forms/TextEntry";
+import { LocateButton } from "./LocateButton";
+import { centralPlace, WHOLE_WORLD } from "./map/mercator";
 import { ShopMap } from "./map/ShopMap";
-import { type ShopValues, typedPlace } from "./shopValues";
+import { AXES, type ShopValues, typedPlace } from "./shopValues";
+import type { PlaceSearch } from "./usePlaceSearch";
 
-const AXES = [
-  { name: "lat", label: "Latitude" },
-  { name: "lng", label: "Longitude" },
-] as const;
+const LABELS = { lat: "Latitude", lng: "Longitude" };
 
-export function PlaceFields({ form }: { form: UseFormReturn<ShopValues> }) {
+interface Props {
+  form: UseFormReturn<ShopValues>;
+  search: PlaceSearch;
+}
+
+export function PlaceFields({ form, search }: Props) {
   const zoom = useShopper((state) => state.household.settings.zoom);
-  const [search, setSearch] = useState<"running" | "failed">();
-  const place = typedPlace(...useWatch({ control: form.control, name: ["lat", "lng"] }));
+  const shops = useShopper(shopsByName);
+  const neighbour = useMemo(() => centralPlace(shops.filter(hasPlace)), [shops]);
+  const place = typedPlace(...useWatch({ control: form.control, name: AXES }));
+  const known = hasPlace(place) ? place : neighbour;
+  const { lat, lng } = known ?? WHOLE_WORLD.centre;
 
-  function moveTo(position: Position) {
-    for (const { name } of AXES)
-      form.setValue(name, asTyped(roundTo(position[name], 6)), { shouldDirty: true });
-    form.clearErrors(["lat", "lng"]);
-  }
-  async function locate() {
-    setSearch("running");
-    const here = await deviceLocator.locate("asked");
-    if (here) moveTo(here);
-    setSearch(here ? undefined : "failed");
-  }
+  const { stop } = search;
+  useEffect(
+    () =>
+      form.subscribe({
+        name: AXES,
+        formState: { values: true },
+        callback({ type }) {
+          if (type !== "change") return;
+          stop();
+          // Each is required only with the other, so typing in one can put the other right.
+          if (AXES.some((axis) => form.getFieldState(axis).invalid)) void form.trigger(AXES);
+        },
+      }),
+    [form, stop]
+  );
 
   return (
     <>
-      <Button
-        kind="quiet"
-        icon="locate-outline"
-        label={search === "running" ? "Finding you…" : "Use current location"}
-        onPress={locate}
-      />
-      {search === "failed" && (
-        <LiveLabel type="meta" color="secondary" role="alert">
-          No position was found. Type it below, or leave it blank.
-        </LiveLabel>
-      )}
-      {AXES.map(({ name, label }) => (
+      <LocateButton search={search} />
+      {AXES.map((axis) => (
         <TextEntry
-          key={name}
+          key={axis}
           control={form.control}
-          name={name}
-          label={`${label} (optional)`}
-          subject={label}
+          name={axis}
+          label={`${LABELS[axis]} (optional)`}
+          subject={LABELS[axis]}
           // The decimal pad on iOS has no minus sign.
           keyboardType="numbers-and-punctuation"
           autoCorrect={false}
-          problem={(text, { lat, lng }) =>
-            (lat + lng).trim() === "" ? undefined : numberProblem(text, FIELD[name], readCoordinate)
+          problem={(text, values) =>
+            (values.lat + values.lng).trim() === ""
+              ? undefined
+              : numberProblem(text, FIELD[axis], readCoordinate)
           }
         />
       ))}
-      {hasPlace(place) && (
-        <ShopMap
-          pins={[{ id: "shop", name: "This shop", ...place }]}
-          zoom={zoom}
-          onMovePin={moveTo}
-        />
-      )}
+      <ShopMap
+        pins={[{ id: "shop", name: "This shop", lat, lng }]}
+        zoom={known ? zoom : WHOLE_WORLD.zoom}
+        onMovePin={search.placeByHand}
+      />
+      <Label type="meta" color="secondary">
+        {hasPlace(place)
+          ? "Drag the pin to move the shop."
+          : `No place yet. Drag the pin${neighbour ? `, which starts at ${neighbour.name}` : " to give it one"}.`}
+      </Label>
     </>
   );
 }

@@ -10,37 +10,48 @@ import { submit } from "../shared/forms/formValues";
 import { ImageEntry } from "../shared/forms/ImageEntry";
 import { SheetScreen } from "../shared/sheets/SheetScreen";
 import { TextEntry } from "../shared/forms/TextEntry";
+import { useKeptDraft } from "../shared/forms/useKeptDraft";
 import { useLeave } from "../shared/sheets/useLeave";
 import { PlaceFields } from "./PlaceFields";
-import { toValues, typedPlace } from "./shopValues";
+import { changesBetween, toValues } from "./shopValues";
+import { usePlaceSearch } from "./usePlaceSearch";
 
 export function ShopForm({ shop }: { shop: Shop | undefined }) {
-  const { leave } = useLeave();
-  const form = useForm({ defaultValues: toValues(shop) });
+  const { leaveOnceSaved } = useLeave();
+  const [opened] = useState(() => toValues(shop));
+  const form = useForm({ defaultValues: opened });
+  useKeptDraft(form);
   const { control } = form;
+  const search = usePlaceSearch(form);
+  const [awaitingPlace, setAwaitingPlace] = useState(false);
   const [deleting, setDeleting] = useState(false);
 
-  const save = () =>
-    submit(form, async ({ name, note, imageUri, lat, lng }) => {
-      const details = {
-        name: name.trim(),
-        note: note.trim() || undefined,
-        imageUri: imageUri || undefined,
-        ...typedPlace(lat, lng),
-      };
-      const saved = await attempt("The shop could not be saved.", () =>
-        actions.saveShop(shop?.id, details)
-      );
-      if (!saved) return false;
-      leave();
-      return true;
-    });
+  async function save() {
+    setAwaitingPlace(search.state === "running");
+    const ready = await search.finished();
+    setAwaitingPlace(false);
+    if (!ready) return false;
+    return submit(form, (values) =>
+      leaveOnceSaved(
+        attempt("The shop could not be saved.", () =>
+          actions.saveShop(shop?.id, changesBetween(opened, values))
+        )
+      )
+    );
+  }
 
   return (
     <SheetScreen
       title={shop ? "Edit shop" : "New shop"}
       unsaved={form.formState.isDirty}
-      footer={<Button grow label="Save" testID="sheet-save" onPress={save} />}
+      footer={
+        <Button
+          grow
+          label={awaitingPlace ? "Saving once you are found…" : "Save"}
+          testID="sheet-save"
+          onPress={save}
+        />
+      }
     >
       <TextEntry
         control={control}
@@ -57,7 +68,7 @@ export function ShopForm({ shop }: { shop: Shop | undefined }) {
         multiline
         problem={(text) => problemWith(FIELD.note, text.trim())}
       />
-      <PlaceFields form={form} />
+      <PlaceFields form={form} search={search} />
       <ImageEntry control={control} name="imageUri" subjectName={shop?.name} />
       {shop && (
         <Button

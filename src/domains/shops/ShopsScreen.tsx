@@ -1,18 +1,19 @@
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/layout/EmptyState";
+import { FootBar } from "@/components/layout/FootBar";
 import { hasPlace } from "@/rules/shops";
-import { dotted } from "@/rules/text/wording";
 import { useShopper } from "@/store";
 import { shopsByName } from "@/store/selectors";
-import { AddBar } from "../shared/lists/AddBar";
-import { ListCard } from "../shared/lists/ListCard";
 import { goTo } from "../shared/navigation";
 import { PageList } from "../shared/lists/PageList";
 import { TabPage } from "../shared/lists/TabPage";
 import { ShopMap } from "./map/ShopMap";
+import { ShopRow } from "./ShopRow";
 
 const addShop = () => goTo.shopForm();
+const IMPORT = { testID: "import-shops", onPress: () => goTo.importFile("shops") };
 
 export function ShopsScreen() {
   const shops = useShopper(shopsByName);
@@ -21,7 +22,13 @@ export function ShopsScreen() {
 
   if (shops.length === 0) {
     return (
-      <TabPage>
+      <TabPage
+        footer={
+          <FootBar>
+            <Button grow kind="quiet" label="Import from a file" {...IMPORT} />
+          </FootBar>
+        }
+      >
         <EmptyState
           icon="storefront-outline"
           title="No shops yet"
@@ -32,7 +39,14 @@ export function ShopsScreen() {
     );
   }
   return (
-    <TabPage footer={<AddBar label="Add shop" testID="add-shop" onPress={addShop} />}>
+    <TabPage
+      footer={
+        <FootBar>
+          <Button kind="quiet" label="Import" {...IMPORT} />
+          <Button grow icon="add" label="Add shop" testID="add-shop" onPress={addShop} />
+        </FootBar>
+      }
+    >
       <PageList
         data={shops}
         keyExtractor={(shop) => shop.id}
@@ -41,17 +55,7 @@ export function ShopsScreen() {
             {pins.length > 0 && <ShopMap pins={pins} zoom={zoom} onPressPin={goTo.shopForm} />}
           </View>
         }
-        renderItem={({ item: shop }) => (
-          <ListCard
-            testID="shop-row"
-            subject={shop}
-            meta={dotted(
-              hasPlace(shop) ? `${shop.lat.toFixed(4)}, ${shop.lng.toFixed(4)}` : "No place",
-              shop.note
-            )}
-            onPress={() => goTo.shopForm(shop.id)}
-          />
-        )}
+        renderItem={({ item: shop }) => <ShopRow shop={shop} />}
       />
     </TabPage>
   );

@@ -1,12 +1,11 @@
 import { useEffect, useMemo, useRef, useState } from "react";
-import { Pressable, View } from "react-native";
-import { Icon } from "@/components/Icon";
-import { Label } from "@/components/Label";
+import { View } from "react-native";
 import { LiveLabel } from "@/components/LiveLabel";
 import { useOwnedSwipes } from "@/components/controls/useOwnedSwipes";
 import type { Position } from "@/rules/model";
-import { watchOnline } from "@/services/connectivity";
-import { RADIUS, SIZE, SPACE, themed } from "@/theme";
+import { watchOnline } from "@/services/platform/connectivity";
+import { RADIUS, SPACE, themed } from "@/theme";
+import { MapButton } from "./MapButton";
 import type { ShopMapProps } from "./mapProps";
 import { PlainMap } from "./PlainMap";
 import { type Streets, streets } from "./streets";
@@ -21,7 +20,7 @@ export function ShopMap({ pins, zoom, onPressPin, onMovePin }: ShopMapProps) {
   useEffect(() => watchOnline(setOnline), []);
   const [width, setWidth] = useState(0);
   const extent = useMemo(() => ({ width, height: GROUND_HEIGHT }), [width]);
-  const { focus, focusNext, noteDrop } = useMapFocus(pins);
+  const { focus, focusNext, noteDrop } = useMapFocus(pins, zoom);
 
   const available = online ? streets : OFFLINE;
   const Ground = "Map" in available ? available.Map : PlainMap;
@@ -41,29 +40,21 @@ export function ShopMap({ pins, zoom, onPressPin, onMovePin }: ShopMapProps) {
         // A hidden tab measures 0, which must not unmount the map and lose its place.
         onLayout={({ nativeEvent: { layout } }) => setWidth((last) => layout.width || last)}
       >
-        {!focus && (
-          <Label color="secondary" center>
-            No location to show yet
-          </Label>
-        )}
-        {focus && width > 0 && (
+        {width > 0 && (
           <>
             <Ground
               pins={pins}
-              zoom={zoom}
               focus={focus}
               extent={extent}
               onPressPin={onPressPin}
               onMovePin={onMovePin && dropPin}
             />
-            <Pressable
-              role="button"
-              aria-label={pins.length > 1 ? "Show the next shop" : "Centre on the pin"}
+            <MapButton
+              row={0}
+              icon={pins.length > 1 ? "play-skip-forward-outline" : "locate-outline"}
+              label={pins.length > 1 ? "Show the next shop" : "Centre on the pin"}
               onPress={focusNext}
-              style={({ pressed }) => [styles.button, pressed && styles.pressed]}
-            >
-              <Icon name={pins.length > 1 ? "play-skip-forward-outline" : "locate-outline"} />
-            </Pressable>
+            />
           </>
         )}
       </View>
@@ -91,19 +82,5 @@ const useStyles = themed((colors) => ({
     justifyContent: "center",
     backgroundColor: colors.fill,
   },
-  button: {
-    position: "absolute",
-    top: SPACE.sm,
-    right: SPACE.sm,
-    width: SIZE.touch,
-    height: SIZE.touch,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS.round,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
-  pressed: { backgroundColor: colors.line },
   caption: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
 }));

@@ -1,23 +1,26 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import MapView, { Marker } from "react-native-maps";
-import { spanOf } from "@/domains/shops/map/mercator";
+import MapView, { type LatLng, Marker } from "react-native-maps";
+import { centralPlace, spanOf, WHOLE_WORLD } from "@/domains/shops/map/mercator";
 import { MOTION, useColors } from "@/theme";
 import type { GroundProps } from "./mapProps";
 
-export function StreetMap({ pins, zoom, focus, extent, onPressPin, onMovePin }: GroundProps) {
+export function StreetMap({ pins, focus, extent, onPressPin, onMovePin }: GroundProps) {
   const colors = useColors();
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
   const region = useMemo(() => {
-    const span = spanOf({ centre: focus, zoom }, extent);
+    const centre = centralPlace(focus.pins) ?? WHOLE_WORLD.centre;
+    const span = spanOf({ centre, zoom: focus.zoom }, extent);
     return {
-      latitude: focus.lat,
-      longitude: focus.lng,
+      latitude: centre.lat,
+      longitude: centre.lng,
       latitudeDelta: span.lat,
       longitudeDelta: span.lng,
     };
-  }, [focus, zoom, extent]);
+  }, [focus, extent]);
+  const moveTo = ({ latitude, longitude }: LatLng) =>
+    onMovePin?.({ lat: latitude, lng: longitude });
 
   // Android ignores a move that is asked for before the map is ready.
   useEffect(() => {
@@ -30,6 +33,10 @@ export function StreetMap({ pins, zoom, focus, extent, onPressPin, onMovePin }: 
       style={StyleSheet.absoluteFill}
       initialRegion={region}
       onMapReady={() => setReady(true)}
+      // The pin may be far out of sight by the time that the shop's street has been found.
+      onPress={({ nativeEvent: { action, coordinate } }) =>
+        action !== "marker-press" && moveTo(coordinate)
+      }
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       rotateEnabled={false}
@@ -45,9 +52,7 @@ export function StreetMap({ pins, zoom, focus, extent, onPressPin, onMovePin }: 
           pinColor={colors.accent}
           draggable={onMovePin !== undefined}
           onPress={() => onPressPin?.(id)}
-          onDragEnd={({ nativeEvent: { coordinate } }) =>
-            onMovePin?.({ lat: coordinate.latitude, lng: coordinate.longitude })
-          }
+          onDragEnd={({ nativeEvent: { coordinate } }) => moveTo(coordinate)}
         />
       ))}
     </MapView>

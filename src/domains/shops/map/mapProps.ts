@@ -14,9 +14,12 @@ export interface ShopMapProps {
   onMovePin?(position: Position): void;
 }
 
+/** The pins to show, and how close to come. */
+export type MapFocus = Pick<ShopMapProps, "pins" | "zoom">;
+
 /** What the street map and the plain map both take. */
-export interface GroundProps extends ShopMapProps {
-  /** The map centres here whenever this is a new object. */
-  focus: Position;
+export interface GroundProps extends Omit<ShopMapProps, "zoom"> {
+  /** The map moves whenever this is a new object. */
+  focus: MapFocus;
   extent: Extent;
 }

@@ -18,10 +18,13 @@ export interface Viewpoint {
   zoom: number;
 }
 
+export const WHOLE_WORLD: Viewpoint = { centre: { lat: 20, lng: 0 }, zoom: 0 };
+
 const EQUATOR_METERS = 40_075_017;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 /** The projection is square, which cuts off the poles here. */
 const MAX_LATITUDE = 85.051129;
+const MAX_LONGITUDE_SPAN = 350;
 
 const worldPoints = (zoom: number) => 256 * 2 ** zoom;
 const pointsPerDegree = (zoom: number) => worldPoints(zoom) / 360;
@@ -57,7 +60,8 @@ export function spanOf(view: Viewpoint, { width, height }: Extent): Position {
   const latitudeAt = (y: number) => placeAt(view, { x: 0, y }).lat;
   return {
     lat: latitudeAt(-height / 2) - latitudeAt(height / 2),
-    lng: width / pointsPerDegree(view.zoom),
+    // A wider region's corners would pass each other round the globe.
+    lng: Math.min(MAX_LONGITUDE_SPAN, width / pointsPerDegree(view.zoom)),
   };
 }
 
@@ -103,4 +107,25 @@ export function centralPlace<T extends Position>(places: readonly T[]): T | unde
       best && metersBetween(middle, best) <= metersBetween(middle, place) ? best : place,
     undefined
   );
+}
+
+function middleAndLength(values: readonly number[]) {
+  const low = values.reduce((a, b) => Math.min(a, b));
+  const high = values.reduce((a, b) => Math.max(a, b));
+  return { middle: (low + high) / 2, length: high - low };
+}
+
+/** The closest view that holds every place, and is no closer than `closest`. */
+export function viewFitting(places: readonly Position[], room: Extent, closest: number): Viewpoint {
+  const centre = centralPlace(places);
+  if (!centre) return WHOLE_WORLD;
+  const close = { centre, zoom: closest };
+  const offsets = places.map((place) => offsetOf(close, place));
+  const across = middleAndLength(offsets.map(({ x }) => x));
+  const down = middleAndLength(offsets.map(({ y }) => y));
+  const excess = Math.max(1, across.length / room.width, down.length / room.height);
+  return {
+    centre: placeAt(close, { x: across.middle, y: down.middle }),
+    zoom: closest - Math.log2(excess),
+  };
 }

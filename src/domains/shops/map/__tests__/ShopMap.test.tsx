@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { offsetOf } from "@/domains/shops/map/mercator";
-import { watchOnline } from "@/services/connectivity";
+import { watchOnline } from "@/services/platform/connectivity";
 import { ShopMap } from "../ShopMap";
 
 const mockAnimateToRegion = jest.fn();
@@ -16,7 +16,7 @@ jest.mock("react-native-maps", () => {
   }
   return { __esModule: true, default: MapView, Marker: View };
 });
-jest.mock("@/services/connectivity", () => ({ watchOnline: jest.fn() }));
+jest.mock("@/services/platform/connectivity", () => ({ watchOnline: jest.fn() }));
 jest.mock("@/components/Icon", () => ({ Icon: () => null }));
 
 const MARKET = { id: "market", name: "Market", lat: 52.52, lng: 13.405 };
@@ -42,6 +42,8 @@ function show(element, { online }) {
 
 function drag(gesture, translationX, translationY) {
   act(() => {
+    jest.runAllTicks();
+    jest.runOnlyPendingTimers();
     fireGestureHandler(getByGestureTestId(gesture), [
       { translationX: 0, translationY: 0 },
       { translationX: 0, translationY: 0 },
@@ -81,6 +83,18 @@ describe("the street map", () => {
     expect(mockAnimateToRegion.mock.lastCall[0].latitude).toBe(FAR.lat);
   });
 
+  test("moves a form's pin to a tap on the map, but not on the pin", () => {
+    show(<ShopForm />, { online: true });
+    const coordinate = { latitude: 48, longitude: 11 };
+    for (const [action, lat] of [
+      ["marker-press", MARKET.lat],
+      ["press", 48],
+    ]) {
+      fireEvent(screen.getByTestId("street-map"), "press", { nativeEvent: { action, coordinate } });
+      expect(form.position.lat).toBe(lat);
+    }
+  });
+
   test.each([
     [false, { missing: expect.stringContaining("Google Maps key") }],
     [true, { Map: expect.any(Function) }],
@@ -99,14 +113,30 @@ describe("the street map", () => {
 });
 
 describe("the plain map", () => {
-  test("says that it is offline, and reaches a far shop by its button", () => {
+  test("says that it is offline, fits every pin, and steps through them", () => {
     const onPressPin = jest.fn();
     show(<ShopMap pins={[MARKET, FAR]} zoom={15} onPressPin={onPressPin} />, { online: false });
     expect(screen.getByText("Map unavailable offline")).toBeTruthy();
-    expect(screen.queryByLabelText("Far shop on the map")).toBeNull();
-    fireEvent.press(screen.getByLabelText("Show the next shop"));
     fireEvent.press(screen.getByLabelText("Far shop on the map"));
     expect(onPressPin.mock.calls).toEqual([["far"]]);
+    for (const pins of [[MARKET, FAR], [MARKET], [FAR], [MARKET, FAR]]) {
+      expect(screen.getAllByText(/Market|Far shop/).map((name) => name.props.children)).toEqual(
+        pins.map((pin) => pin.name)
+      );
+      fireEvent.press(screen.getByLabelText("Show the next shop"));
+    }
+  });
+
+  test("zooms by its buttons, so that the same drag goes half or twice as far", () => {
+    for (const [button, points] of [
+      ["Zoom in", 30],
+      ["Zoom out", 120],
+    ]) {
+      show(<ShopForm />, { online: false });
+      fireEvent.press(screen.getByLabelText(button));
+      drag("map-pin-drag", 60, 0);
+      expect(offsetOf({ centre: MARKET, zoom: 15 }, form.position).x).toBeCloseTo(points, 0);
+    }
   });
 
   test("mounts at most 100 pins", () => {

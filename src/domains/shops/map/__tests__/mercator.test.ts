@@ -1,5 +1,13 @@
 import fc from "fast-check";
-import { centralPlace, offsetOf, placeAt, placesInView, scaleBarOf, spanOf } from "../mercator";
+import {
+  centralPlace,
+  offsetOf,
+  placeAt,
+  placesInView,
+  scaleBarOf,
+  spanOf,
+  viewFitting,
+} from "../mercator";
 import { metersBetween } from "@/rules/shops";
 
 const BERLIN = { lat: 52.52, lng: 13.405 };
@@ -63,4 +71,22 @@ test("the central place is amid the others, however far one lies", () => {
   const near = [-0.01, 0.01, 0.02].map((step) => ({ lat: 52.52 + step, lng: 13.405 + step }));
   expect(centralPlace([{ lat: -33.9, lng: -70.7 }, ...near, BERLIN])).toBe(BERLIN);
   expect(centralPlace([])).toBeUndefined();
+});
+
+test("a fitted view holds every place, and is no further out than it must be", () => {
+  const places = fc.array(fc.record({ lat: between(-90, 90), lng: between(-180, 180) }), {
+    minLength: 1,
+  });
+  fc.assert(
+    fc.property(places, fc.integer({ min: 3, max: 20 }), (all, closest) => {
+      const view = viewFitting(all, EXTENT, closest);
+      const reach = Math.max(
+        ...all
+          .map((place) => offsetOf(view, place))
+          .flatMap(({ x, y }) => [Math.abs(x) / EXTENT.width, Math.abs(y) / EXTENT.height])
+      );
+      expect(reach).toBeLessThan(0.501);
+      expect(view.zoom === closest || (view.zoom < closest && reach > 0.499)).toBe(true);
+    })
+  );
 });
