@@ -1,5 +1,14 @@
+import type { ErrorBoundaryProps } from "expo-router";
+import { CrashFrame } from "@/domains/shell/CrashFrame";
+import { CrashRecovery } from "@/domains/transfer/CrashRecovery";
+
 export { AppFrame as default } from "@/domains/shell/AppFrame";
-export { CrashScreen as ErrorBoundary } from "@/domains/shell/CrashScreen";
+
+export const ErrorBoundary = ({ error, retry }: ErrorBoundaryProps) => (
+  <CrashFrame error={error}>
+    <CrashRecovery retry={retry} />
+  </CrashFrame>
+);
 
 /** The tabs lie behind every sheet, even one that a reload's address names. */
 export const unstable_settings = { anchor: "(tabs)" };

@@ -1,4 +1,5 @@
-// Draws the app's icon, a jar with a falling level, into assets/. Needs chromium on the PATH.
+// Draws the app's icon, a jar with a falling level, into assets/ and public/.
+// Needs chromium on the PATH.
 import { execFileSync } from "node:child_process";
 import { fileURLToPath } from "node:url";
 import { chromium } from "@playwright/test";
@@ -22,12 +23,18 @@ const jar = (color, scale) => `
 const ground = (radius) => `<rect width="100" height="100" rx="${radius}" fill="${ACCENT}"/>`;
 
 const PICTURES = [
-  { name: "icon", side: 1024, drawing: ground(0) + jar(WHITE, 0.78) },
+  { name: "assets/icon", side: 1024, drawing: ground(0) + jar(WHITE, 0.78) },
   // Android's masks keep only a central circle, 61% across.
-  { name: "adaptive-icon", side: 1024, drawing: jar(WHITE, 0.56) },
-  { name: "splash", side: 640, drawing: jar(ACCENT, 0.9) },
-  { name: "splash-dark", side: 640, drawing: jar(DARK_ACCENT, 0.9) },
-  { name: "favicon", side: 96, drawing: ground(22) + jar(WHITE, 0.95) },
+  { name: "assets/adaptive-icon", side: 1024, drawing: jar(WHITE, 0.56) },
+  { name: "assets/splash", side: 640, drawing: jar(ACCENT, 0.9) },
+  { name: "assets/splash-dark", side: 640, drawing: jar(DARK_ACCENT, 0.9) },
+  { name: "assets/favicon", side: 96, drawing: ground(22) + jar(WHITE, 0.95) },
+  // An installed web app's mask keeps a central circle, 80% across.
+  ...[192, 512].map((side) => ({
+    name: `public/icon-${side}`,
+    side,
+    drawing: ground(0) + jar(WHITE, 0.74),
+  })),
 ];
 
 const browser = await chromium.launch({
@@ -39,7 +46,7 @@ for (const { name, side, drawing } of PICTURES) {
   await page.setContent(
     `<svg viewBox="0 0 100 100" style="position: fixed; inset: 0">${drawing}</svg>`
   );
-  const path = fileURLToPath(new URL(`../assets/${name}.png`, import.meta.url));
+  const path = fileURLToPath(new URL(`../${name}.png`, import.meta.url));
   await page.screenshot({ path, omitBackground: true });
 }
 await browser.close();

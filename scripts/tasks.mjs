@@ -5,7 +5,10 @@ import { run } from "./run.mjs";
 
 const [task, ...args] = process.argv.slice(2);
 
-const buildWeb = () => run("expo", ["export", "--platform", "web", "--output-dir", "dist"]);
+async function buildWeb() {
+  await run("expo", ["export", "--platform", "web", "--output-dir", "dist"]);
+  await run("node", ["scripts/service-worker.mjs", "dist"]);
+}
 const bundle = (name, entries) =>
   run("esbuild", [
     ...entries,

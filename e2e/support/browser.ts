@@ -14,4 +14,6 @@ export const PHONE = {
   isMobile: true,
   locale: "en-US",
   timezoneId: "America/Los_Angeles",
+  // Every new profile would otherwise copy the whole build into its cache.
+  serviceWorkers: "block" as const,
 };

@@ -1,13 +1,12 @@
 import { ScrollView } from "react-native";
 import { Card } from "@/components/layout/Card";
-import { Label } from "@/components/Label";
 import { MenuRow } from "@/components/controls/MenuRow";
 import { SectionHeading } from "@/components/layout/SectionHeading";
 import { useShopper } from "@/store";
 import { goTo } from "../shared/navigation";
 import { PAGE_PADDING, TabPage } from "../shared/lists/TabPage";
-import { useLastBackup } from "../shared/backup/useLastBackup";
 import { type ParameterName, PARAMETERS } from "./parameters";
+import { YourData } from "./YourData";
 
 const GROUPS: Record<string, ParameterName[]> = {
   Shopping: ["termDays", "currency"],
@@ -16,7 +15,6 @@ const GROUPS: Record<string, ParameterName[]> = {
 
 export function SystemScreen() {
   const settings = useShopper((state) => state.household.settings);
-  const lastBackup = useLastBackup();
   return (
     <TabPage>
       <ScrollView contentContainerStyle={PAGE_PADDING}>
@@ -40,13 +38,7 @@ export function SystemScreen() {
           </Card>,
         ])}
         <SectionHeading>Your data</SectionHeading>
-        <Card>
-          <Label color="secondary">
-            Everything is stored on this device only, and a new phone will not get it by itself.
-            Move it with Backup and Restore in the action menu.
-          </Label>
-          <Label type="strong">{lastBackup}</Label>
-        </Card>
+        <YourData />
       </ScrollView>
     </TabPage>
   );

@@ -8,6 +8,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { startCrashReports } from "@/services/crashReports";
+import { webApp } from "@/services/platform/webApp";
 import { useShopper } from "@/store";
 import { MOTION } from "@/theme";
 import { Ground } from "./Ground";
@@ -33,6 +34,7 @@ export function AppFrame() {
     ...Ionicons.font,
   });
   const opened = useShopper((state) => state.status !== "opening");
+  const hasData = useShopper(({ household }) => household.items.size + household.shops.size > 0);
   const still = useReducedMotion();
   useStoreLifecycle();
   useNoticeLifetime();
@@ -41,8 +43,11 @@ export function AppFrame() {
   useEffect(() => {
     if (!ready) return;
     SplashScreen.hide();
-    void warmLibraries();
+    void warmLibraries().then(webApp.keepForOffline);
   }, [ready]);
+  useEffect(() => {
+    if (hasData) webApp.askToKeepData();
+  }, [hasData]);
 
   return (
     <Ground>

@@ -1,6 +1,6 @@
 import { Button } from "@/components/controls/Button";
 import { Label } from "@/components/Label";
-import { webApp } from "@/services/webApp";
+import { webApp } from "@/services/platform/webApp";
 import { actions } from "@/store";
 import { useBackupButton } from "../shared/backup/useBackupButton";
 import { SheetScreen } from "../shared/sheets/SheetScreen";
