@@ -121,6 +121,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
 
     /** Whether storage has room for what a rule would do. */
     async hasRoomFor(rule: Rule<unknown>): Promise<boolean> {
+      if (!repository.tight) return true;
       await persistence.whenIndexed();
       const outcome = attempt(rule);
       if (outcome instanceof StillLoading) return false;

@@ -35,6 +35,8 @@ export interface Repository {
   save(snapshot: Snapshot, onProgress?: OnProgress): Promise<void>;
   /** Applies the edits wholly or not at all. */
   transaction(preamble: Preamble, edits: readonly Edit[]): Promise<void>;
+  /** Whether room is short enough to be worth asking about. */
+  tight: boolean;
   /** Whether a transaction would fit. `pause` is awaited between its pages. */
   hasRoomFor(
     preamble: Preamble,
@@ -211,8 +213,9 @@ export function createRepository(
         await release(done.replaced);
       }),
 
-    hasRoomFor: async (preamble, edits, pause) =>
-      !room.tight ||
+    tight: room.tight,
+
+    hasRoomFor: (preamble, edits, pause) =>
       writing((base) =>
         room
           .share(keyValues, false, () => rehearse(store, base, preamble, theseEdits(edits), pause))
