@@ -35,7 +35,7 @@ export function describeHappening(happening: Happening, item: Item, today: Day):
   if (kind === "count") return "Counted";
   if (kind === "purchase") {
     const bought = `Bought ${describeAmount(quantity, item.unitLabel)}`;
-    return boughtOn ? `${bought} on ${shortDay(boughtOn, today)}` : bought;
+    return boughtOn ? `${bought}, checked ${shortDay(boughtOn, today)}` : bought;
   }
   return kind === "rate" && happening.before !== undefined ? "Rate set" : "In stock";
 }

@@ -12,6 +12,8 @@ import { NoticeCard } from "./NoticeCard";
 const FULL_DATE = "d MMM yyyy";
 const LOOK = { testID: "clock-notice", icon: "time-outline", tone: "soon" } as const;
 
+const notCounted = () => undefined;
+
 export function ClockNotice({ trouble, brief }: { trouble: ClockTrouble; brief: boolean }) {
   const [asking, setAsking] = useState(false);
   const ask = () => setAsking(true);
@@ -19,9 +21,10 @@ export function ClockNotice({ trouble, brief }: { trouble: ClockTrouble; brief: 
   const latest = useShopper((state) =>
     formatDay(state.household.settings.lastRolloverDate, FULL_DATE)
   );
-  const ahead = usePreview(datedAhead);
-  const records = ahead && describeRedated(ahead);
   const cameBack = trouble === "cameBack";
+  // A clock that is years behind has all of history ahead of it, too much to count at every flick.
+  const ahead = usePreview(cameBack || asking ? datedAhead : notCounted);
+  const records = ahead && describeRedated(ahead);
 
   // The count keeps a line of its own while the ledgers load, so that its coming moves no row.
   const toRedate = ahead ? `${records ?? "No purchase or count"} to re-date` : "\u00a0";

@@ -1,11 +1,12 @@
 import { useMemo } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Toggle } from "@/components/controls/Toggle";
 import { Label } from "@/components/Label";
-import { SectionHeading } from "@/components/layout/SectionHeading";
 import { daysBetween } from "@/rules/text/days";
 import { counted, oneDecimal } from "@/rules/text/wording";
 import { actions, useShopper } from "@/store";
+import { SPACE } from "@/theme";
 import { PageList } from "../../shared/lists/PageList";
 import { RangeCalendar } from "../../shared/pickers/RangeCalendar";
 import { SheetScreen } from "../../shared/sheets/SheetScreen";
@@ -57,7 +58,12 @@ export function AwayScreen() {
           </>
         }
         renderItem={({ item: row }) => {
-          if (typeof row === "string") return <SectionHeading>{row}</SectionHeading>;
+          if (typeof row === "string")
+            return (
+              <Label type="label" color="secondary" role="heading" style={styles.heading}>
+                {row}
+              </Label>
+            );
           if (!("item" in row)) return <TripRow trip={row} />;
           const [before, after] = [row.before, row.after].map(oneDecimal);
           const ticked = !leftOut.has(row.item.id);
@@ -75,3 +81,5 @@ export function AwayScreen() {
     </SheetScreen>
   );
 }
+
+const styles = StyleSheet.create({ heading: { marginTop: SPACE.md } });

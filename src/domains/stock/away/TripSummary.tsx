@@ -15,7 +15,7 @@ function whatItDoes({ to }: DayRange, changed: number, today: Day): string {
     changed > 0 && "Untick what was used all the same.",
     changed === 0 && (toCome ? "Nothing changes yet." : "No estimate changes."),
     toCome && "Stock will stand still on the days to come.",
-    "What goes off gets no days back.",
+    "Items that go off get no days back.",
   ]
     .filter(Boolean)
     .join(" ");

@@ -41,7 +41,7 @@ export async function purchaseEntry(
   if (booked) {
     const same = await ask({
       title: "Is this the same purchase?",
-      message: `${describeBooked(booked, item, engine.store.getState().today)} If this is that purchase, it will be corrected and not added again.`,
+      message: `${describeBooked(booked, item, engine.store.getState().today)} If this is that purchase, it is corrected to ${describeAmount(details.quantity, item.unitLabel)} and not added again.`,
       yes: "Yes, correct it",
       no: "No, another one",
     });

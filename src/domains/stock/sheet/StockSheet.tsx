@@ -38,6 +38,12 @@ export function StockSheet({ line }: { line: StockLine }) {
   const { ask, dialog } = useQuestion();
   const unsaved = view !== "tip" && (count.entered || purchase.entered);
 
+  // A form out of view has no fields to check, so it is checked as it comes back.
+  const { form } = view === "replenish" ? purchase : count;
+  useEffect(() => {
+    if (form.formState.isDirty) void form.trigger();
+  }, [form]);
+
   const hasTip = useHasTip(item.id);
   useEffect(() => {
     if (view === "tip" && !hasTip) leave();

@@ -1,18 +1,19 @@
 import { View } from "react-native";
 import { describeHappening, explainRunOut } from "@/rules/stock/explain";
 import type { StockLine } from "@/rules/stock/overview";
-import type { Happening } from "@/rules/stock/timeline/timeline";
-import { describeFullRate, shortDay } from "@/rules/text/wording";
+import type { Timeline } from "@/rules/stock/timeline/timeline";
+import { counted, describeFullRate, shortDay } from "@/rules/text/wording";
 import { useToday } from "@/store";
 import { RADIUS, SPACE, themed } from "@/theme";
 import { TimelineRow } from "./TimelineRow";
 
 interface Props {
   line: StockLine;
-  happenings: readonly Happening[];
+  timeline: Timeline;
 }
 
-export function StockTimeline({ line: { item, stock, estimate }, happenings }: Props) {
+export function StockTimeline({ line: { item, stock, estimate }, timeline }: Props) {
+  const { happenings, toCome } = timeline;
   const styles = useStyles();
   const today = useToday();
   return (
@@ -29,9 +30,15 @@ export function StockTimeline({ line: { item, stock, estimate }, happenings }: P
       <TimelineRow
         latest
         day="Today"
-        text={`At ${describeFullRate(item)}. ${explainRunOut(item, stock, today)}`}
+        text={`Used at ${describeFullRate(item)}.\n${explainRunOut(item, stock, today)}`}
         after={estimate}
       />
+      {toCome && (
+        <TimelineRow
+          day={shortDay(toCome.date, today)}
+          text={`Away ${counted(toCome.daysAway, "day")}, so it will last that much longer`}
+        />
+      )}
     </View>
   );
 }

@@ -13,15 +13,15 @@ export function Working({ line }: { line: StockLine }) {
   const today = useToday();
   const journal = useJournal(item.id);
   const trips = useShopper((state) => state.household.trips);
-  const { happenings, course } = useMemo(
+  const timeline = useMemo(
     () => timelineOf({ item, stock }, journal, trips.values(), today),
     [item, stock, journal, trips, today]
   );
   const itemIds = useMemo(() => [item.id], [item.id]);
   return (
     <>
-      <StockChart line={line} course={course} />
-      <StockTimeline line={line} happenings={happenings} />
+      <StockChart line={line} course={timeline.course} />
+      <StockTimeline line={line} timeline={timeline} />
       <LateOffer itemIds={itemIds} />
       <RateTip item={item} />
     </>

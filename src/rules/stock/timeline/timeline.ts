@@ -1,19 +1,24 @@
 import type { Day, DayRange, Item, Stock, StockEvent, Trip } from "../../model";
 import { daysBetween, earlierDay, laterDay, shiftDay } from "../../text/days";
-import { dailyRate } from "../estimate";
+import { dailyRate, outlookOn } from "../estimate";
 import { daysAwayOf } from "../journal/daysAway";
 import { afterEvent, type Journal, type Standing } from "../journal/replay";
 import { type CoursePoint, fallFrom } from "./course";
 
-export type Happening =
-  | { date: Day; event: StockEvent; before?: number; after: number }
-  | { date: Day; daysAway: number };
+interface StayAway {
+  date: Day;
+  daysAway: number;
+}
+
+export type Happening = { date: Day; event: StockEvent; before?: number; after: number } | StayAway;
 
 export interface Timeline {
   /** The latest few, oldest first. */
   happenings: Happening[];
   /** The stock from the first of those up to today. */
   course: CoursePoint[];
+  /** The next days away, if the stock lasts until then. No figure allows for them until they pass. */
+  toCome?: StayAway;
 }
 
 const EVENTS_SHOWN = 3;
@@ -28,6 +33,13 @@ function joined(trips: readonly DayRange[]): DayRange[] {
   }
   return stays;
 }
+
+const staysWithin = (away: readonly DayRange[], first: Day, last?: Day): StayAway[] =>
+  away.flatMap(({ from, to }) => {
+    const date = laterDay(from, first);
+    const daysAway = daysBetween(date, earlierDay(to, last ?? to)) + 1;
+    return daysAway > 0 ? { date, daysAway } : [];
+  });
 
 /** Stands in for a journal that has yet to load. */
 const openingOf = ({ itemId, baseDate, baseQuantity }: Stock): StockEvent => ({
@@ -68,14 +80,12 @@ export function timelineOf(
   const latest = pointOf(standing.baseDate, standing.baseQuantity);
   course.push(...fallFrom(latest, 0, dailyRate(item), away, today));
 
-  const firstDayUsed = shiftDay(happenings[0]?.date ?? today, 1);
-  const stays = away.flatMap(({ from, to }) => {
-    const date = laterDay(from, firstDayUsed);
-    const daysAway = daysBetween(date, earlierDay(to, today)) + 1;
-    return daysAway > 0 ? { date, daysAway } : [];
-  });
+  const passed = staysWithin(away, shiftDay(happenings[0]?.date ?? today, 1), today);
+  const [next] = staysWithin(away, shiftDay(today, 1));
+  const lastsUntilThen = next && outlookOn(item, stock, shiftDay(next.date, -1)).estimate > 0;
   return {
-    happenings: [...stays, ...happenings].sort((a, b) => daysBetween(b.date, a.date)),
+    happenings: [...passed, ...happenings].sort((a, b) => daysBetween(b.date, a.date)),
     course,
+    toCome: lastsUntilThen ? next : undefined,
   };
 }
