@@ -28,7 +28,9 @@ test("a wrong estimate on Home explains itself and is corrected in three taps", 
 });
 
 test("a suggestion is marked on the list, and applies only when tapped", async ({ app }) => {
-  await app.open(backup({ purchases: [8, 28, 48, 68, 88, 108].map((ago) => purchase("Rice", ago)) }));
+  await app.open(
+    backup({ purchases: [8, 28, 48, 68, 88, 108].map((ago) => purchase("Rice", ago)) })
+  );
   await app.tab("stock");
   await expect(app.id("stock-row")).toContainText("Rate tip");
   await expect(app.id("stock-row")).toContainText("20 daysPurchase cycle");
@@ -142,7 +144,9 @@ test("days away are given back after shopping, listed and removed", async ({ app
   await expect(app.row("stock", "Rice")).toContainText("1.4Estimated");
 });
 
-test("a late rollover's likelier figure is offered on the stock sheet until a count", async ({ app }) => {
+test("a late rollover's likelier figure is offered on the stock sheet until a count", async ({
+  app,
+}) => {
   await app.open(
     backup({
       items: [item("Rice", { have: 2, since: 21, consumptionValue: 2 })],
@@ -153,7 +157,9 @@ test("a late rollover's likelier figure is offered on the stock sheet until a co
   await app.button("All bought").tap();
   await app.tab("stock");
   await app.id("stock-row").tap();
-  await expect(app.text("You bought Rice on 16 Dec, so you probably have 0.0 left, not 6.0")).toBeVisible();
+  await expect(
+    app.text("You bought Rice on 16 Dec, so you probably have 0.0 left, not 6.0")
+  ).toBeVisible();
   await app.button("Use 0.0").tap();
   await expect(app.id("field-quantity")).toHaveValue("0");
   await app.id("toast-undo").tap();
@@ -164,7 +170,9 @@ test("a late rollover's likelier figure is offered on the stock sheet until a co
   await expect(app.id("receipt-likelier")).toHaveCount(0);
 });
 
-test("a clock that jumped ahead is fixed, and one that is behind only when told", async ({ app }) => {
+test("a clock that jumped ahead is fixed, and one that is behind only when told", async ({
+  app,
+}) => {
   await app.open(
     backup({
       items: [item("Rice", { have: 4, since: 0 })],

@@ -34,8 +34,8 @@ export function describeHappening(happening: Happening, item: Item, today: Day):
   const { kind, quantity, boughtOn } = happening.event;
   if (kind === "count") return "Counted";
   if (kind === "purchase") {
-    const bought = `Bought ${describeAmount(quantity, item.unitLabel)}`;
-    return boughtOn ? `${bought}, checked ${shortDay(boughtOn, today)}` : bought;
+    const amount = describeAmount(quantity, item.unitLabel);
+    return boughtOn ? `Added ${amount},\nbought ${shortDay(boughtOn, today)}` : `Bought ${amount}`;
   }
   return kind === "rate" && happening.before !== undefined ? "Rate set" : "In stock";
 }

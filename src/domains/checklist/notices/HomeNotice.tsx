@@ -4,6 +4,7 @@ import { clockTrouble } from "@/rules/model/calendar";
 import { useShopper } from "@/store";
 import { latestReceipt } from "@/store/selectors";
 import { useBackupReminder } from "../../shared/backup/useBackupReminder";
+import { useInstallSuggestion } from "../../shared/backup/useInstallSuggestion";
 import { Receipt } from "../receipt/Receipt";
 import { ClockNotice } from "./ClockNotice";
 import { NoticeCard } from "./NoticeCard";
@@ -15,7 +16,7 @@ import { useOfferOfVisit } from "./useOfferOfVisit";
 export const HomeNotice = memo(function HomeNotice({ brief }: { brief: boolean }) {
   const trouble = useShopper((state) => clockTrouble(state.household.settings, state.clockDay));
   const receipt = useShopper(latestReceipt);
-  const offer = useOfferOfVisit([useLapseQuestion(), useBackupReminder()]);
+  const offer = useOfferOfVisit([useLapseQuestion(), useInstallSuggestion(), useBackupReminder()]);
   // A receipt can take purchases back, and it can arrive unasked: at midnight, or after the clock's notice.
   const arriving = useJustChanged(
     trouble ?? (receipt?.bookedBy === "rollover" && receipt.bookedOn)

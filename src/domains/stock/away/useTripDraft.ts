@@ -16,7 +16,7 @@ export function useTripDraft() {
       (draft: Draft) => {
         if (!previewed) return undefined;
         addTrip(draft, previewed);
-        return estimatesChangedBy(draft).filter(({ item }) => !item.oneOff);
+        return estimatesChangedBy(draft).filter(({ item }) => item.active);
       },
       [previewed]
     )
