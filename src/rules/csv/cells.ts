@@ -2,6 +2,7 @@ import { FIELD, type FieldRule, problemWith } from "../model/fields";
 import { type DecimalMark, type Reading, readNumber } from "../text/numbers";
 import { withoutGuard } from "./guard";
 import { keywordKey } from "./header";
+import { isHuge } from "./parse";
 import type { Fault } from "./plan";
 import type { TableRow } from "./table";
 
@@ -28,7 +29,7 @@ export class CellReader<Column extends string> {
   /** The cell on one line, whether or not it is valid. */
   text(column: Column): string | undefined {
     const text = this.row.cells[column];
-    return text && withoutGuard(text.replace(/[^\S\u3000]+/g, " "));
+    return !text || isHuge(text) ? text : withoutGuard(text.replace(/[^\S\u3000]+/g, " "));
   }
 
   name(column: Column): string {

@@ -1,8 +1,7 @@
 import { nameKey } from "../text/names";
-import { readNumber } from "../text/numbers";
 import { Refusal } from "../work";
 import { type Layout, LAYOUTS } from "./layouts";
-import { type CsvRow, filledCells, parseCsv } from "./parse";
+import { type CsvRow, filledCells, isHuge, parseCsv } from "./parse";
 
 export interface Header<Column extends string> {
   line: number;
@@ -69,8 +68,11 @@ function spellingsOf<Column extends string>(layout: Layout<Column>): Map<string,
 const hasAll = <Column extends string>({ positions }: Header<Column>, columns: readonly Column[]) =>
   columns.every((column) => positions.has(column));
 
+const isPlainlyHeader = <Column extends string>(header: Header<Column>, layout: Layout<Column>) =>
+  header.positions.size > 1 && hasAll(header, layout.required);
+
 const holdsANumber = (cells: readonly string[]) =>
-  cells.slice(0, MAX_HEADINGS).some((cell) => "value" in readNumber(cell, "."));
+  cells.some((cell) => /^[\s.,+-]*\d[\s\d.,/-]*$/.test(cell));
 
 function checked<Column extends string>(header: Header<Column>): Header<Column> {
   if (!header.doubled) return header;
@@ -85,10 +87,11 @@ export function laterHeader<Column extends string>(
   layout: Layout<Column>,
   earlier: Header<Column>
 ): Header<Column> | undefined {
-  if (holdsANumber(row.cells) && row.cells.join() !== earlier.headings.join()) return undefined;
+  const startsAlike = row.cells[0] === earlier.headings[0];
+  if (row.cells.some(isHuge) || (!startsAlike && holdsANumber(row.cells))) return undefined;
   const header = headerIn(row, layout);
   const repeats = keywordKey(header.headings.join()) === keywordKey(earlier.headings.join());
-  return repeats || (header.positions.size > 1 && hasAll(header, layout.required))
+  return repeats || (isPlainlyHeader(header, layout) && !holdsANumber(row.cells))
     ? checked(header)
     : undefined;
 }
@@ -105,12 +108,13 @@ function likeliestHeader<Column extends string>(opening: string, layout: Layout<
   const declared = /^"?sep=([,;|:~^\t])/i.exec(opening)?.[1];
   let best: { header: Header<Column>; delimiter: string; score: number } | undefined;
   for (const delimiter of declared ? [declared, ...DELIMITERS] : DELIMITERS) {
-    if (best && !opening.includes(delimiter)) continue;
+    if (delimiter !== "," && !opening.includes(delimiter)) continue;
     for (const row of parseCsv(opening, delimiter)) {
+      if (filledCells(row.cells).length === 0) continue;
       const header = headerIn(row, layout);
       const score = merit(header, layout);
       if (score > (best?.score ?? 0)) best = { header, delimiter, score };
-      if (header.positions.size > 1 && hasAll(header, layout.required)) break;
+      if (isPlainlyHeader(header, layout)) break;
     }
   }
   return best;

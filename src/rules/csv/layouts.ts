@@ -32,7 +32,7 @@ export const ITEM_LAYOUT = layout(
     category: ["group", "type"],
     mode: ["consumption mode"],
     value: ["consumption value"],
-    unit: [...UNIT_HEADINGS, "units"],
+    unit: UNIT_HEADINGS,
     quantity: [
       "qty",
       "in stock",
@@ -51,6 +51,10 @@ export const ITEM_LAYOUT = layout(
     required: ["name"],
     numeric: ["value", "quantity", "usesPerUnit"],
     telltale: ["mode", "value"],
+    vague: {
+      heading: "units",
+      meaning: (found) => (found.has("quantity") || found.has("mode") ? "unit" : "quantity"),
+    },
   }
 );
 

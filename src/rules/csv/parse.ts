@@ -6,6 +6,12 @@ export interface CsvRow {
   hasUnclosedQuote: boolean;
 }
 
+/** A spreadsheet's own limit. The last cell that is kept stands for any beyond it. */
+const MAX_CELLS = 16_384;
+
+/** Far past every field's limit. A longer cell is refused as it is, with no work spent on it. */
+export const isHuge = (cell: string): boolean => cell.length > 4000;
+
 // CR CR LF is what a CRLF file becomes when Windows converts it a second time.
 const LINE_ENDS = /\r\r\n|\r\n|\r|\n/g;
 
@@ -66,7 +72,9 @@ export function* parseCsv(text: string, delimiter: string): Generator<CsvRow, vo
     row.cells.push(readCell(row));
     while (text[at] === delimiter) {
       at++;
-      row.cells.push(readCell(row));
+      const cell = readCell(row);
+      if (row.cells.length < MAX_CELLS) row.cells.push(cell);
+      else if (cell) row.cells[MAX_CELLS - 1] = cell;
     }
     at += lineEndLength(text, at);
     row.lastLine = line++;

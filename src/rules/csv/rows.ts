@@ -1,68 +1,11 @@
 import { stretch, visitEach } from "../progress";
-import { type DecimalMark, decimalMarkShownBy, readNumber } from "../text/numbers";
 import type { Work } from "../work";
+import { withoutAsides } from "./asides";
 import { CellReader } from "./cells";
-import { keywordKey } from "./header";
+import { decimalMarkOf } from "./decimalMark";
 import type { Layout } from "./layouts";
 import type { FileContents, NamedLine, Skipped } from "./plan";
-import { excerpt, readTable, type TableRow } from "./table";
-
-/** The figure in a cell, without a currency or a unit around it. */
-const figureIn = (text = "") => /[(-]?[.,]?\d(?:.{0,60}\d)?[)-]?/.exec(text)?.[0] ?? text;
-
-/** None when the file's numbers show neither mark, or both. */
-function* decimalMarkOf<Column extends string>(
-  rows: readonly TableRow<Column>[],
-  { numeric }: Layout<Column>,
-  delimiter: string
-): Work<DecimalMark | undefined> {
-  const shown = new Set<DecimalMark>();
-  yield* visitEach(rows, ({ cells, flaw }) => {
-    for (const column of flaw ? [] : numeric) {
-      // The point of "Rs.20" shows nothing.
-      const text = figureIn(cells[column]?.replace(/[a-z]\./i, ""));
-      const barePoint = delimiter === "," && /^\d+\.\d+$/.test(cells[column] ?? "");
-      const mark = barePoint ? "." : decimalMarkShownBy(text);
-      if (mark) shown.add(mark);
-    }
-  });
-  return shown.size === 1 ? [...shown][0] : undefined;
-}
-
-/** The cells that are not in a column of numbers. */
-const labelsOf = <Column extends string>({ cells }: TableRow<Column>, layout: Layout<Column>) =>
-  (Object.keys(cells) as Column[]).flatMap((column) =>
-    layout.numeric.includes(column) ? [] : [cells[column] ?? ""]
-  );
-
-/** As in ",,,days,,packs". */
-function isUnitsRow<Column extends string>(row: TableRow<Column>, layout: Layout<Column>) {
-  const all = Object.values(row.cells).join("");
-  return !row.flaw && all !== "" && !/\d/.test(all) && labelsOf(row, layout).length === 0;
-}
-
-/** Total is also a shop and a yoghurt, so the row must add up the rows above it as well. */
-function* endsWithTotals<Column extends string>(
-  rows: readonly TableRow<Column>[],
-  layout: Layout<Column>,
-  decimalMark: DecimalMark | undefined
-): Work<boolean> {
-  const last = rows.at(-1);
-  if (!last || rows.length < 2) return false;
-  if (!/^((grand)?totals?|sum)$/.test(keywordKey(labelsOf(last, layout).join()))) return false;
-
-  for (const column of layout.numeric.filter((numbers) => last.cells[numbers])) {
-    const valueIn = ({ cells }: TableRow<Column>) => {
-      const reading = readNumber(figureIn(cells[column]), decimalMark);
-      return "value" in reading ? reading.value : 0;
-    };
-    let sum = 0;
-    yield* visitEach(rows.slice(0, -1), (row) => (sum += valueIn(row)));
-    // A spreadsheet saves a sum as it shows it, which may be rounded to cents.
-    if (Math.abs(sum - valueIn(last)) <= 0.005) return true;
-  }
-  return false;
-}
+import { excerpt, readTable } from "./table";
 
 /** What is read from a row. Two rows with one `key` describe the same thing. */
 type Fields = { name: string; key?: string };
@@ -73,14 +16,15 @@ export function* readEntries<Column extends string, Read extends Fields>(
   layout: Layout<Column>,
   read: (cells: CellReader<Column>) => Read
 ): Work<FileContents<Read & NamedLine>> {
-  const { rows, delimiter, remarks } = yield* stretch(0, 0.4, readTable(bytes, layout));
-  const decimalMark = yield* stretch(0.4, 0.5, decimalMarkOf(rows, layout, delimiter));
-  if (rows[0] && isUnitsRow(rows[0], layout)) {
-    remarks.push(`Takes line ${rows.shift()?.line} for a row of units.`);
-  }
-  if (yield* stretch(0.5, 0.5, endsWithTotals(rows, layout, decimalMark))) {
-    remarks.push(`Takes line ${rows.pop()?.line} for a row of totals.`);
-  }
+  const table = yield* stretch(0, 0.4, readTable(bytes, layout));
+  const decimalMark = yield* stretch(0.4, 0.45, decimalMarkOf(table, layout));
+  const { rows, remarks } = yield* stretch(
+    0.45,
+    0.5,
+    withoutAsides(table.rows, layout, decimalMark)
+  );
+  // "FRIDGE" over a part of a pantry sheet looks just like an item of which nothing more is said.
+  const loneRowsStandOut = 2 * rows.filter((row) => row.lone).length < rows.length;
 
   const entries: (Read & NamedLine)[] = [];
   const skipped: Skipped[] = [];
@@ -96,8 +40,13 @@ export function* readEntries<Column extends string, Read extends Fields>(
     if (overrun) warnings.push(`${name ? `${name}'s` : "A"} ${overrun}. Check its quotes.`);
     if (cells.fault) return void skipped.push({ line, name, ...cells.fault });
     if (fields.key !== undefined) firstLines.set(fields.key, line);
+    if (row.lone && loneRowsStandOut) {
+      warnings.push(
+        `Line ${line} holds only "${name}". If that is a heading or a note, remove it.`
+      );
+    }
     entries.push({ ...fields, line });
   });
   yield* stretch(0.5, 1, readAll);
-  return { entries, skipped, remarks, warnings };
+  return { entries, skipped, remarks: [...table.remarks, ...remarks], warnings };
 }

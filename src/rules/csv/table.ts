@@ -5,7 +5,7 @@ import { counted } from "../text/wording";
 import { Refusal, type Work } from "../work";
 import { findHeader, type Header, keywordKey, laterHeader, NOT_CSV } from "./header";
 import type { Layout } from "./layouts";
-import { type CsvRow, filledCells, parseCsv } from "./parse";
+import { type CsvRow, filledCells, isHuge, parseCsv } from "./parse";
 
 export interface TableRow<Column extends string> {
   line: number;
@@ -16,6 +16,8 @@ export interface TableRow<Column extends string> {
   flaw?: string;
   /** "note runs from line 2 to line 4". A stray quote makes such a cell swallow other rows. */
   overrun?: string;
+  /** Only one cell is filled, of three or more. */
+  lone: boolean;
 }
 
 export interface Table<Column extends string> {
@@ -59,10 +61,11 @@ function underHeader<Column extends string>(row: CsvRow, header: Header<Column>)
     cells: {},
     flaw: flawOf(row, header.headings.length),
     overrun: overrunOf(row, header.headings),
+    lone: header.headings.length > 2 && filledCells(row.cells).length === 1,
   };
   header.positions.forEach((position, column) => {
     const cell = row.cells[position]?.trim();
-    if (cell) named.cells[column] = normalised(cell, "NFC");
+    if (cell) named.cells[column] = isHuge(cell) ? cell : normalised(cell, "NFC");
   });
   return named;
 }

@@ -30,12 +30,14 @@ export function ImportPreview({ planned, task, pick, answer }: Props) {
   const { kind, plan, dateOrder } = planned;
   const { leave } = useLeave();
   const [keepCounts, setKeepCounts] = useState(false);
+  const [saving, setSaving] = useState(false);
   const [offers, setOffers] = useState(0);
   const rows = useMemo(() => listed(plan, keepCounts), [plan, keepCounts]);
   if (offers > 0) return <TrackingOffer count={offers} />;
 
   async function apply() {
-    if (!(await actions.applyImport(plan, keepCounts))) return;
+    setSaving(true);
+    if (!(await actions.applyImport(plan, keepCounts))) return setSaving(false);
     const count = kind === "history" && plan.added > 0 ? await actions.countOffersToTrack() : 0;
     if (count > 0) setOffers(count);
     else leave();
@@ -55,7 +57,7 @@ export function ImportPreview({ planned, task, pick, answer }: Props) {
             grow
             label={changes || unanswered ? "Import" : "Done"}
             testID="sheet-save"
-            disabled={unanswered}
+            disabled={unanswered || saving}
             onPress={apply}
           />
         )
