@@ -1,9 +1,9 @@
-import type { Item, Stock } from "@/rules/model";
+import type { DayRange, Item, Stock } from "@/rules/model";
 import { type PurchaseCycle, purchaseCycle } from "@/rules/stock/cycle";
-import { type Past, pastOf } from "@/rules/stock/tips/past";
+import { lapsesIn, type Past, pastOf } from "@/rules/stock/tips/past";
 import { type RateSuggestion, suggestRate } from "@/rules/stock/tips/suggestion";
 import type { Work } from "@/rules/work";
-import { householdLapses, linesMostOftenBought } from "./selectors";
+import { householdRhythm, linesMostOftenBought, rememberLast } from "./selectors";
 import type { ShopperState } from "./state";
 
 interface ItemFigures {
@@ -17,15 +17,27 @@ export interface Tip {
   suggestion: RateSuggestion;
 }
 
+type Recorded = Pick<ShopperState, "household" | "ledgers" | "today">;
+
 const NO_FIGURES: ItemFigures = {};
 const figureCache = new WeakMap<Stock, { sources: unknown[]; figures: ItemFigures }>();
 
-export function pastIn(
-  state: Pick<ShopperState, "household" | "ledgers" | "today">,
-  item: Item
-): Past {
+let lastLapses: readonly DayRange[] = [];
+/** It stays the same array while the days do, so that one purchase does not redo every item's tip. */
+const steadyLapses = rememberLast((_loaded: boolean, ...given: Parameters<typeof lapsesIn>) => {
+  const lapses = lapsesIn(...given);
+  return JSON.stringify(lapses) === JSON.stringify(lastLapses) ? lastLapses : (lastLapses = lapses);
+});
+
+function householdLapses(state: Recorded) {
+  const { complete, entries } = state.ledgers.events;
+  const { longestSilence } = householdRhythm(state);
+  return steadyLapses(complete, entries, state.household, longestSilence, state.today);
+}
+
+export function pastIn(state: Recorded, item: Item): Past {
   const events = state.ledgers.events.ofItem(item.id);
-  return pastOf(item, events, state.household, householdLapses(state), state.today);
+  return pastOf(item, events, state.household.trips, householdLapses(state), state.today);
 }
 
 /** What the ledgers say about an item. Empty until they have loaded. */

@@ -1,4 +1,4 @@
-import type { DayRange, Household, Item } from "@/rules/model";
+import type { Household, Item } from "@/rules/model";
 import {
   inNameOrder,
   lowLines,
@@ -50,11 +50,6 @@ const unchecked = rememberLast((all: readonly LowLine[], checks: Household["chec
   return same ? lastUnchecked : (lastUnchecked = left);
 });
 
-let lastLapses: readonly DayRange[] = [];
-const steadyLapses = rememberLast((lapses: readonly DayRange[]) =>
-  JSON.stringify(lapses) === JSON.stringify(lastLapses) ? lastLapses : (lastLapses = lapses)
-);
-
 export const itemsByName = ({ household }: Shown) => sortedItems(household.items);
 
 export const shopsByName = ({ household }: Shown) => sortedShops(household.shops);
@@ -83,9 +78,6 @@ export const usualLines = (state: Shown) =>
 
 export const householdRhythm = ({ household: { stocks, trips, settings }, today }: Shown) =>
   rhythm(stocks, trips, settings.clockJumps, today);
-
-/** It stays the same array while the days do, so one purchase does not redo every item's tip. */
-export const householdLapses = (state: Shown) => steadyLapses(householdRhythm(state).lapses);
 
 /** Every low item, on the check or not, in the low list's order. */
 export const allLowLines = (state: Shown) =>

@@ -2,9 +2,10 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
+import { Row } from "@/components/layout/Row";
 import { Pill } from "@/components/Pill";
 import { describeStanding } from "@/rules/stock/order/reason";
-import { describeDaysLeft, describeEstimate, dotted } from "@/rules/text/wording";
+import { describeDaysLeft, describeEstimate, dotted, oneDecimal } from "@/rules/text/wording";
 import { useShopper, useTermDays, useToday } from "@/store";
 import { notBoughtLatelyIds } from "@/store/selectors";
 import { Thumb } from "../../shared/Thumb";
@@ -30,19 +31,21 @@ export const LowRow = memo(function LowRow({ itemId, narrow, metrics }: RowProps
     <FlickRow itemId={itemId} label={label} down="Add to check">
       {(!metrics.stacked || imageUri) && <Thumb {...line.item} />}
       <View style={styles.text}>
-        <Label type="tightTitle" numberOfLines={metrics.nameLines}>
-          {name}
-        </Label>
-        <Label type="meta" color="secondary" numberOfLines={1}>
-          {dotted(amount, reason)}
-        </Label>
+        <Row justify="space-between">
+          <Label type="tightTitle" numberOfLines={metrics.nameLines}>
+            {name}
+          </Label>
+          {!metrics.stacked && <Pill label={status} tone={tone} />}
+        </Row>
         {metrics.stacked && (
-          <Label type="meta" color={tone ?? "secondary"}>
-            {status}
+          <Label type="meta" color={tone ?? "secondary"} numberOfLines={1}>
+            {dotted(reason && oneDecimal(line.estimate), status)}
           </Label>
         )}
+        <Label type="meta" color="secondary" numberOfLines={1}>
+          {metrics.stacked ? (reason ?? amount) : dotted(amount, reason)}
+        </Label>
       </View>
-      {!metrics.stacked && <Pill label={status} tone={tone} />}
       {!narrow && <Icon name="chevron-down" size={16} />}
     </FlickRow>
   );

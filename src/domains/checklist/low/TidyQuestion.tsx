@@ -20,6 +20,7 @@ export function TidyQuestion({ line: { item, stock } }: { line: StockLine }) {
   const state = useShopper((whole) => whole);
   const slower = useMemo(() => slowerRateOf(item, pastIn(state, item)), [state, item]);
   const bought = lastBoughtDay(stock);
+  const noRate = state.ledgers.events.complete ? "Its purchases show no slower rate" : "Loading…";
   const some = someOf(stock);
 
   return (
@@ -46,11 +47,7 @@ export function TidyQuestion({ line: { item, stock } }: { line: StockLine }) {
         <MenuRow
           icon="hourglass-outline"
           label="We buy it less often"
-          hint={
-            slower
-              ? `Change to ${describeRate({ ...item, ...slower })}`
-              : "Its purchases show no slower rate"
-          }
+          hint={slower ? `Change to ${describeRate({ ...item, ...slower })}` : noRate}
           disabled={!slower}
           onPress={() => slower && actions.buyLessOften(item.id, slower)}
         />

@@ -6,6 +6,7 @@ import { isNotBoughtLately } from "@/rules/stock/order/lowOrder";
 import { counted } from "@/rules/text/wording";
 import { actions, useShopper } from "@/store";
 import { lowLinesToCheck } from "@/store/selectors";
+import { useStacked } from "@/theme";
 import { SheetScreen } from "../../shared/sheets/SheetScreen";
 import { useLeave } from "../../shared/sheets/useLeave";
 import { TidyQuestion } from "./TidyQuestion";
@@ -13,6 +14,7 @@ import { TidyQuestion } from "./TidyQuestion";
 /** The place in the walk is read from the data, so Undo steps back by itself. */
 export function TidyUpScreen() {
   const { leave } = useLeave();
+  const stacked = useStacked();
   const doubted = useShopper(lowLinesToCheck).filter(isNotBoughtLately);
   const [walk] = useState(() => new Set(doubted.map(({ item }) => item.id)));
   const [skipped, setSkipped] = useState<ReadonlySet<string>>(new Set());
@@ -38,26 +40,28 @@ export function TidyUpScreen() {
     setSkipped(new Set(skipped).add(line.item.id));
     return true;
   };
+  const stopTheRest = left.length > 1 && (
+    <Button
+      grow
+      kind="quietDanger"
+      label={`Stop tracking the rest (${left.length})`}
+      testID="tidy-stop-rest"
+      onPress={() => actions.stopTracking(left.map(({ item }) => item.id))}
+    />
+  );
   return (
     <SheetScreen
       title="Tidy up"
       badge={<Pill label={`${walk.size - left.length + 1} of ${walk.size}`} />}
       footer={
         <>
-          {left.length > 1 && (
-            <Button
-              grow
-              kind="quietDanger"
-              label={`Stop tracking the rest (${left.length})`}
-              testID="tidy-stop-rest"
-              onPress={() => actions.stopTracking(left.map(({ item }) => item.id))}
-            />
-          )}
+          {!stacked && stopTheRest}
           <Button grow kind="quiet" label="Skip" onPress={skip} />
         </>
       }
     >
       <TidyQuestion line={line} />
+      {stacked && stopTheRest}
     </SheetScreen>
   );
 }

@@ -5,7 +5,7 @@ import { Choices } from "@/components/controls/Choices";
 import { Label } from "@/components/Label";
 import { EmptyState } from "@/components/layout/EmptyState";
 import { actions } from "@/store";
-import { SPACE } from "@/theme";
+import { SPACE, useStacked } from "@/theme";
 import { PageList } from "../../shared/lists/PageList";
 import { SheetScreen } from "../../shared/sheets/SheetScreen";
 import { useLeave } from "../../shared/sheets/useLeave";
@@ -13,52 +13,43 @@ import { useTips } from "../../shared/useTips";
 import { TipCard } from "./TipCard";
 
 const WORDS = {
-  rates: { intro: "Your counts and purchases point to other rates.", all: "Use all" },
-  offers: { intro: "You buy these regularly, and they are not tracked.", all: "Track all" },
+  rates: {
+    intro: "Your counts and purchases point to other rates.",
+    all: "Use all",
+    none: "No rate tips for now",
+    hint: "A tip appears when your counts or purchases clearly disagree with an item's rate.",
+  },
+  offers: {
+    intro: "You buy these regularly, and they are not tracked.",
+    all: "Track all",
+    none: "Nothing more to track",
+    hint: "An untracked item appears here once you have bought it again and again.",
+  },
 };
-
-type Kind = keyof typeof WORDS;
 
 export function TipsScreen() {
   const { leave } = useLeave();
+  const stacked = useStacked();
   const { tips, complete } = useTips();
-  const [chosen, setChosen] = useState<Kind>("rates");
   const rates = tips.filter(({ item }) => item.active);
   const offers = tips.filter(({ item }) => !item.active);
-  const both = rates.length > 0 && offers.length > 0;
-  const only = rates.length > 0 ? "rates" : "offers";
-  const kind = both ? chosen : only;
+  const [chosen, setChosen] = useState<keyof typeof WORDS>();
+  const kind = chosen ?? (offers.length > rates.length ? "offers" : "rates");
+  // The kind stays once shown, so that "Track all" never takes the place of "Use all" under a finger.
+  if (!chosen && tips.length > 0) setChosen(kind);
   const shown = { rates, offers }[kind];
-
-  if (shown.length === 0) {
-    return (
-      <SheetScreen tall title="Tips" footer={<Button grow label="Done" onPress={leave} />}>
-        <EmptyState
-          icon="bulb-outline"
-          title={complete ? "No tips for now" : "Looking for tips…"}
-          hint="A tip appears when your counts or purchases clearly disagree with an item's rate."
-        />
-      </SheetScreen>
-    );
-  }
-
+  const { intro, all, none, hint } = WORDS[kind];
   const kinds = [
     { value: "rates", label: `Rates · ${rates.length}` },
     { value: "offers", label: `Not tracked · ${offers.length}` },
   ] as const;
+  const main =
+    shown.length > 0
+      ? { label: all, onPress: () => actions.applyTips(shown) }
+      : { label: "Done", onPress: leave };
+
   return (
-    <SheetScreen
-      tall
-      title="Tips"
-      footer={
-        <Button
-          grow
-          label={WORDS[kind].all}
-          testID="sheet-save"
-          onPress={() => actions.applyTips(shown)}
-        />
-      }
-    >
+    <SheetScreen tall title="Tips" footer={<Button grow testID="sheet-save" {...main} />}>
       <PageList
         topKey={kind}
         data={shown}
@@ -66,7 +57,7 @@ export function TipsScreen() {
         renderItem={({ item: tip }) => <TipCard {...tip} />}
         ListHeaderComponent={
           <View style={styles.head}>
-            {both && (
+            {shown.length < tips.length && (
               <Choices
                 hideLabel
                 label="Kind of tip"
@@ -75,8 +66,15 @@ export function TipsScreen() {
                 onChange={setChosen}
               />
             )}
-            <Label color="secondary">{WORDS[kind].intro}</Label>
+            {shown.length > 0 && !stacked && <Label color="secondary">{intro}</Label>}
           </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="bulb-outline"
+            title={complete ? none : "Looking for tips…"}
+            hint={hint}
+          />
         }
       />
     </SheetScreen>

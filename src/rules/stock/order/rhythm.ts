@@ -9,7 +9,8 @@ export interface Rhythm {
   shopGap: number;
   /** The latest day with a purchase or a count. Empty when there are no items. */
   lastRecorded: Day;
-  /** Whether nothing has been recorded since then for far longer than usual. */
+  /** More days at home than this with nothing recorded are a lapse. */
+  longestSilence: number;
   lapsed: boolean;
   /** The days of this lapse, and of recent ones in which the app was not even opened. */
   lapses: DayRange[];
@@ -57,11 +58,11 @@ export function rhythmOf(
   }
 
   const away = inStartOrder(trips.values());
-  const isLapse = ({ from, to }: DayRange) =>
-    daysAtHome(from, to, away) > Math.max(LAPSE.days, LAPSE.shops * shopGap);
+  const longestSilence = Math.max(LAPSE.days, Math.round(LAPSE.shops * shopGap));
+  const isLapse = ({ from, to }: DayRange) => daysAtHome(from, to, away) > longestSilence;
   const silence = { from: lastRecorded || today, to: today };
   const lapses = [...unseen, silence]
     .filter(isLapse)
     .map(({ from, to }) => ({ from: shiftDay(from, 1), to }));
-  return { shopGap, lastRecorded, lapsed: isLapse(silence), lapses: inStartOrder(lapses) };
+  return { shopGap, lastRecorded, longestSilence, lapsed: isLapse(silence), lapses };
 }

@@ -4,13 +4,17 @@ import { withoutFloatError } from "../estimate";
 import { HALF_LIFE_DAYS } from "../habit";
 import { daysAtHome } from "../journal/daysAway";
 import { boughtOnOf } from "../journal/replay";
+import { inStartOrder } from "../order/rhythm";
 import type { Past } from "./past";
 
 /** An amount used over some days at home. */
 export interface Stretch extends DayRange {
   units: number;
   days: number;
-  /** Its end was not seen: the stock ran out on an unknown day, or the purchase is not used up. */
+  /**
+   * It gives only a limit. Between counts, the stock ran out on an unknown day or purchases may be
+   * missing. After the last purchase, there may be some left.
+   */
   open: boolean;
 }
 
@@ -22,6 +26,9 @@ export interface Evidence {
 }
 
 const SHORTEST_STRETCH = 7;
+
+const holdsLapse = (from: Day, to: Day, { lapses }: Past) =>
+  lapses.some((lapse) => from < lapse.to && lapse.from <= to);
 
 /** Counts that are close together, or too rough to show any use, say little one by one. */
 function joined(stretches: readonly Stretch[]): Stretch[] {
@@ -59,7 +66,8 @@ function fromCounts(past: Past): Evidence {
     // Nothing is used while the cupboard is empty.
     const from = start.quantity === 0 ? laterDay(start.date, firstBought) : start.date;
     const units = start.quantity + bought - quantity;
-    return { from, to, units, days: daysAtHome(from, to, past.away), open: quantity === 0 };
+    const open = quantity === 0 || holdsLapse(from, to, past);
+    return { from, to, units, days: daysAtHome(from, to, past.away), open };
   });
   return {
     kind: "counts",
@@ -81,11 +89,12 @@ export function fromPurchases(past: Past): Evidence {
     countedSince = 0;
   }
 
+  const excused = inStartOrder([...past.away, ...past.lapses]);
   const stretches = bought.flatMap(({ from, units }, at) => {
     const next = bought[at + 1];
     const to = next?.from ?? past.today;
-    const days = daysAtHome(from, to, past.away);
-    if (days <= 0 || past.lapses.some((lapse) => from < lapse.to && lapse.from <= to)) return [];
+    const days = daysAtHome(from, to, excused);
+    if (days <= 0 || (next && holdsLapse(from, to, past))) return [];
     // A full cupboard explains a long wait for the next purchase.
     return { from, to, days, units: next ? units : Math.max(units, countedSince), open: !next };
   });

@@ -9,7 +9,7 @@ interface ObservedRate {
   rate: number;
   /** How far from it the true rate could well be, as a share of it. */
   doubt: number;
-  /** The stock was only ever found empty, so use may be any amount faster. */
+  /** The counts give only a limit, so use may be any amount faster. */
   atLeast: boolean;
 }
 

@@ -1,4 +1,5 @@
 import type { Day, DayRange, Household, Item, StockEvent } from "../../model";
+import { daysBetween, shiftDay } from "../../text/days";
 import { daysAwayOf } from "../journal/daysAway";
 import type { Journal } from "../journal/replay";
 import { inStartOrder } from "../order/rhythm";
@@ -8,27 +9,54 @@ export interface Past {
   journal: Journal;
   /** The trips on which the item kept, in order of start. */
   away: readonly DayRange[];
-  /** Days on which the household recorded nothing, so that purchases may be missing. */
+  /** Days on which the household had stopped recording, so that purchases may be missing. */
   lapses: readonly DayRange[];
   today: Day;
+}
+
+const DAYS_SEARCHED = 365;
+
+function dayBefore(day: Day, newestFirst: readonly StockEvent[]): Day | undefined {
+  let [low, high] = [0, newestFirst.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((newestFirst[middle]?.date ?? "") < day) high = middle;
+    else low = middle + 1;
+  }
+  return newestFirst[low]?.date;
+}
+
+/** The household's lapses in the last year. `events` are newest first. */
+export function lapsesIn(
+  events: readonly StockEvent[],
+  { stocks }: Household,
+  longestSilence: number,
+  today: Day
+): DayRange[] {
+  const lapses: DayRange[] = [];
+  let to = today;
+  for (
+    let from;
+    (from = dayBefore(to, events)) && daysBetween(to, today) < DAYS_SEARCHED;
+    to = from
+  ) {
+    if (daysBetween(from, to) > longestSilence) lapses.push({ from: shiftDay(from, 1), to });
+  }
+  // When only one thing is bought regularly, a silence is that item's own.
+  return [...stocks.values()].filter(({ habit }) => habit?.gap).length > 1 ? lapses : [];
 }
 
 /** `events` are the item's own, newest first. */
 export function pastOf(
   item: Item,
   events: readonly StockEvent[],
-  { trips, items }: Household,
+  trips: Household["trips"],
   lapses: readonly DayRange[],
   today: Day
 ): Past {
   const earlierTrips = events.flatMap(({ date, until }) =>
     until ? { from: date, to: until } : []
   );
-  return {
-    journal: events.slice().reverse(),
-    away: inStartOrder([...daysAwayOf(item, trips.values()), ...earlierTrips]),
-    // With nothing else to record, a silence is the item's own.
-    lapses: items.size > 1 ? lapses : [],
-    today,
-  };
+  const away = inStartOrder([...daysAwayOf(item, trips.values()), ...earlierTrips]);
+  return { journal: events.slice().reverse(), away, lapses, today };
 }

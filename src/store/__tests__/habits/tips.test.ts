@@ -49,12 +49,16 @@ test("tips change no rate until they are used, and Use all is undone as one", as
   expect(await phone.data()).toEqual(before);
 });
 
-test("a household that records nothing for two months is not told that it uses less", async () => {
+test("a household that records nothing for two months is never told that it uses less", async () => {
   const phone = await phoneKeeping({ Milk: MILK, Tea: { bought: every(7, 9, 2) } });
   await phone.foregroundOn(ago(-60));
   expect(listed(phone)).toEqual([]);
-  await phone.actions.replenish("Milk", { quantity: 1 });
-  expect(listed(phone)).toEqual([]);
+  for (let day = 60; day < 150; day++) {
+    await phone.foregroundOn(ago(-day));
+    if (day % 3 === 0) await phone.actions.replenish("Milk", { quantity: 1 });
+    if (day % 7 === 4) await phone.actions.replenish("Tea", { quantity: 1 });
+    expect(listed(phone)).toEqual([]);
+  }
 });
 
 describe("an offer to track", () => {
