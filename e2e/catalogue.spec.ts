@@ -41,7 +41,7 @@ test("a changed rate shows its effect, and leaving asks first", async ({ app }) 
   await app.id("sheet-close").tap();
   await app.button("Discard").tap();
   await app.noSheet();
-  await expect(app.id("item-row")).toContainText("10 days a bag");
+  await expect(app.id("item-row")).toContainText("1 bag in 10 days");
 });
 
 test("deleting an item says what goes with it; reactivating offers a count", async ({
@@ -145,11 +145,11 @@ test.describe("in Germany", () => {
     app,
   }) => {
     await app.open();
-    await expect(app.id("check-total")).toHaveText("€0.00");
+    await expect(app.id("check-total")).toHaveText("0,00 €");
     await app.restore(backup({ checks: [check("Rice", { unitPrice: 1.2 })] }));
     await app.id("check-row").tap();
     await expect(app.id("field-unitPrice")).toHaveValue("1,20");
     await app.id("field-unitPrice").fill("1.200");
-    await expect(app.id("line-total")).toHaveText("Total $1,200.00");
+    await expect(app.id("line-total")).toHaveText("Total 1.200,00 $");
   });
 });

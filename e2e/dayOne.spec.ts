@@ -42,12 +42,15 @@ test("40 items and a useful Home take at most 50 taps and no typing", async ({ a
   await expect(app.id("starter-people")).toHaveText("4");
 });
 
-test("an empty Home shows every way to start on a small phone", async ({ app, page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
+test("an empty Home shows every way to start, on a phone of any height", async ({ app, page }) => {
   await app.open();
-  await expect(app.text("Nothing is running low")).toBeInViewport({ ratio: 1 });
-  for (const name of ["Choose what you keep", "Add your first item", "Import", "Restore"]) {
-    await expect(app.button(name)).toBeInViewport({ ratio: 1 });
+  for (const height of [568, 667, 740, 800, 844]) {
+    await page.setViewportSize({ width: 320, height });
+    await page.waitForTimeout(100);
+    await expect(app.text("Nothing is running low")).toBeInViewport({ ratio: 1 });
+    for (const name of ["Choose what you keep", "Add your first item", "Import", "Restore"]) {
+      await expect(app.button(name)).toBeInViewport({ ratio: 1 });
+    }
   }
 });
 
@@ -92,6 +95,9 @@ test("a near name leads to the item that has it, whose emoji can be changed", as
   await app.id("add-item").tap();
   await app.id("field-name").fill("Berries");
   await expect(app.id("did-you-mean")).toContainText("Did you mean “Berry”?");
+  await app.id("field-quantity").fill("2");
+  await expect(app.button("Open it")).toBeHidden();
+  await app.id("field-quantity").fill("0");
   await app.button("Open it").tap();
   await expect(app.id("field-name")).toHaveValue("Berry");
   await app.id("emoji-open").tap();

@@ -5,7 +5,7 @@ import { Label } from "@/components/Label";
 import type { Item } from "@/rules/model";
 import { emojiOf } from "@/rules/starter/known";
 import { nameKey } from "@/rules/text/names";
-import { initialOf } from "@/rules/text/wording";
+import { initialOf } from "@/rules/starter/glyphs";
 import { RADIUS, SIZE, tileTintOf, useFills } from "@/theme";
 import { StoredImage } from "./StoredImage";
 

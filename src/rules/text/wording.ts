@@ -127,16 +127,6 @@ export const describeDistance = (meters: number): string =>
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
-// Hermes has no Intl.Segmenter. This is a flag, or a character with its marks, skin tone, tags and
-// whatever is joined to it.
-const FIRST_GLYPH =
-  /^(?:[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D.)*)/u;
-
-/** What a reader takes for the first character. */
-export const firstGlyph = (text: string): string => FIRST_GLYPH.exec(text.trim())?.[0] ?? "";
-
-export const initialOf = (name: string): string => firstGlyph(name).toUpperCase();
-
 /** Joins the parts that are present with a middle dot. */
 export const dotted = (...parts: (string | false | undefined)[]): string =>
   parts.filter(Boolean).join(" · ");

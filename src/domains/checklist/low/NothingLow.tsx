@@ -15,7 +15,7 @@ import {
 } from "../../shared/lists/waysToAdd";
 import { goTo } from "../../shared/navigation";
 
-export function NothingLow({ roomy }: { roomy: boolean }) {
+export function NothingLow({ rows = 0, roomy = rows > 2 }: { rows?: number; roomy?: boolean }) {
   const today = useToday();
   const lines = useShopper(linesSoonestOut);
   const onCheck = useShopper(allLowLines).length;
@@ -28,7 +28,7 @@ export function NothingLow({ roomy }: { roomy: boolean }) {
   if (noItems && roomy) hint = HOW_ITEMS_WORK;
   return (
     <EmptyState
-      icon={roomy ? "checkmark-circle-outline" : undefined}
+      icon={(noItems ? rows > 3 : roomy) ? "checkmark-circle-outline" : undefined}
       title="Nothing is running low"
       hint={hint}
       action={noItems ? STARTER_LIST : undefined}

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { Button } from "@/components/controls/Button";
 import { Field } from "@/components/controls/Field";
 import { Touchable } from "@/components/controls/Touchable";
@@ -6,8 +7,8 @@ import { Row } from "@/components/layout/Row";
 import { Overlay } from "@/components/overlays/Overlay";
 import { Sheet } from "@/components/overlays/Sheet";
 import { FIELD, problemWith } from "@/rules/model/fields";
+import { leadingEmoji } from "@/rules/starter/glyphs";
 import { THINGS } from "@/rules/starter/known";
-import { firstGlyph } from "@/rules/text/wording";
 import { RADIUS, themed } from "@/theme";
 
 const EMOJI = [...new Set(THINGS.map((thing) => thing.emoji))];
@@ -21,6 +22,7 @@ interface Props {
 
 export function EmojiSheet({ value, onChange, onClose }: Props) {
   const styles = useStyles();
+  const [typed, setTyped] = useState("");
 
   function choose(emoji: string) {
     onChange(emoji);
@@ -28,8 +30,9 @@ export function EmojiSheet({ value, onChange, onClose }: Props) {
   }
 
   function type(text: string) {
-    const glyph = firstGlyph(text);
-    if (!problemWith(FIELD.emoji, glyph)) choose(glyph);
+    const emoji = leadingEmoji(text);
+    if (emoji && !problemWith(FIELD.emoji, emoji)) choose(emoji);
+    else setTyped(text);
   }
 
   return (
@@ -38,7 +41,8 @@ export function EmojiSheet({ value, onChange, onClose }: Props) {
         <Field
           label="Type any emoji, or tap one"
           testID="field-emoji"
-          value=""
+          value={typed}
+          error={typed === "" ? undefined : "That is not an emoji"}
           onChangeText={type}
         />
         {value !== "" && <Button kind="quiet" label="Go by the name" onPress={() => choose("")} />}

@@ -12,6 +12,7 @@ import { listedItems } from "@/store/selectors";
 import { TextEntry } from "../../shared/forms/TextEntry";
 import { goTo } from "../../shared/navigation";
 import type { ItemValues } from "./itemValues";
+import { holdsOnlyAName } from "./useGuesses";
 
 interface Props {
   control: Control<ItemValues>;
@@ -23,6 +24,8 @@ export function NameField({ control, item }: Props) {
   const items = useShopper((state) => state.household.items);
   const listed = useShopper(listedItems);
   const name = useDeferredValue(useWatch({ control, name: "name" }));
+  const people = useShopper((state) => state.household.settings.people);
+  const onlyAName = useWatch({ control, compute: (values) => holdsOnlyAName(values, people) });
   const similar = useMemo(() => {
     const others = listed.filter(({ id }) => id !== item?.id);
     return name === item?.name ? undefined : similarlyNamed(others, name);
@@ -51,7 +54,7 @@ export function NameField({ control, item }: Props) {
           testID="did-you-mean"
           text={`Did you mean “${similar.name}”? It is in Items already.`}
         >
-          {item ? undefined : (
+          {item || !onlyAName ? undefined : (
             <Button kind="link" label="Open it" onPress={() => goTo.itemForm(similar.id)} />
           )}
         </Callout>

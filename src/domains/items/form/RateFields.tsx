@@ -1,7 +1,9 @@
 import { useController, type UseFormReturn } from "react-hook-form";
+import { View } from "react-native";
 import { Choices } from "@/components/controls/Choices";
 import { FIELD } from "@/rules/model/fields";
 import { PERIODS } from "@/rules/starter/pace";
+import { useTextScale } from "@/theme";
 import { NumberEntry } from "../../shared/forms/NumberEntry";
 import { TextEntry } from "../../shared/forms/TextEntry";
 import type { ItemValues } from "./itemValues";
@@ -14,6 +16,9 @@ const WAYS = [
   { value: "weUse", label: "We use…" },
 ] as const;
 
+/** Keeps the modes on one line and the sayings on the next. */
+const TWO_CHIPS_WIDE = 290;
+
 const NUMBER_LABELS: Record<Way, string> = {
   daysPerUnit: "Days one unit lasts",
   usesPerDay: "Uses in a day",
@@ -23,6 +28,7 @@ const NUMBER_LABELS: Record<Way, string> = {
 
 export function RateFields({ form }: { form: UseFormReturn<ItemValues> }) {
   const { control } = form;
+  const textScale = useTextScale();
   const way = useController({ control, name: "way" }).field;
   const period = useController({ control, name: "period" }).field;
 
@@ -38,13 +44,15 @@ export function RateFields({ form }: { form: UseFormReturn<ItemValues> }) {
 
   return (
     <>
-      <Choices
-        label="Consumption"
-        testID="field-consumptionMode"
-        options={WAYS}
-        value={way.value}
-        onChange={sayAs}
-      />
+      <View style={{ maxWidth: TWO_CHIPS_WIDE * textScale }}>
+        <Choices
+          label="Consumption"
+          testID="field-consumptionMode"
+          options={WAYS}
+          value={way.value}
+          onChange={sayAs}
+        />
+      </View>
       <TextEntry
         selectTextOnFocus
         inputMode="decimal"

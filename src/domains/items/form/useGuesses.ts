@@ -1,5 +1,6 @@
 import { useEffect, useRef } from "react";
 import type { UseFormReturn } from "react-hook-form";
+import { differences } from "@/rules/model/draft";
 import { guessedDetails } from "@/rules/starter/guess";
 import { useShopper } from "@/store";
 import { type ItemValues, toValues } from "./itemValues";
@@ -20,6 +21,10 @@ function guessedValues({ name, way }: ItemValues, people: number | undefined): I
   const rate = way !== "usesPerDay" && restated(guess, way);
   return { ...blank, unitLabel, category, perishable, ...rate };
 }
+
+/** True when the form could be left with nothing of the shopper's lost but the name. */
+export const holdsOnlyAName = (values: ItemValues, people: number | undefined): boolean =>
+  !differences({ ...guessedValues(values, people), name: values.name, way: values.way }, values);
 
 /**
  * While a new item's name is one that the starter list knows, fills in the fields that the shopper

@@ -3,12 +3,12 @@ import { View } from "react-native";
 import { Choices } from "@/components/controls/Choices";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
+import { emojiOf } from "@/rules/starter/known";
 import { type Level, quantityAt } from "@/rules/starter/levels";
 import { outlookAfter } from "@/rules/stock/estimate";
 import { describeDaysLeft } from "@/rules/text/wording";
 import { useItem } from "@/store";
-import { SPACE, themed, useStacked } from "@/theme";
-import { Thumb } from "../../shared/Thumb";
+import { SPACE, themed } from "@/theme";
 
 const LEVELS = [
   { value: "plenty", label: "Plenty" },
@@ -24,33 +24,42 @@ interface Props {
 
 export const LevelRow = memo(function LevelRow({ itemId, level, onChoose }: Props) {
   const styles = useStyles();
-  const stacked = useStacked();
   const item = useItem(itemId);
   if (!item) return null;
+  const emoji = emojiOf(item);
   return (
-    <Row testID="level-row" style={styles.row}>
-      {!stacked && <Thumb {...item} />}
-      <View style={styles.body}>
-        <Row wrap justify="space-between" style={styles.names}>
-          <Label type="title">{item.name}</Label>
-          <Label type="meta" color="secondary">
-            {describeDaysLeft(outlookAfter(item, quantityAt(level, item), 0))}
+    <View testID="level-row" style={styles.row}>
+      <Row wrap style={styles.heading}>
+        {emoji !== undefined && (
+          <Label aria-hidden type="emoji" maxScale={1.2}>
+            {emoji}
           </Label>
-        </Row>
-        <Choices
-          hideLabel
-          label={item.name}
-          options={LEVELS}
-          value={level}
-          onChange={(chosen) => onChoose(itemId, chosen)}
-        />
-      </View>
-    </Row>
+        )}
+        <Label type="title" style={styles.name}>
+          {item.name}
+        </Label>
+        <Label type="meta" color="secondary">
+          {describeDaysLeft(outlookAfter(item, quantityAt(level, item), 0))}
+        </Label>
+      </Row>
+      <Choices
+        hideLabel
+        label={item.name}
+        options={LEVELS}
+        value={level}
+        onChange={(chosen) => onChoose(itemId, chosen)}
+      />
+    </View>
   );
 });
 
 const useStyles = themed((colors) => ({
-  row: { paddingVertical: SPACE.sm, borderBottomWidth: 1, borderBottomColor: colors.line },
-  body: { flex: 1, gap: SPACE.xs },
-  names: { rowGap: 0 },
+  row: {
+    gap: SPACE.xs,
+    paddingVertical: SPACE.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  heading: { rowGap: 0 },
+  name: { flexGrow: 1 },
 }));

@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { IconButton } from "@/components/controls/IconButton";
 import { Label } from "@/components/Label";
+import { Captioned } from "@/components/layout/Captioned";
 import { Row } from "@/components/layout/Row";
 import { LiveLabel } from "@/components/LiveLabel";
 import { PEOPLE_RANGE } from "@/rules/model/household";
@@ -13,9 +14,9 @@ interface Props {
 
 export const PeopleStepper = ({ people, onChange }: Props) => (
   <Row style={styles.row}>
-    <Label type="label" color="secondary" style={styles.label}>
-      People at home
-    </Label>
+    <Captioned caption="Each rate is a guess from this.">
+      <Label type="strong">People at home</Label>
+    </Captioned>
     <IconButton
       icon="remove-circle-outline"
       label="One person fewer"
@@ -36,5 +37,4 @@ export const PeopleStepper = ({ people, onChange }: Props) => (
 
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACE.md, paddingRight: SPACE.xs, gap: SPACE.xs },
-  label: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { SectionHeading } from "@/components/layout/SectionHeading";
+import { Label } from "@/components/Label";
 import type { Thing } from "@/rules/starter/thing";
 import { SIZE, SPACE, useTextScale } from "@/theme";
 import { ThingTile } from "./ThingTile";
@@ -21,7 +21,9 @@ export function Shelf({ category, things, people, chosen, onToggle }: Props) {
   const columns = Math.max(1, Math.floor(room / (NARROWEST_TILE * useTextScale() + SPACE.sm)));
   return (
     <View style={styles.shelf}>
-      <SectionHeading>{category}</SectionHeading>
+      <Label type="label" color="secondary" role="heading" aria-level={2} style={styles.heading}>
+        {category}
+      </Label>
       <View style={styles.tiles}>
         {things.map((thing) => (
           <ThingTile
@@ -40,5 +42,6 @@ export function Shelf({ category, things, people, chosen, onToggle }: Props) {
 
 const styles = StyleSheet.create({
   shelf: { paddingHorizontal: SPACE.md - SPACE.xs },
+  heading: { padding: SPACE.xs, paddingTop: 12 },
   tiles: { flexDirection: "row", flexWrap: "wrap" },
 });

@@ -3,7 +3,8 @@ import { anItem } from "../../__tests__/support";
 import { PEOPLE_RANGE } from "../../model/household";
 import { ITEM } from "../../model/schemas/item";
 import { outlookAfter } from "../../stock/estimate";
-import { describePace, describeRate, firstGlyph, initialOf, nounOf } from "../../text/wording";
+import { describePace, describeRate, nounOf } from "../../text/wording";
+import { initialOf, leadingEmoji } from "../glyphs";
 import { detailsOf, guessedDetails } from "../guess";
 import { emojiOf, knownThing, THINGS } from "../known";
 import { quantityAt } from "../levels";
@@ -25,7 +26,7 @@ describe("the starter list", () => {
 
   it("gives each one emoji, and a unit that has a plural", () => {
     const faulty = THINGS.filter(
-      ({ emoji, unitLabel }) => firstGlyph(emoji) !== emoji || !nounOf(unitLabel)
+      ({ emoji, unitLabel }) => leadingEmoji(emoji) !== emoji || !nounOf(unitLabel)
     );
     expect(names(faulty)).toEqual([]);
   });
@@ -98,6 +99,16 @@ it.each([
   ["", ""],
 ])("takes the initial of %j whole", (name, initial) => {
   expect(initialOf(name)).toBe(initial);
+});
+
+it("takes a flag or a keycap for an emoji, and no letter", () => {
+  expect(["🇮🇹x", "1️⃣", "m", "米", ""].map(leadingEmoji)).toEqual([
+    "🇮🇹",
+    "1️⃣",
+    undefined,
+    undefined,
+    undefined,
+  ]);
 });
 
 describe("a rate as people say it", () => {

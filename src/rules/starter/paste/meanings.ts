@@ -1,5 +1,6 @@
 import { type DecimalMark, readNumber } from "../../text/numbers";
 import { capitalised, nounOf } from "../../text/wording";
+import { withoutOuterEmoji } from "../glyphs";
 import { type Amount, amountOf, type Measure } from "./amount";
 import type { ListLine } from "./lines";
 
@@ -73,17 +74,13 @@ function withBrackets(line: string, mark: DecimalMark): Meaning[] {
   return meanings.map((meaning) => ({ ...meaning, note: aside }));
 }
 
-/** Emoji at either end of a line, and the comma that ends it. */
-const DECORATION =
-  /^[\u{1F300}-\u{1FAFF}\u2600-\u27BF\uFE0F\u200D ]+|[\u{1F300}-\u{1FAFF}\u2600-\u27BF\uFE0F\u200D ,;]+$/gu;
-
 /** "milk" becomes "Milk", and "iPhone cable" stays. */
 const asName = (text: string) => (text === text.toLowerCase() ? capitalised(text) : text);
 
 /** Every way to read a line, the likeliest first. */
 export function meaningsOf({ text: line, shared }: ListLine, mark: DecimalMark): Meaning[] {
   if (line.length > LONGEST_LINE) return [];
-  const text = line.replace(DECORATION, "") || line;
+  const text = withoutOuterEmoji(line.replace(/[,;]$/, "")) || line;
   const written = [...withBrackets(text, mark), ...withAmounts(text, mark), { name: text }];
   return [
     ...(shared ? asShared(line) : []),
