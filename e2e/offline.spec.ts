@@ -1,6 +1,6 @@
 import { execFile } from "node:child_process";
 import { createHash } from "node:crypto";
-import { cp, readFile, rm, writeFile } from "node:fs/promises";
+import { cp, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { promisify } from "node:util";
 import { chromium } from "@playwright/test";
 import { shopperOn } from "./support/app";
@@ -59,6 +59,14 @@ test("after one visit a whole shop is done with no server, and a new build keeps
     expect(await session.send("Page.getInstallabilityErrors")).toEqual({
       installabilityErrors: [],
     });
+    const cached = await app.page.evaluate(async () => {
+      const requests = await (await caches.open((await caches.keys())[0])).keys();
+      return requests.map(({ url }) => decodeURI(new URL(url).pathname).slice(1));
+    });
+    const needed = (await readdir("dist", { recursive: true })).filter(
+      (file) => /\.(html|js|css|ttf|png)$/.test(file) && !/^sw\.js|sentry/.test(file)
+    );
+    expect(cached).toEqual(expect.arrayContaining(needed));
     await session.send("Network.clearBrowserCache");
     server.close();
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { RADIUS, SIZE, SPACE, themed } from "@/theme";
+import { RADIUS, SIZE, SPACE, themed, useStacked } from "@/theme";
 import { Label } from "../Label";
 
 interface Props {
@@ -12,12 +12,14 @@ interface Props {
 
 export function Toast({ message, isError, children }: Props) {
   const styles = useStyles();
+  // At the usual text size only a very long name needs more lines.
+  const mayBeCut = !useStacked() && !isError;
   return (
     <View
       testID={isError ? "error-message" : "toast"}
       style={[styles.toast, isError && styles.error]}
     >
-      <Label maxScale={1.5} numberOfLines={isError ? undefined : 2} style={styles.message}>
+      <Label maxScale={1.5} numberOfLines={mayBeCut ? 3 : undefined} style={styles.message}>
         {message}
       </Label>
       {children}

@@ -41,7 +41,7 @@ export const PARAMETERS: Record<ParameterName, Parameter> = {
   zoom: {
     label: "Zoom",
     icon: "map-outline",
-    purpose: "How close the shop map starts",
+    purpose: "How close the map comes to a shop",
     range: between(SETTING_RANGES.zoom),
     show: ({ zoom }) => String(zoom),
   },

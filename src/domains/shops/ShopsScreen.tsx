@@ -6,6 +6,7 @@ import { FootBar } from "@/components/layout/FootBar";
 import { hasPlace } from "@/rules/shops";
 import { useShopper } from "@/store";
 import { shopsByName } from "@/store/selectors";
+import { useStacked } from "@/theme";
 import { goTo } from "../shared/navigation";
 import { PageList } from "../shared/lists/PageList";
 import { TabPage } from "../shared/lists/TabPage";
@@ -13,28 +14,25 @@ import { ShopMap } from "./map/ShopMap";
 import { ShopRow } from "./ShopRow";
 
 const addShop = () => goTo.shopForm();
-const IMPORT = { testID: "import-shops", onPress: () => goTo.importFile("shops") };
+const IMPORT = { label: "Import", testID: "import-shops", onPress: () => goTo.importFile("shops") };
 
 export function ShopsScreen() {
   const shops = useShopper(shopsByName);
   const zoom = useShopper((state) => state.household.settings.zoom);
+  const stacked = useStacked();
   const pins = useMemo(() => shops.filter(hasPlace), [shops]);
 
   if (shops.length === 0) {
     return (
-      <TabPage
-        footer={
-          <FootBar>
-            <Button grow kind="quiet" label="Import from a file" {...IMPORT} />
-          </FootBar>
-        }
-      >
+      <TabPage>
         <EmptyState
           icon="storefront-outline"
           title="No shops yet"
           hint="Give a shop its place, and checks made near it get that shop."
           action={{ label: "Add your first shop", onPress: addShop }}
-        />
+        >
+          <Button kind="link" {...IMPORT} />
+        </EmptyState>
       </TabPage>
     );
   }
@@ -42,8 +40,15 @@ export function ShopsScreen() {
     <TabPage
       footer={
         <FootBar>
-          <Button kind="quiet" label="Import" {...IMPORT} />
-          <Button grow icon="add" label="Add shop" testID="add-shop" onPress={addShop} />
+          <Button kind="quiet" {...IMPORT} />
+          <Button
+            grow
+            icon="add"
+            label={stacked ? "Add" : "Add shop"}
+            aria-label="Add shop"
+            testID="add-shop"
+            onPress={addShop}
+          />
         </FootBar>
       }
     >

@@ -2,6 +2,7 @@ import { router, useNavigation, useRoute } from "expo-router";
 import { useEffect } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { AppState } from "react-native";
+import { differences } from "@/rules/model/draft";
 import { reportCrash } from "@/services/crashReports";
 import { type KeptForm, keptForm } from "@/services/platform/keptForm";
 
@@ -32,14 +33,14 @@ export function useKeptDraft<Values extends FieldValues>({
   const { name, params } = useRoute();
 
   useEffect(() => {
-    if (reopened) reset(reopened.values as Values, { keepDefaultValues: true });
-    reopened = undefined;
+    const route = { pathname: `/${name}`, params: { ...params } };
+    if (reopened?.pathname === route.pathname && !differences(reopened.params, route.params)) {
+      reset(reopened.values as Values, { keepDefaultValues: true });
+      reopened = undefined;
+    }
 
     const forget = () => spareTheApp(keptForm.forget);
-    const keep = () =>
-      spareTheApp(() =>
-        keptForm.keep({ pathname: `/${name}`, params: { ...params }, values: getValues() })
-      );
+    const keep = () => spareTheApp(() => keptForm.keep({ ...route, values: getValues() }));
     const appState = AppState.addEventListener("change", (state) => {
       if (state === "background") void keep();
       if (state === "active") void forget();
