@@ -62,7 +62,7 @@ export const LowSection = memo(function LowSection({
         }
         ids={ids}
         note={hasNote && <SectionNote text={note} testID="low-note" action={TIDY_UP} />}
-        empty={<NothingLow roomy={placement.rows > 2} />}
+        empty={<NothingLow rows={placement.rows} />}
       />
       {filtering && (
         <ChoiceSheet
