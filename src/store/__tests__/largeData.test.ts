@@ -65,7 +65,7 @@ it("moves open checks out of the root and back without losing one", async () => 
   const phone = await phoneWith({ ...pantry(ids), checks: openChecks(ids.slice(1)) });
   for (const [act, pages] of [
     [() => phone.actions.addToCheck(["item0"]), 2],
-    [() => phone.actions.removeCheck("item99"), 0],
+    [() => phone.actions.removeLine(phone.check("item99")), 0],
     [() => phone.actions.undo(), 2],
   ]) {
     await act();

@@ -7,6 +7,7 @@ const IDS = ["rice", "milk", "tea"];
 
 const nth = (list, n) => list[n % list.length];
 const itemId = (phone, n) => nth([...phone.household.items.keys()], n) ?? "gone";
+const line = (phone, n) => phone.check(itemId(phone, n)) ?? { id: "none", itemId: "none" };
 const shopId = (phone, n) => nth([...phone.household.shops.keys(), undefined], n);
 const details = (phone, n) => ({
   quantity: 1 + (n % 7),
@@ -24,8 +25,8 @@ export const UNDOABLE = {
   add: (p, n) => p.actions.addToCheck(someOf([...p.household.items.keys()], n)),
   addNew: (p, n) => p.actions.addNewItemToCheck(`New ${n % 4}`),
   step: (p, n) => p.actions.stepCheck(itemId(p, n), n & 8 ? 1 : -1),
-  edit: (p, n) => p.actions.editCheck(itemId(p, n), details(p, n)),
-  remove: (p, n) => p.actions.removeCheck(itemId(p, n)),
+  edit: (p, n) => p.actions.editLine(line(p, n), details(p, n)),
+  remove: (p, n) => p.actions.removeLine(line(p, n)),
   setShop: (p, n) => p.actions.setShopOnChecks(shopId(p, n), n & 8 ? "all" : "blank"),
   confirm: (p) => p.actions.confirmChecks(),
   notBought: (p, n) => p.actions.markNotBought(someOf(p.receiptIds(), n)),
