@@ -184,7 +184,7 @@ test("a clock that jumped ahead is fixed, and one that is behind only when told"
   await expect(app.id("receipt")).toBeVisible();
   await app.settle();
   await reopenOn(app, TODAY);
-  await expect(app.id("clock-notice")).toContainText("to re-date");
+  await expect(app.id("clock-notice")).toContainText("1 purchase to re-date");
   await expect(app.id("receipt")).toHaveCount(0);
   await app.button("Fix").tap();
   await app.id("dialog-confirm").tap();

@@ -7,8 +7,10 @@ import { counted } from "../text/wording";
 import { bringBackToToday } from "./journal/write";
 
 /** How much was re-dated, and from how many different days. */
-export interface Redated {
+interface Redated {
   purchases: number;
+  /** Purchases that are rightly dated in history, but went into the stock on a later day. */
+  bookings: number;
   counts: number;
   lines: number;
   days: number;
@@ -33,10 +35,12 @@ function recordsAhead(draft: Draft) {
 export function datedAhead(draft: Draft): Redated {
   const { events, purchases, lines } = recordsAhead(draft);
   const counts = events.filter((event) => event.kind === "count");
+  const bookings = events.filter(({ boughtOn }) => boughtOn && boughtOn <= draft.moment.clockDay);
   const days = new Set(lines.map((line) => line.createdDate));
-  for (const { date } of [...purchases, ...counts]) days.add(date);
+  for (const { date } of [...purchases, ...bookings, ...counts]) days.add(date);
   return {
     purchases: purchases.length,
+    bookings: bookings.length,
     counts: counts.length,
     lines: lines.length,
     days: days.size,
@@ -44,8 +48,13 @@ export function datedAhead(draft: Draft): Redated {
 }
 
 /** "2 purchases, 1 count and 3 checks". None when there are none. */
-export function describeRedated({ purchases, counts, lines }: Redated): string | undefined {
-  const parts = Object.entries({ purchase: purchases, count: counts, check: lines })
+export function describeRedated({
+  purchases,
+  bookings,
+  counts,
+  lines,
+}: Redated): string | undefined {
+  const parts = Object.entries({ purchase: purchases + bookings, count: counts, check: lines })
     .filter(([, number]) => number > 0)
     .map(([noun, number]) => counted(number, noun));
   const last = parts.pop();

@@ -1,8 +1,9 @@
 import type { PurchaseDetails } from "../model";
 import type { Draft } from "../model/draft";
 import { oneDecimal } from "../text/wording";
+import { estimateIn } from "./overview";
 import { editPurchase } from "./purchases";
-import { countStock, estimateToday, replenish } from "./stock";
+import { countStock, replenish } from "./stock";
 
 /** One thing that the shopper says of an item's stock. */
 export type StockEntry =
@@ -13,9 +14,10 @@ export type StockEntry =
 
 /** Returns what was done, in words that follow the item's name. */
 export function enterStock(draft: Draft, itemId: string, entry: StockEntry): string {
+  const estimate = () => estimateIn(draft.household, itemId, draft.today);
   switch (entry.kind) {
     case "count": {
-      const quantity = entry.quantity ?? estimateToday(draft, itemId);
+      const quantity = entry.quantity ?? estimate();
       countStock(draft, itemId, quantity, entry.quantity !== undefined && entry.includesCheck);
       return `${oneDecimal(quantity)} counted`;
     }
@@ -24,6 +26,6 @@ export function enterStock(draft: Draft, itemId: string, entry: StockEntry): str
       return `${entry.details.quantity} added to stock`;
     case "correction":
       editPurchase(draft, { id: entry.purchaseId, itemId }, entry.details);
-      return `purchase corrected, ${oneDecimal(estimateToday(draft, itemId))} in stock`;
+      return `purchase corrected, ${oneDecimal(estimate())} in stock`;
   }
 }

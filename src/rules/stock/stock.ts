@@ -1,7 +1,6 @@
 import { confirmCheck } from "../checks/confirm";
 import type { Day, Purchase, PurchaseDetails, Stock } from "../model";
 import type { Draft } from "../model/draft";
-import { outlookOn } from "./estimate";
 import { journalOf, recordFact } from "./journal/write";
 import { editPurchase, recordPurchase } from "./purchases";
 
@@ -10,11 +9,6 @@ export function countStock(draft: Draft, itemId: string, quantity: number, inclu
   const check = draft.household.checks.get(itemId);
   if (check && includesCheck) confirmCheck(draft, check);
   recordFact(draft, itemId, { kind: "count", date: draft.today, quantity });
-}
-
-export function estimateToday({ household, today }: Draft, itemId: string): number {
-  const [item, stock] = [household.items.get(itemId), household.stocks.get(itemId)];
-  return item && stock ? outlookOn(item, stock, today).estimate : 0;
 }
 
 /** The item's purchase that the latest rollover booked. Only a rollover books on a later day. */

@@ -89,7 +89,7 @@ it("says what a clock's jump dated ahead, and brings Home's answers back with it
   await phone.actions.addToCheck(["rice"]);
   await phone.foregroundOn(TODAY);
   expect(describeRedated(phone.engine.preview(datedAhead).result)).toBe(
-    "2 purchases, 1 count and 1 check"
+    "3 purchases, 1 count and 1 check"
   );
   await phone.actions.bringDatesBack();
   expect(JSON.stringify(await phone.data())).not.toContain("2032-");

@@ -6,8 +6,9 @@ import { shiftDay } from "../../../text/days";
 import { oneDecimal } from "../../../text/wording";
 import { describeHappening } from "../../explain";
 import { journalOf } from "../../journal/write";
+import { estimateIn } from "../../overview";
 import { recordPurchase } from "../../purchases";
-import { countStock, estimateToday } from "../../stock";
+import { countStock } from "../../stock";
 import { addTrip } from "../../trips";
 import { chartOf } from "../chart";
 import { timelineOf } from "../timeline";
@@ -30,7 +31,7 @@ function after(steps, { today = TODAY, ...documents } = {}) {
   const timeline = timelineOf(line, journalOf(draft, "rice"), trips.values(), today);
   return {
     ...timeline,
-    estimate: estimateToday(draft, "rice"),
+    estimate: estimateIn(draft.household, "rice", today),
     chart: chartOf(line, timeline.course, 7, today),
     rows: timeline.happenings.map((happening) =>
       [
