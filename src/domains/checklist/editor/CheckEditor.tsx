@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Button } from "@/components/controls/Button";
+import { Toggle } from "@/components/controls/Toggle";
 import { Callout } from "@/components/layout/Callout";
 import type { Item } from "@/rules/model";
 import { FIELD, problemWith } from "@/rules/model/fields";
@@ -73,6 +74,17 @@ export function CheckEditor({ item, line }: { item: Item; line: Line }) {
         placeholder="Such as “unsalted”"
         problem={(text) => problemWith(FIELD.lineNote, text.trim())}
       />
+      {!booked && (
+        <Toggle
+          label="In the trolley"
+          hint={line.planned ? "Waits on the list until it is ticked" : "Counts as bought tonight"}
+          testID="editor-tick"
+          value={!line.planned}
+          onChange={(ticked) =>
+            ticked ? actions.tickChecks([item.id]) : actions.untickCheck(item.id)
+          }
+        />
+      )}
     </SheetScreen>
   );
 }
