@@ -26,8 +26,7 @@ const lineIn = (draft: Draft, key: LineKey) =>
     draft.recordsOf("purchases", key.itemId)
   );
 
-export function editLine(draft: Draft, key: LineKey, edit: LineEdit): void {
-  const line = lineIn(draft, key);
+function applyEdit(draft: Draft, line: Line | undefined, edit: LineEdit): void {
   if (!line) return;
   if (!isBooked(line)) return editCheck(draft, line.itemId, edit);
 
@@ -40,6 +39,17 @@ export function editLine(draft: Draft, key: LineKey, edit: LineEdit): void {
     ...("shopId" in edit && { shopChosen: shopChosen || undefined }),
   };
   if (onReceipt && Object.keys(kept).length > 0) draft.put("receipt", { ...onReceipt, ...kept });
+}
+
+export const editLine = (draft: Draft, key: LineKey, edit: LineEdit): void =>
+  applyEdit(draft, lineIn(draft, key), edit);
+
+export type LinePrice = LineKey & { unitPrice: number };
+
+export function priceLines(draft: Draft, prices: readonly LinePrice[]): void {
+  // All are found first, since reading an item's purchases costs more once one has been edited.
+  const lines = prices.map((price) => lineIn(draft, price));
+  prices.forEach(({ unitPrice }, at) => applyEdit(draft, lines[at], { unitPrice }));
 }
 
 export function removeLine(draft: Draft, key: LineKey): void {

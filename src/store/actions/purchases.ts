@@ -1,7 +1,13 @@
 import type { LineEdit } from "@/rules/checks/checks";
 import { dismissReceipt, markNotBought } from "@/rules/checks/receipt";
 import type { Day } from "@/rules/model";
-import { editLine, type LineKey, removeLine } from "@/rules/purchases/lines";
+import {
+  editLine,
+  type LineKey,
+  type LinePrice,
+  priceLines,
+  removeLine,
+} from "@/rules/purchases/lines";
 import { addPastShop, type PastShopLine } from "@/rules/purchases/pastShop";
 import {
   correctPurchase,
@@ -36,9 +42,9 @@ export const purchaseActions = (engine: Engine) => ({
       return `${nameOf(draft, key.itemId)} removed`;
     }),
 
-  priceLines: (prices: readonly (LineKey & { unitPrice: number })[]) =>
+  priceLines: (prices: readonly LinePrice[]) =>
     engine.changeWithUndo((draft) => {
-      for (const price of prices) editLine(draft, price, { unitPrice: price.unitPrice });
+      priceLines(draft, prices);
       const [first, second] = prices;
       return `${first && !second ? nameOf(draft, first.itemId) : counted(prices.length, "line")} priced`;
     }),

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { Button } from "@/components/controls/Button";
 import { Chip } from "@/components/controls/Chip";
 import { IconButton } from "@/components/controls/IconButton";
@@ -20,9 +20,14 @@ export function PricingSheet({ keys }: { keys: readonly LineKey[] }) {
   const currency = useCurrency();
   const input = useRef<Focusable>(null);
   const walk = usePricingWalk(keys);
+  // In a browser, a sheet beneath this one holds on to the focus until this one has been shown.
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => input.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, []);
   if (!walk) return <Vanished />;
 
-  const { form, field, step, at, count, rest } = walk;
+  const { form, field, step, at, count, waiting, rest } = walk;
   const known = rest.filter(({ last }) => last).length;
   /** In a browser a button takes the focus, and the keyboard would go with it. */
   function keepTyping(act: () => Promise<boolean>) {
@@ -40,19 +45,19 @@ export function PricingSheet({ keys }: { keys: readonly LineKey[] }) {
             icon="arrow-back"
             label="Previous line"
             disabled={at === 0}
-            onPress={() => keepTyping(walk.back)}
+            onPress={() => void keepTyping(walk.back)}
           />
           <Button
             kind="quiet"
             label="Skip"
             testID="price-skip"
-            onPress={() => keepTyping(walk.skip)}
+            onPress={() => void keepTyping(walk.skip)}
           />
           <Button
             grow
             label={walk.isLast ? "Done" : "Next"}
             testID="sheet-save"
-            onPress={() => keepTyping(walk.next)}
+            onPress={() => void keepTyping(walk.next)}
           />
         </>
       }
@@ -85,8 +90,8 @@ export function PricingSheet({ keys }: { keys: readonly LineKey[] }) {
       </Row>
       <Label type="meta" color="secondary">
         {step.last ? describeLastPaid(step.last, currency, today) : "No earlier price is recorded."}
-        {keys.length > count &&
-          `\n${counted(keys.length - count, "more entry waits", "more entries wait")} in History.`}
+        {waiting > 0 &&
+          `\n${counted(waiting, "more entry waits", "more entries wait")} in History.`}
       </Label>
     </SheetScreen>
   );

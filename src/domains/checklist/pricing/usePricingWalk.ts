@@ -9,7 +9,7 @@ import { turnTo, usePurchaseForm } from "../../shared/forms/purchaseForm";
 import { useLeave } from "../../shared/sheets/useLeave";
 
 /** History can hand over years of entries. This many are priced at a sitting. */
-const LONGEST_WALK = 200;
+const LONGEST_WALK = 100;
 
 const isUnpriced = ({ line }: LineToPrice) => lineCents(line) === undefined;
 
@@ -66,6 +66,7 @@ export function usePricingWalk(keys: readonly LineKey[]) {
     step,
     at,
     count: steps.length,
+    waiting: Math.max(0, keys.length - LONGEST_WALK),
     isLast: following < 0,
     /** The unpriced lines from this one on. */
     rest,

@@ -5,29 +5,30 @@ import { Row } from "@/components/layout/Row";
 import type { Purchase, ReceiptLine } from "@/rules/model";
 import { describeQuantityAndPrice } from "@/rules/text/money";
 import { dotted } from "@/rules/text/wording";
-import { actions, useCurrency, useItem } from "@/store";
+import { actions, useCurrency, useItem, useShopper } from "@/store";
 import { SPACE } from "@/theme";
 
-/** It has no `purchase` once that has been taken back. */
+/** It has no `purchase` until history has loaded, or once that has been taken back. */
 export function ReceiptRow({ line, purchase }: { line: ReceiptLine; purchase?: Purchase }) {
   const currency = useCurrency();
   const name = useItem(line.itemId)?.name;
+  const returned = useShopper((state) => !state.household.receipt.has(line.purchaseId));
   return (
     <Row wrap testID="receipt-line" style={styles.row}>
       <View style={styles.text}>
-        <Label type="title" color={purchase ? "text" : "secondary"}>
+        <Label type="title" color={returned ? "secondary" : "text"}>
           {name}
         </Label>
         <Label type="meta" color="secondary">
           {purchase
             ? dotted(describeQuantityAndPrice(purchase, currency), purchase.shopName)
-            : "Back on the check"}
+            : returned && "Back on the check"}
         </Label>
       </View>
       <Chip
         label="Not bought yet"
         aria-label={`Not bought yet: ${name}`}
-        disabled={!purchase}
+        disabled={returned}
         onPress={() => actions.markNotBought([line.purchaseId])}
       />
     </Row>

@@ -1,10 +1,11 @@
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
 import { describeTally } from "@/rules/text/money";
-import { dotted } from "@/rules/text/wording";
 import { actions, useCurrency } from "@/store";
+import { SPACE, useStacked } from "@/theme";
 import { LateOffer } from "../../shared/LateOffer";
 import { PageList } from "../../shared/lists/PageList";
 import { goTo } from "../../shared/navigation";
@@ -14,6 +15,7 @@ import { ReceiptRow } from "./ReceiptRow";
 import { useReceipt } from "./useReceipt";
 
 export function ReceiptSheet() {
+  const stacked = useStacked();
   const currency = useCurrency();
   const receipt = useReceipt();
   // A line that is taken back keeps its row, so that the next one never slides under the finger.
@@ -44,9 +46,14 @@ export function ReceiptSheet() {
         keyExtractor={(line) => line.purchaseId}
         ListHeaderComponent={
           <>
-            <LateOffer itemIds={itemIds} />
-            <Row wrap justify="space-between">
-              <Label color="secondary">{dotted(when, describeTally(tally, currency))}</Label>
+            {stacked && <LateOffer itemIds={itemIds} />}
+            <Row wrap={stacked}>
+              <View style={styles.summary}>
+                <Label type="strong">{when}</Label>
+                <Label type="meta" color="secondary" numberOfLines={1}>
+                  {describeTally(tally, currency)}
+                </Label>
+              </View>
               <Button
                 kind="link"
                 label={tally.unpriced > 0 ? "Add prices" : "Edit prices"}
@@ -60,6 +67,13 @@ export function ReceiptSheet() {
           <ReceiptRow line={line} purchase={purchases.find(({ id }) => id === line.purchaseId)} />
         )}
       />
+      {/* Beneath the list, where its going moves no row. Large text leaves no room for it there. */}
+      {!stacked && <LateOffer itemIds={itemIds} style={styles.offer} />}
     </SheetScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, flexShrink: 1 },
+  offer: { marginHorizontal: SPACE.md, marginVertical: SPACE.sm },
+});

@@ -62,7 +62,7 @@ export function PriceEntry({ form, first = "unitPrice", ref, autoFocus, standing
               autoFocus={autoFocus && field === first}
               aria-invalid={field === typedIn && error !== undefined}
               value={priceText(price, field, quantity)}
-              onChangeText={(text) => onChange({ field, text })}
+              onChangeText={(text) => onChange(text === "" ? { kept: undefined } : { field, text })}
               onBlur={onBlur}
               onSubmitEditing={onNext}
               {...(onNext && NEXT_KEY)}

@@ -12,20 +12,20 @@ export type PriceInput = { field: PriceField; text: string } | { kept: number | 
 
 /** A total's unit price is not rounded, so that multiplying it back gives the same cents. */
 export function typedUnitPrice(price: PriceInput, quantity: number): number | undefined {
-  if ("kept" in price) return price.kept;
+  if (!("field" in price)) return price.kept;
   const typed = typedNumber(price.text, FIELD.typedPrice);
   return typed !== undefined && price.field === "total" ? typed / quantity : typed;
 }
 
 /** Completes "Price …". Blank is no problem: it means unknown. */
 export const priceProblem = (price: PriceInput): string | undefined =>
-  "kept" in price || price.text.trim() === ""
-    ? undefined
-    : numberProblem(price.text, FIELD.typedPrice);
+  "field" in price && price.text.trim() !== ""
+    ? numberProblem(price.text, FIELD.typedPrice)
+    : undefined;
 
 /** What a field shows: what was typed in it, or else what follows from the price. */
 export function priceText(price: PriceInput, field: PriceField, quantity: number): string {
-  if ("text" in price && price.field === field) return price.text;
+  if ("field" in price && price.field === field) return price.text;
   const unitPrice = typedUnitPrice(price, quantity);
   if (unitPrice === undefined) return "";
   const cents = field === "total" ? lineCents({ quantity, unitPrice }) : toCents(unitPrice);

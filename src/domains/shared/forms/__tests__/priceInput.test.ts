@@ -2,6 +2,10 @@ import fc from "fast-check";
 import { lineCents } from "@/rules/text/money";
 import { priceProblem, priceText, typedUnitPrice } from "../priceInput";
 
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock")
+);
+
 const total = (text) => ({ field: "total", text });
 const each = (text) => ({ field: "unitPrice", text });
 const centsOf = (price, quantity) =>
