@@ -66,12 +66,13 @@ export function summariseEffect(effect: StockEffect): string {
     : `Stock goes from ${oneDecimal(effect.before)} to ${after}`;
 }
 
-/** The same, with the reason when only history changes. */
-export function explainEffect(effect: StockEffect, today: Day): string {
-  const summary = summariseEffect(effect);
-  if (!isHistoryOnly(effect)) return summary;
+export function describeCause(effect: HistoryOnly, today: Day): string {
   if (effect.cause === "noEvent")
-    return `${summary}: stock does not follow old or imported entries`;
+    return "this entry is from an import, an earlier version or long ago";
   const what = effect.cause === "counted" ? "you counted the stock" : "the stock was set";
-  return `${summary}: ${what} afterwards, ${whenPhrase(effect.date, today)}`;
+  return `${what} afterwards, ${whenPhrase(effect.date, today)}`;
 }
+
+/** The summary, with the cause when only history changes. */
+export const explainEffect = (effect: StockEffect, today: Day): string =>
+  summariseEffect(effect) + (isHistoryOnly(effect) ? `: ${describeCause(effect, today)}` : "");

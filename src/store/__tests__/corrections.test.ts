@@ -108,7 +108,7 @@ describe("what a correction says", () => {
   it("says that an entry from elsewhere is only history", async () => {
     const phone = await phoneWith({ purchases: [aPurchase({ date: day(-8) })] });
     expect(said(phone, (draft) => withdrawPurchases(draft, phone.history))).toEqual([
-      "Only history changes: stock does not follow old or imported entries",
+      "Only history changes: this entry is from an import, an earlier version or long ago",
     ]);
     await phone.actions.takeBackPurchases([...phone.history]);
     expect(phone.state.notice.message).toBe("1 purchase taken back, 1 in history only");
@@ -137,6 +137,16 @@ describe("a past shop", () => {
       undefined,
       undefined,
     ]);
+  });
+
+  it.each([
+    ["takes off the check a line listed before it", { planned: true, createdDate: day(-3) }, 0],
+    ["leaves a line listed since", { planned: true, createdDate: day(-1) }, 1],
+    ["leaves a ticked line", {}, 1],
+  ])("%s", async (_, fields, left) => {
+    const phone = await phoneWith({ checks: [aCheck(fields)] });
+    await phone.actions.addPastShop(day(-2), [LINES[0]]);
+    expect([phone.household.checks.size, phone.history.length]).toEqual([left, 1]);
   });
 
   it("goes in with one date and shop, makes one item of a new name, and is undone whole", async () => {

@@ -1,10 +1,10 @@
 import type { Purchase } from "@/rules/model";
-import { explainEffect } from "@/rules/purchases/stockEffect";
+import { describeCause, isHistoryOnly, summariseEffect } from "@/rules/purchases/stockEffect";
 import { describeTally, tallyOf } from "@/rules/text/money";
 import { counted } from "@/rules/text/wording";
 import { actions, useCurrency, useToday } from "@/store";
 import { DangerDialog } from "../../shared/sheets/DangerDialog";
-import { describeEntry } from "./describeEntry";
+import { useEntryWords } from "./useEntryWords";
 import { useNotBoughtEffect } from "./useNotBoughtEffect";
 
 const NAMED = 3;
@@ -18,12 +18,18 @@ interface Props {
 export function DeleteDialog({ entries, onClose, onDeleted }: Props) {
   const today = useToday();
   const currency = useCurrency();
+  const describe = useEntryWords();
   const only = entries.length === 1 ? entries[0] : undefined;
   const effect = useNotBoughtEffect(only);
-  const lines = entries.slice(0, NAMED).map((entry) => describeEntry(entry, currency, today));
+  const lines = entries.slice(0, NAMED).map(describe);
   if (entries.length > NAMED) lines.push(`and ${entries.length - NAMED} more`);
   if (!only) lines.push(`Total: ${describeTally(tallyOf(entries), currency)}`);
-  const otherwise = effect ? explainEffect(effect, today) : "That corrects the stock too";
+  const aboutNotBought =
+    effect && isHistoryOnly(effect)
+      ? `“Not bought” would not change it either: ${describeCause(effect, today)}.`
+      : `If you never bought ${only ? "it" : "them"}, choose “Not bought” instead. ${
+          effect ? summariseEffect(effect) : "That corrects the stock too"
+        }.`;
 
   const removeBy = (remove: typeof actions.deletePurchases) => () => {
     onClose();
@@ -33,11 +39,7 @@ export function DeleteDialog({ entries, onClose, onDeleted }: Props) {
   return (
     <DangerDialog
       title={only ? "Delete this entry?" : `Delete ${counted(entries.length, "entry", "entries")}?`}
-      message={[
-        lines.join("\n"),
-        "Stock will not change.",
-        `If you never bought ${only ? "it" : "them"}, choose “Not bought” instead. ${otherwise}.`,
-      ].join("\n\n")}
+      message={[lines.join("\n"), "Stock will not change.", aboutNotBought].join("\n\n")}
       confirm={{ label: "Delete", onPress: removeBy(actions.deletePurchases) }}
       other={{ label: "Not bought", onPress: removeBy(actions.takeBackPurchases) }}
       onCancel={onClose}

@@ -1,13 +1,13 @@
 import type { Purchase } from "@/rules/model";
 import { explainEffect } from "@/rules/purchases/stockEffect";
-import { actions, useCurrency, useToday } from "@/store";
+import { actions, useToday } from "@/store";
 import { DangerDialog } from "../../shared/sheets/DangerDialog";
-import { describeEntry } from "./describeEntry";
+import { useEntryWords } from "./useEntryWords";
 import { useNotBoughtEffect } from "./useNotBoughtEffect";
 
 export function NotBoughtDialog({ entry, onClose }: { entry: Purchase; onClose: () => void }) {
   const today = useToday();
-  const currency = useCurrency();
+  const describe = useEntryWords();
   const effect = useNotBoughtEffect(entry);
   const outcome = effect ? ` ${explainEffect(effect, today)}.` : "";
 
@@ -18,7 +18,7 @@ export function NotBoughtDialog({ entry, onClose }: { entry: Purchase; onClose: 
   return (
     <DangerDialog
       title="Take this purchase back?"
-      message={`${describeEntry(entry, currency, today)}\n\nThe entry is removed.${outcome}`}
+      message={`${describe(entry)}\n\nThe entry is removed.${outcome}`}
       confirm={{ label: "Not bought", onPress: takeBack }}
       onCancel={onClose}
     />

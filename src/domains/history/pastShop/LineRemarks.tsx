@@ -1,5 +1,6 @@
 import { Label } from "@/components/Label";
 import type { Day } from "@/rules/model";
+import { wasWaitingOn } from "@/rules/purchases/pastShop";
 import { explainEffect, isHistoryOnly, type StockEffect } from "@/rules/purchases/stockEffect";
 import { dotted } from "@/rules/text/wording";
 import { useItem, useOpenCheck, usePurchasesOf, useToday } from "@/store";
@@ -15,15 +16,20 @@ interface Props {
 export function LineRemarks({ itemId = "", date, effect }: Props) {
   const today = useToday();
   const tracked = useItem(itemId)?.active;
+  const check = useOpenCheck(itemId);
+  const listed = wasWaitingOn(date, check);
   const twice = dotted(
     usePurchasesOf(itemId).find((purchase) => purchase.date <= date)?.date === date &&
       "Already in History on that day",
-    useOpenCheck(itemId) && "Also on the check"
+    check && !listed && "Also on the check"
   );
   return (
     <>
       <Label type="meta" color={effect && isHistoryOnly(effect) ? "soon" : "secondary"}>
-        {tracked ? effect && explainEffect(effect, today) : "Not tracked, so only history changes"}
+        {dotted(
+          tracked ? effect && explainEffect(effect, today) : "Not tracked, so it never runs low",
+          listed && "Comes off the check"
+        )}
       </Label>
       {twice !== "" && (
         <Label type="meta" color="soon">

@@ -1,11 +1,11 @@
 import { useCallback, useRef, useState } from "react";
-import { ScrollView, StyleSheet, type TextInput } from "react-native";
+import { ScrollView, StyleSheet, type TextInput, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Label } from "@/components/Label";
 import type { Draft } from "@/rules/model/draft";
 import { addPastShop } from "@/rules/purchases/pastShop";
 import { shiftDay } from "@/rules/text/days";
-import { describeTally, tallyOf } from "@/rules/text/money";
+import { formatCents, tallyOf } from "@/rules/text/money";
 import { counted, dotted, shortDay } from "@/rules/text/wording";
 import { actions, useCurrency, usePreview, useToday } from "@/store";
 import { SPACE } from "@/theme";
@@ -35,6 +35,7 @@ export function PastShopSheet() {
   const effects = usePreview(
     useCallback((draft: Draft) => addPastShop(draft, date, lines), [date, lines])
   );
+  const tally = tallyOf(lines);
 
   async function nextLine() {
     // Focus moves before the open line goes, or the keyboard would go with it.
@@ -51,13 +52,15 @@ export function PastShopSheet() {
       unsaved={lines.length > 0}
       footer={
         <>
-          {lines.length > 0 && (
-            <Label type="strong" maxScale={1.3} testID="past-total">
-              {dotted(shortDay(date, today), describeTally(tallyOf(lines), currency))}
+          <View testID="past-total" style={styles.total}>
+            <Label type="strong" maxScale={1.3} numberOfLines={1} adjustsFontSizeToFit>
+              {formatCents(tally.cents, currency)}
             </Label>
-          )}
+            <Label type="meta" color="secondary" maxScale={1.3} numberOfLines={1}>
+              {dotted(shortDay(date, today), tally.unpriced > 0 && `${tally.unpriced} unpriced`)}
+            </Label>
+          </View>
           <Button
-            grow
             label={lines.length > 0 ? `Add ${counted(lines.length, "line")}` : "Add"}
             testID="sheet-save"
             disabled={lines.length === 0}
@@ -105,4 +108,5 @@ export function PastShopSheet() {
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md, gap: 12 },
+  total: { flex: 1, minWidth: 90 },
 });
