@@ -18,6 +18,8 @@ export const NOT_CSV =
 const DELIMITERS = [",", ";", "\t", "|"];
 const HEADER_SEARCH_LENGTH = 20_000;
 const MAX_HEADINGS = 1000;
+/** A layout lists its rarer columns after these. */
+const USUAL_COLUMNS = 6;
 
 /** A keyword without its case, spacing or punctuation: "Days per unit" is "daysperunit". */
 export const keywordKey = (text: string): string =>
@@ -120,13 +122,18 @@ function likeliestHeader<Column extends string>(opening: string, layout: Layout<
   return best;
 }
 
+const usualHeader = ({ headings }: Layout<string>) =>
+  Object.keys(headings).slice(0, USUAL_COLUMNS).join(",");
+
 function refuseOtherKind(opening: string, layout: Layout<string>): void {
   const shows = (kind: Layout<string>) => {
     const header = likeliestHeader(opening, kind)?.header;
     return header !== undefined && hasAll(header, kind.telltale);
   };
   const other = shows(layout) ? undefined : LAYOUTS.find(shows)?.kind;
-  if (other) throw new Refusal(`This file holds ${other}. Choose "Import ${other}" for it.`);
+  if (!other) return;
+  const own = `A file of ${layout.kind} has columns such as "${usualHeader(layout)}".`;
+  throw new Refusal(`This file holds ${other}. Choose "Import ${other}" for it. ${own}`);
 }
 
 /** Finds the first header, and with it the delimiter. */
@@ -138,7 +145,7 @@ export function findHeader<Column extends string>(text: string, layout: Layout<C
   if (best && missing.length === 0) return { ...best, header: checked(best.header) };
 
   if (opening.includes("\0")) throw new Refusal(NOT_CSV);
-  const example = Object.keys(layout.headings).slice(0, 6).join(",");
+  const example = usualHeader(layout);
   const needed = `Only ${layout.required.join(" and ")} must be there.`;
   throw new Refusal(
     best
