@@ -26,13 +26,13 @@ export const keywordKey = (text: string): string =>
   nameKey(text).replace(/^#|[\s_.:*/()[\]-]/g, "");
 
 /** A remark in brackets, as in "Quantity (packs)", or a currency, as in "Price €", may be left off. */
-const looseKey = (text: string) => keywordKey(text.replace(/[([].*|\p{Sc}/gu, ""));
+const bareKey = (text: string) => keywordKey(text.replace(/[([].*|\p{Sc}/gu, ""));
 
 function headerIn<Column extends string>({ line, cells }: CsvRow, layout: Layout<Column>) {
   const width = cells.reduce((last, cell, at) => (cell.trim() ? at + 1 : last), 0);
   const headings = cells.slice(0, Math.min(width, MAX_HEADINGS)).map((cell) => cell.trim());
   const header: Header<Column> = { line, headings, positions: new Map() };
-  const keyLists = [headings.map(keywordKey), headings.map(looseKey)];
+  const keyLists = [headings.map(keywordKey), headings.map(bareKey)];
 
   function claim(column: Column, key: string): void {
     // An exact heading wins, which leaves "Name (German)" beside "Name" an extra column.

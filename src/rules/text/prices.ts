@@ -36,7 +36,7 @@ function isCurrency(text: string, { names }: Coinage): boolean {
 }
 
 /** The figure alone. Other letters stay, so that "2 kg" is no price. */
-export function withoutCurrency(text: string, coinage: Coinage): string {
+function withoutCurrency(text: string, coinage: Coinage): string {
   if (text.length > MAX_NUMBER_LENGTH || /^[\d.,]*$/.test(text)) return text;
   const plain = withLatinDigits(text).replace(NO_CENTS, "$1").replace(ABBREVIATION_POINT, "$1");
   const [, opening, before = "", figure, after = "", closing] =

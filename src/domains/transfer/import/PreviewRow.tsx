@@ -39,6 +39,11 @@ export function PreviewRow({ row, keepCounts }: Props) {
 }
 
 const useStyles = themed((colors) => ({
-  row: { paddingVertical: SPACE.sm, borderTopWidth: 1, borderTopColor: colors.line },
+  row: {
+    paddingVertical: SPACE.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    overflow: "hidden",
+  },
   head: { rowGap: 0 },
 }));

@@ -16,7 +16,7 @@ export function TrackingOffer({ count }: { count: number }) {
       title="History imported"
       footer={
         <>
-          <Button kind="quiet" label="Not now" onPress={leave} />
+          <Button grow kind="quiet" label="Not now" onPress={leave} />
           <Button grow label="Choose what to track" testID="import-track" onPress={review} />
         </>
       }
