@@ -10,7 +10,8 @@ export const initialOf = (name: string): string => firstGlyph(name).toUpperCase(
 
 const EMOJI_PARTS = "\u{1F000}-\u{1FAFF}\u2300-\u2BFF\uFE0F";
 const EMOJI = new RegExp(`[${EMOJI_PARTS}]`, "u");
-const OUTER_EMOJI = new RegExp(`^[${EMOJI_PARTS}\u200D ]+|[${EMOJI_PARTS}\u200D ]+$`, "gu");
+const TRIMMED = `[${EMOJI_PARTS}\u200D ]`;
+const OUTER_EMOJI = new RegExp(`^${TRIMMED}+|(?<!${TRIMMED})${TRIMMED}+$`, "gu");
 
 /** The emoji that a text starts with, if it does. */
 export function leadingEmoji(text: string): string | undefined {

@@ -18,14 +18,20 @@ type Traits = Partial<Pick<Thing, "perishable" | "growth" | "synonyms" | "relati
 
 type Entry = [name: string, emoji: string, unitLabel: string, daysForTwo: number, traits?: Traits];
 
+const PLAIN = { perishable: false, growth: 1, synonyms: [], relatives: [] };
+
 /** A bigger household uses more of it, but not twice as much for twice the people. */
 export const SHARED = 0.5;
 
 /** The things of one category. An entry's own traits outrank the `usual` ones. */
 export const shelf = (category: string, usual: Traits, entries: readonly Entry[]): Thing[] =>
   entries.map(([name, emoji, unitLabel, daysForTwo, own]) => ({
-    ...{ name, emoji, category, unitLabel, daysForTwo },
-    ...{ perishable: false, growth: 1, synonyms: [], relatives: [] },
+    name,
+    emoji,
+    category,
+    unitLabel,
+    daysForTwo,
+    ...PLAIN,
     ...usual,
     ...own,
   }));

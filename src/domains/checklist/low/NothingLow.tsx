@@ -15,7 +15,8 @@ import {
 } from "../../shared/lists/waysToAdd";
 import { goTo } from "../../shared/navigation";
 
-export function NothingLow({ rows = 0, roomy = rows > 2 }: { rows?: number; roomy?: boolean }) {
+/** `rows` is the height that it has, in rows of the list. */
+export function NothingLow({ rows }: { rows: number }) {
   const today = useToday();
   const lines = useShopper(linesSoonestOut);
   const onCheck = useShopper(allLowLines).length;
@@ -25,10 +26,10 @@ export function NothingLow({ rows = 0, roomy = rows > 2 }: { rows?: number; room
   let hint = next && `Next: ${next.item.name} runs low ${whenPhrase(next.day, today)}`;
   if (onCheck === 1) hint = "The one low item is on the check";
   if (onCheck > 1) hint = `All ${onCheck} low items are on the check`;
-  if (noItems && roomy) hint = HOW_ITEMS_WORK;
+  if (noItems && rows > 2) hint = HOW_ITEMS_WORK;
   return (
     <EmptyState
-      icon={(noItems ? rows > 3 : roomy) ? "checkmark-circle-outline" : undefined}
+      icon={rows > (noItems ? 3 : 2) ? "checkmark-circle-outline" : undefined}
       title="Nothing is running low"
       hint={hint}
       action={noItems ? STARTER_LIST : undefined}

@@ -35,8 +35,9 @@ function asShared(line: string): Meaning[] {
   return [{ name, quantity: Number(quantity), unitLabel, note, unitPrice, shopName }];
 }
 
+/** Without whatever joined the name to its amount. */
 const tidied = (words: readonly string[]) =>
-  words.join(" ").replace(/^(?:of|[-–—]) |[-–—:,;= ]+$/gi, "");
+  words.join(" ").replace(/^(?:of|[-–—]) |(?<![-–—:,;= ])[-–—:,;= ]+$/gi, "");
 
 /** The amounts at the start and at the end of a text, each with the name that it leaves. */
 function amountsAround(text: string, mark: DecimalMark): (Amount & { name: string })[] {

@@ -67,9 +67,10 @@ function merged(first: Pasted, again: Pasted): Pasted {
   };
 }
 
-/** Indexes the items once, and gives a reader that can run at every keystroke. */
+/** A reader that can run at every keystroke, since it indexes the items and reads each line once. */
 export function listReader(items: Household["items"], mark: DecimalMark) {
   let find: FindItem | undefined;
+  const seen = new Map<string, Pasted>();
   return (text: string): { things: Pasted[]; problem?: string } => {
     const lines = text.length > MAX_CHARACTERS ? undefined : listLinesOf(text);
     if (!lines || lines.length > MAX_LINES) {
@@ -78,7 +79,9 @@ export function listReader(items: Household["items"], mark: DecimalMark) {
     }
     const things = new Map<string, Pasted>();
     for (const line of lines) {
-      const thing = readLine(line, (find ??= itemFinder(items)), mark);
+      const lineKey = JSON.stringify(line);
+      const thing = seen.get(lineKey) ?? readLine(line, (find ??= itemFinder(items)), mark);
+      seen.set(lineKey, thing);
       const first = things.get(thing.key);
       things.set(thing.key, first ? merged(first, thing) : thing);
     }
