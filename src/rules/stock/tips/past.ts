@@ -1,6 +1,6 @@
 import type { Day, DayRange, Household, Item, StockEvent } from "../../model";
 import { daysBetween, shiftDay } from "../../text/days";
-import { daysAwayOf } from "../journal/daysAway";
+import { daysAtHome, daysAwayOf } from "../journal/daysAway";
 import type { Journal } from "../journal/replay";
 import { inStartOrder } from "../order/rhythm";
 
@@ -29,21 +29,22 @@ function dayBefore(day: Day, newestFirst: readonly StockEvent[]): Day | undefine
 /** The household's lapses in the last year. `events` are newest first. */
 export function lapsesIn(
   events: readonly StockEvent[],
-  { stocks }: Household,
+  { stocks, trips }: Household,
   longestSilence: number,
   today: Day
 ): DayRange[] {
+  // When only one thing is bought regularly, a silence is that item's own.
+  if ([...stocks.values()].filter(({ habit }) => habit?.gap).length < 2) return [];
+  const away = inStartOrder(trips.values());
   const lapses: DayRange[] = [];
   let to = today;
-  for (
-    let from;
-    (from = dayBefore(to, events)) && daysBetween(to, today) < DAYS_SEARCHED;
-    to = from
-  ) {
-    if (daysBetween(from, to) > longestSilence) lapses.push({ from: shiftDay(from, 1), to });
+  while (daysBetween(to, today) < DAYS_SEARCHED) {
+    const from = dayBefore(to, events);
+    if (!from) break;
+    if (daysAtHome(from, to, away) > longestSilence) lapses.push({ from: shiftDay(from, 1), to });
+    to = from;
   }
-  // When only one thing is bought regularly, a silence is that item's own.
-  return [...stocks.values()].filter(({ habit }) => habit?.gap).length > 1 ? lapses : [];
+  return lapses;
 }
 
 /** `events` are the item's own, newest first. */
