@@ -105,12 +105,14 @@ test("a form left open in one tab keeps the other tab's edits", async ({
       [app, mine],
       [other, theirs],
     ]) {
+      await shopper.page.bringToFront();
       await shopper.tab(tab);
       await shopper.id(row).tap();
       for (const [name, value] of Object.entries(values))
         await shopper.id(`field-${name}`).fill(value);
     }
     await other.save();
+    await app.page.bringToFront();
     await app.settle();
     await app.save();
   }

@@ -17,13 +17,17 @@ test("with location refused, a new shop says so and is placed by dragging", asyn
   await app.id("field-note").fill("Open late\n".repeat(100));
   await app.button("Use current location").tap();
   await expect(app.id("access-off")).toContainText("location is turned off");
+  await app.button("Zoom out").tap();
   const pin = page.getByLabel(/This shop/);
   await pin.scrollIntoViewIfNeeded();
   await app.swipe(await centreOf(pin), 60, 0, 10);
-  await expect(app.id("field-lng")).toHaveValue(/^-0\.11[78]/);
+  await expect(app.id("field-lng")).toHaveValue(/^-0\.11[45]/);
   await expect(app.id("access-off")).toHaveCount(0);
   await app.save();
-  const message = await app.text(/W saved/).boundingBox();
+  const message = await app
+    .id("toast")
+    .getByText(/W saved/)
+    .boundingBox();
   expect([message.x >= 0, message.width < 390, message.height < 70]).toEqual([true, true, true]);
   expect((await app.row("shop", "Open late").boundingBox()).height).toBeLessThan(200);
 });
