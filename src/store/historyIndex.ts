@@ -9,7 +9,7 @@ export class HistoryIndex extends LedgerIndex<"purchases"> {
   private readonly changedCategories = new Map<string, string>();
 
   /** Takes the items as loading begins, and follows their edits from then on. */
-  constructor(private readonly itemsAtStart?: Household["items"]) {
+  constructor(private readonly itemsAtStart: Household["items"]) {
     super("purchases");
   }
 
@@ -33,7 +33,7 @@ export class HistoryIndex extends LedgerIndex<"purchases"> {
   }
 
   private categoryOf(itemId: string): string {
-    return this.changedCategories.get(itemId) ?? this.itemsAtStart?.get(itemId)?.category ?? "";
+    return this.changedCategories.get(itemId) ?? this.itemsAtStart.get(itemId)?.category ?? "";
   }
 
   private refile(itemId: string, category = ""): void {

@@ -72,6 +72,8 @@ export function* priceChanges(
   day: Day,
   { items, shops }: Catalogue
 ): Work<{ changes: PriceChange[]; basket?: Basket }> {
+  // The totals above the prices are painted first.
+  yield 0;
   const { keyOf, nameOf } = shopDirectory(shops);
   const keyOfUnit = onceEach(unitKey);
   const pairs = new Map<string, PriceChange>();

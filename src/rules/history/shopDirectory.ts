@@ -35,7 +35,7 @@ function buildDirectory(shops: Household["shops"]) {
   };
 }
 
-export type ShopDirectory = ReturnType<typeof buildDirectory>;
+type ShopDirectory = ReturnType<typeof buildDirectory>;
 
 const directories = new WeakMap<Household["shops"], ShopDirectory>();
 

@@ -8,13 +8,14 @@ import { NO_SHOP } from "@/rules/history/shopDirectory";
 import { capitalised } from "@/rules/text/wording";
 import { useItem, useShopper } from "@/store";
 import { PickerSheet } from "../../shared/pickers/PickerSheet";
-import { isFiltered, narrowFilter, replaceFilter } from "../filter";
+import { isFiltered, narrowFilter, replaceFilter, useHistoryFilter } from "../filter";
 import { DateFilterSheet } from "./DateFilterSheet";
 import { ItemFilterSheet } from "./ItemFilterSheet";
 
 type Facet = "item" | "shop" | "dates" | "category";
 
-export function FilterChips({ filter }: { filter: HistoryFilter }) {
+export function FilterChips() {
+  const filter = useHistoryFilter();
   const { itemId, shopKey, category, range } = filter;
   const [picking, setPicking] = useState<Facet>();
   const item = useItem(itemId);

@@ -5,6 +5,7 @@ import Animated from "react-native-reanimated";
 import { isStrayTap } from "@/components/controls/doubleTap";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
+import { Row } from "@/components/layout/Row";
 import { Touchable } from "@/components/controls/Touchable";
 import { useOwnedSwipes } from "@/components/controls/useOwnedSwipes";
 import { describeEntryAmount } from "@/rules/history/entryWords";
@@ -61,11 +62,6 @@ export const EntryRow = memo(function EntryRow({
   useOwnedSwipes(area, "sideways");
 
   const cents = lineCents(entry);
-  const total = cents !== undefined && (
-    <Label type="strong" style={styles.total}>
-      {formatCents(cents, currency)}
-    </Label>
-  );
   function press(event?: GestureResponderEvent) {
     if (slid.get()) return slid.set(false);
     if (isStrayTap(entry.id, event?.nativeEvent)) return;
@@ -124,7 +120,12 @@ export const EntryRow = memo(function EntryRow({
             )}
             {!selecting && !stacked && !swiped && <Thumb name={entry.itemName} {...item} />}
             <View style={styles.text}>
-              <Label type="title">{entry.itemName}</Label>
+              <Row wrap justify="space-between" style={styles.head}>
+                <Label type="title" style={styles.name}>
+                  {entry.itemName}
+                </Label>
+                {cents !== undefined && <Label type="strong">{formatCents(cents, currency)}</Label>}
+              </Row>
               <Label type="meta" color="secondary">
                 {dotted(
                   shortDay(entry.date, today),
@@ -132,9 +133,7 @@ export const EntryRow = memo(function EntryRow({
                   entry.shopName
                 )}
               </Label>
-              {stacked && total}
             </View>
-            {!stacked && total}
           </Pressable>
         </Animated.View>
       </GestureDetector>
@@ -180,5 +179,7 @@ const useStyles = themed((colors) => ({
   swiped: { paddingLeft: REVEAL_WIDTH + 12 },
   pressed: { backgroundColor: colors.fill },
   text: { flex: 1 },
-  total: { flexShrink: 0 },
+  head: { rowGap: 0 },
+  // A long name wraps beside its total, unless the total leaves it less than this.
+  name: { flexGrow: 1, flexBasis: "60%" },
 }));

@@ -48,7 +48,7 @@ export function HistoryOverview({ filter, view, onSelect }: Props) {
         value={typed}
         onChangeText={(text) => narrowFilter({ text })}
       />
-      <FilterChips filter={filter} />
+      <FilterChips />
       {filter.itemId !== undefined && complete && total.count > 0 && (
         <ItemPrices itemId={filter.itemId} days={view.days} />
       )}

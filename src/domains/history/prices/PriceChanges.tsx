@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useMemo } from "react";
 import { View } from "react-native";
 import { Label } from "@/components/Label";
 import { Card } from "@/components/layout/Card";
@@ -7,20 +7,23 @@ import { describeRise, priceChanges } from "@/rules/history/priceChanges";
 import type { Day } from "@/rules/model";
 import { counted } from "@/rules/text/wording";
 import { useShopper } from "@/store";
+import { startWork } from "@/store/historyView";
 import { ShortList } from "../ShortList";
 import { useCatalogue } from "../useCatalogue";
-import { useWork } from "../useWork";
+import { useFinished } from "../useWork";
 import { PriceChangeRow } from "./PriceChangeRow";
 
 /** What got dearer or cheaper at the same shop. Nothing while there is too little to compare. */
 export function PriceChanges({ upTo }: { upTo: Day }) {
   const history = useShopper((state) => state.history);
   const catalogue = useCatalogue();
-  const compare = useCallback(
-    () => priceChanges(history.index.entries, upTo, catalogue),
+  const started = useMemo(
+    () => startWork(priceChanges(history.index.entries, upTo, catalogue)),
     [history, upTo, catalogue]
   );
-  const { changes = [], basket } = useWork(compare) ?? {};
+  // The last result carries its own dates, so it can stay until the next is ready.
+  const finished = useFinished(started);
+  const { changes = [], basket } = finished?.result ?? {};
   if (!basket && changes.length === 0) return null;
 
   return (

@@ -7,12 +7,17 @@ import { Card } from "@/components/layout/Card";
 import { Row } from "@/components/layout/Row";
 import { gapsInComparison, type Spending } from "@/rules/history/spending/spending";
 import type { Month } from "@/rules/text/days";
+import { formatCents } from "@/rules/text/money";
 import { counted } from "@/rules/text/wording";
+import { useCurrency } from "@/store";
 import { SPACE, useStacked } from "@/theme";
 import { isFiltered, replaceFilter, useHistoryFilter } from "../filter";
 import { DateFilterSheet } from "../filters/DateFilterSheet";
 import { MonthChart } from "./MonthChart";
 import { PeriodTotal } from "./PeriodTotal";
+
+/** In characters. A longer one leaves no room for the comparison beside it. */
+const LONGEST_SHORT_AMOUNT = 10;
 
 interface Props {
   spending: Spending;
@@ -22,7 +27,8 @@ interface Props {
 /** Nothing above the chart can change its height, so a bar stays under the finger that tapped it. */
 export function PeriodCard({ spending, onChoose }: Props) {
   const { range, total, chart } = spending;
-  const stacked = useStacked();
+  const largest = formatCents(Math.max(...chart.bars.map(({ cents }) => cents)), useCurrency());
+  const stacked = useStacked() || largest.length > LONGEST_SHORT_AMOUNT;
   const [pickingDates, setPickingDates] = useState(false);
   const listIsNarrower = useHistoryFilter((filter) => isFiltered({ ...filter, range: undefined }));
   const notes = gapsInComparison(spending).concat(
@@ -56,7 +62,7 @@ export function PeriodCard({ spending, onChoose }: Props) {
         </Row>
         <IconButton icon="chevron-forward" label="Later months" {...turn(chart.later)} />
       </Row>
-      {stacked && <PeriodTotal spending={spending} />}
+      {stacked && <PeriodTotal stacked spending={spending} />}
       {notes.length > 0 && (
         <Label type="meta" color="secondary">
           {notes.join(" ")}

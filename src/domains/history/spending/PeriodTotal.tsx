@@ -4,14 +4,18 @@ import { Row } from "@/components/layout/Row";
 import { describeComparison, type Spending } from "@/rules/history/spending/spending";
 import { tallyParts } from "@/rules/text/money";
 import { useCurrency } from "@/store";
-import { TYPE, useStacked, useTextScale } from "@/theme";
+import { TYPE, useTextScale } from "@/theme";
 
 const COMPARISON_LINES = 2;
 
-/** Its height is the same for every period, unless the text is large. */
-export function PeriodTotal({ spending }: { spending: Spending }) {
+interface Props {
+  spending: Spending;
+  /** Otherwise its height is the same for every period. */
+  stacked?: boolean;
+}
+
+export function PeriodTotal({ spending, stacked }: Props) {
   const currency = useCurrency();
-  const stacked = useStacked();
   const minHeight = TYPE.meta.line * COMPARISON_LINES * useTextScale();
   return (
     <View accessible>
@@ -26,6 +30,7 @@ export function PeriodTotal({ spending }: { spending: Spending }) {
           type="meta"
           color="secondary"
           testID="spending-comparison"
+          style={styles.comparison}
           numberOfLines={stacked ? undefined : COMPARISON_LINES}
         >
           {describeComparison(spending, currency)}
@@ -35,4 +40,8 @@ export function PeriodTotal({ spending }: { spending: Spending }) {
   );
 }
 
-const styles = StyleSheet.create({ stacked: { rowGap: 0 }, total: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  stacked: { rowGap: 0 },
+  total: { flexShrink: 0 },
+  comparison: { minWidth: 0 },
+});

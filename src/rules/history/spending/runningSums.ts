@@ -7,7 +7,7 @@ export interface DaySums extends Tally {
   date: Day;
   /** One for each shop and each name that it was recorded under. */
   shops: Map<string, ShopMention & Tally>;
-  categories: Map<string, { category: string } & Tally>;
+  categories: Map<string, Tally>;
 }
 
 export function addTally(sum: Tally, { count, cents, unpriced }: Tally): Tally {
@@ -47,7 +47,7 @@ export class RunningSums {
     }));
     const mention = `${shopId ?? ""}\n${shopName ?? ""}`;
     adjust(day.shops, mention, by, () => ({ shopId, shopName, ...emptyTally() }));
-    adjust(day.categories, category, by, () => ({ category, ...emptyTally() }));
+    adjust(day.categories, category, by, emptyTally);
   }
 
   ofMonth(month: Month): Tally {

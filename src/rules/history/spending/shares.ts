@@ -8,7 +8,7 @@ import { onceEach } from "../onceEach";
 import { purchasesIn } from "../periods";
 import { scan } from "../scan";
 import { shopDirectory, type ShopMention } from "../shopDirectory";
-import { type DaySums, sumOf } from "./runningSums";
+import { addTally, type DaySums, sumOf } from "./runningSums";
 import type { Spending } from "./spending";
 
 export type Division = "category" | "shop" | "item";
@@ -22,18 +22,28 @@ export interface Share extends Tally {
   deleted?: boolean;
 }
 
+const blankShare = (id: string, name: string, filter: HistoryFilter): Share => ({
+  id,
+  name,
+  filter,
+  ...emptyTally(),
+});
+
 const largestFirst = (a: Tally, b: Tally) => b.cents - a.cents || b.count - a.count;
 
 /** By each item's present category, however it is capitalised. */
-function sharesByCategory(days: readonly DaySums[]): Share[] {
+function* sharesByCategory(days: readonly DaySums[]): Work<Share[]> {
   const keyOf = onceEach(nameKey);
-  const sums = days.flatMap((day) => [...day.categories.values()]);
-  return [...groupedBy(sums, ({ category }) => keyOf(category))]
-    .map(([id, own]) => {
-      const category = own[0]?.category ?? "";
-      return { id, name: categoryName(category), filter: { category }, ...sumOf(own) };
+  const shares = new Map<string, Share>();
+  yield* scan(days, ({ categories }) =>
+    categories.forEach((sum, category) => {
+      const id = keyOf(category);
+      let share = shares.get(id);
+      if (!share) shares.set(id, (share = blankShare(id, categoryName(category), { category })));
+      addTally(share, sum);
     })
-    .sort(largestFirst);
+  );
+  return [...shares.values()].sort(largestFirst);
 }
 
 /** Every shop that those days mention, deleted or not, with the names it was recorded under. */
@@ -59,7 +69,7 @@ function* sharesByItem(purchases: readonly Purchase[], items: Household["items"]
     let share = shares.get(itemId);
     if (!share) {
       const name = items.get(itemId)?.name ?? purchase.itemName;
-      shares.set(itemId, (share = { id: itemId, name, filter: { itemId }, ...emptyTally() }));
+      shares.set(itemId, (share = blankShare(itemId, name, { itemId })));
     }
     addToTally(share, lineCents(purchase));
   });
@@ -74,5 +84,5 @@ export function* sharesOf(
   { items, shops }: Catalogue
 ): Work<Share[]> {
   if (by === "item") return yield* sharesByItem(purchasesIn(purchases, range), items);
-  return by === "shop" ? sharesByShop(days, shops) : sharesByCategory(days);
+  return by === "shop" ? sharesByShop(days, shops) : yield* sharesByCategory(days);
 }
