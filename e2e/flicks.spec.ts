@@ -74,6 +74,25 @@ test("a double flick never reaches the row that slides into place", async ({ app
   await expect(app.id("check-count")).toHaveText(/ 59$/);
 });
 
+/** Flicks on one spot, which start this many milliseconds apart. */
+async function flickRun(app, row, dy, count, apart) {
+  const spot = await centreOf(row);
+  for (let flick = 0; flick < count; flick += 1) {
+    await Promise.all([app.swipe(spot, 0, dy, 2), app.page.waitForTimeout(apart)]);
+  }
+}
+
+test("a run of flicks does what was meant, and is undone as a whole", async ({ app }) => {
+  await app.open({ ...sixtyLow(), checks: NAMES.slice(50).map((name) => check(name)) });
+  await flickRun(app, app.row("check", "Item 51"), -60, 3, 400);
+  await expect(app.id("check-count")).toHaveText(/ 9$/);
+
+  await flickRun(app, app.row("low", "Item 01"), 60, 5, 470);
+  await expect(app.id("toast")).toContainText("5 items added");
+  await app.id("toast-undo").tap();
+  await expect(app.id("check-count")).toHaveText(/ 9$/);
+});
+
 test("Undo answers a tap 50 ms after a flick", async ({ app, page }) => {
   await app.open(sixtyChecked(1));
   await app.flickDown(app.row("check", "Item 01"));
@@ -141,7 +160,7 @@ test("removing, adding again and undoing leaves the one original row", async ({ 
   await expect(app.id("check-row")).toContainText("$2.50 each");
 });
 
-test("the keyboard can flick, page and open, and its undo waits", async ({ app, page }) => {
+test("the keyboard can flick, page, tick and open, and its undo waits", async ({ app, page }) => {
   await app.open(sixtyLow());
   await app.row("low", "Item 01").focus();
   await page.keyboard.press("ArrowDown");
@@ -153,6 +172,9 @@ test("the keyboard can flick, page and open, and its undo waits", async ({ app, 
   await page.clock.fastForward(20_000);
   await expect(app.id("toast-undo")).toBeVisible();
   await app.id("check-row").focus();
+  await page.keyboard.press("Space");
+  await expect(page.getByRole("status")).toHaveText("Item 01 unticked");
+  await app.noSheet();
   await page.keyboard.press("Enter");
   await expect(app.id("field-unitPrice")).toBeVisible();
   await page.keyboard.press("Escape");
@@ -165,10 +187,10 @@ test("a flick and a tap on a later page reach that page's row", async ({ app, pa
   await app.swipe(spot, -120, 0);
   await app.settle();
   await app.swipe(spot, 0, 60);
-  await expect(quantityOf(app, "Item 08")).toHaveText("2");
-  await expect(app.row("check", "Item 08")).toBeInViewport({ ratio: 1 });
+  await expect(quantityOf(app, "Item 07")).toHaveText("2");
+  await expect(app.row("check", "Item 07")).toBeInViewport({ ratio: 1 });
   await app.tapAt(spot);
-  await expect(page.getByRole("dialog")).toHaveAccessibleName("Item 08");
+  await expect(page.getByRole("dialog")).toHaveAccessibleName("Item 07");
 });
 
 test("each flicked item stays in view on the check while the sections trade rows", async ({

@@ -17,11 +17,12 @@ async function fire(gestureId, events) {
 /** The middle of the row in view that is named as "low-Rice" or "check-Rice". */
 function findRow(rowKey) {
   const [section, name] = rowKey.split("-");
-  const place = screen
+  let slot = screen
     .getAllByTestId(`${section}-row`)
-    .findIndex((row) => row.props["aria-label"].startsWith(`${name},`));
-  expect(place).toBeGreaterThanOrEqual(0);
-  const y = (place + 0.5) * PITCH;
+    .find((row) => row.props["aria-label"].startsWith(`${name},`));
+  expect(slot).toBeDefined();
+  while (slot.props.top === undefined) slot = slot.parent;
+  const y = slot.props.top + PITCH / 2;
   const pointAt = (dx, dy) => ({
     x: 180 + dx,
     y: y + dy,
@@ -55,4 +56,8 @@ export const flickUp = (rowKey) => drag(rowKey, { dy: -40 });
 export function tap(rowKey) {
   const { section, pointAt } = findRow(rowKey);
   return fire(`tap-${section}`, [pointAt(0, 0)]);
+}
+
+export function tick(name) {
+  return fire("tap-check", [findRow(`check-${name}`).pointAt(-140, 0)]);
 }

@@ -16,7 +16,10 @@ import { HomeNotice } from "./notices/HomeNotice";
 
 /** About what the tallest notice takes in full, at normal text size. */
 const NOTICE_HEIGHT = 190;
-/** The toast has a strip of its own, so that it covers no row. It is the first thing to give way. */
+/**
+ * The toast has a strip of its own, so that it covers no row. The check's note moves there when its
+ * section cannot spare the height. When even one row does not fit, the strip gives way.
+ */
 const STRIP_HEIGHT = 48;
 
 /** Never scrolls vertically: that axis belongs to flicks. */

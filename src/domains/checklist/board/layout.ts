@@ -71,11 +71,8 @@ export const isNarrow = ({ width, metrics }: Pick<Placement, "width" | "metrics"
 export const leastHeight = (metrics: Metrics): number =>
   metrics.headerHeight + pitchOf(metrics) + BAR_HEIGHT;
 
-const sharedRoom = (height: number, metrics: Metrics) =>
-  height - 2 * metrics.headerHeight - NOTE_HEIGHT;
-
 export const holdsBoth = (height: number, metrics: Metrics): boolean =>
-  rowsIn(sharedRoom(height, metrics), metrics) >= 2;
+  rowsIn(height - 2 * metrics.headerHeight, metrics) >= 2;
 
 /** A folded section keeps its bar when that is the only way back, or counts the rows sent to it. */
 export const keepsOtherBar = (height: number, metrics: Metrics, only: SectionName): boolean =>
@@ -91,20 +88,32 @@ function lowRowsOf(total: number, { low, check }: Needs): number {
   return Math.min(lowNeeds, Math.max(half, total - checkNeeds));
 }
 
-/** The height that each section gets for its rows. A section with none is folded. */
+type Share = Record<SectionName, Pick<Placement, "height" | "noted">>;
+
+const FOLDED = { height: 0, noted: false };
+
 export function shareHeight(
   height: number,
   metrics: Metrics,
   needs: Needs,
   only: SectionName | undefined
-): Required<Needs> {
+): Share {
   const otherBar = only && keepsOtherBar(height, metrics, only) ? BAR_HEIGHT : 0;
-  const whole = only ? height - metrics.headerHeight - otherBar : sharedRoom(height, metrics);
-  const affordsNote =
-    rowsIn(whole - NOTE_HEIGHT, metrics) >= Math.min(FEW_ROWS, rowsIn(whole, metrics));
-  const lowNote = needs.lowNote === true && only !== "check" && affordsNote;
-  const room = whole - (lowNote ? NOTE_HEIGHT : 0);
-  if (only) return { low: 0, check: 0, [only]: Math.max(pitchOf(metrics), room), lowNote };
+  let room = height - metrics.headerHeight - (only ? otherBar : metrics.headerHeight);
+  function takeNote(): boolean {
+    const fits = rowsIn(room - NOTE_HEIGHT, metrics) >= Math.min(FEW_ROWS, rowsIn(room, metrics));
+    if (fits) room -= NOTE_HEIGHT;
+    return fits;
+  }
+  const checkNoted = !only && takeNote();
+  const noted = only !== "check" && needs.lowNote === true && takeNote();
+  if (only) {
+    return {
+      low: FOLDED,
+      check: FOLDED,
+      [only]: { height: Math.max(pitchOf(metrics), room), noted },
+    };
+  }
   const low = lowRowsOf(rowsIn(room, metrics), needs) * pitchOf(metrics);
-  return { low, check: room - low, lowNote };
+  return { low: { height: low, noted }, check: { height: room - low, noted: checkNoted } };
 }

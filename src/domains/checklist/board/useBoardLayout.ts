@@ -43,12 +43,11 @@ export function useBoardLayout(needs: Needs) {
   const share = shareHeight(height, metrics, needs, only);
   const afterFlick = { ...needs, low: Math.max(0, needs.low - 1), check: needs.check + 1 };
 
-  const place = (name: SectionName, noted: boolean, nextHeight?: number): Placement => ({
-    rows: rowsIn(share[name], metrics),
+  const place = (name: SectionName, nextHeight?: number): Placement => ({
+    ...share[name],
+    rows: rowsIn(share[name].height, metrics),
     width,
-    height: share[name],
     nextHeight,
-    noted,
     fills: name === (only ?? "check"),
     metrics,
     expanded: only === name,
@@ -60,10 +59,11 @@ export function useBoardLayout(needs: Needs) {
     measure,
     metrics,
     expanded,
-    low: !only || keepsOtherBar(height, metrics, only) ? place("low", share.lowNote) : undefined,
+    low: !only || keepsOtherBar(height, metrics, only) ? place("low") : undefined,
     // A flicked row is painted where it will end up, and the check then grows or turns under it.
-    check: only
-      ? place("check", false)
-      : place("check", true, shareHeight(height, metrics, afterFlick, only).check),
+    check: place(
+      "check",
+      only ? undefined : shareHeight(height, metrics, afterFlick, only).check.height
+    ),
   };
 }

@@ -15,7 +15,7 @@ const roomFor = (rows) => 2 * NORMAL.headerHeight + NOTE_HEIGHT + heightOf(rows,
 
 function shareRows(height, metrics, needs, only) {
   const { low, check } = shareHeight(height, metrics, needs, only);
-  return { low: rowsIn(low, metrics), check: rowsIn(check, metrics) };
+  return { low: rowsIn(low.height, metrics), check: rowsIn(check.height, metrics) };
 }
 
 describe("row metrics", () => {
@@ -32,8 +32,8 @@ describe("row metrics", () => {
 
 describe("sharing the height", () => {
   test("both sections show only when each can have a row", () => {
-    expect(holdsBoth(roomFor(2), NORMAL)).toBe(true);
-    expect(holdsBoth(roomFor(2) - 1, NORMAL)).toBe(false);
+    expect(holdsBoth(roomFor(2) - NOTE_HEIGHT, NORMAL)).toBe(true);
+    expect(holdsBoth(roomFor(2) - NOTE_HEIGHT - 1, NORMAL)).toBe(false);
   });
 
   test.each([
@@ -55,11 +55,11 @@ describe("sharing the height", () => {
 test.each([
   ["takes a row from a roomy screen", roomFor(4), true, 3],
   ["is left out of a cramped one", roomFor(3), false, 3],
-  ["is shown wherever it costs no row", roomFor(2) + NOTE_HEIGHT, true, 2],
+  ["is shown where it costs no row", roomFor(3) + NOTE_HEIGHT, true, 3],
 ])("the low list's note %s", (_, height, shown, rows) => {
   const needs = { low: 9, check: 9, lowNote: true };
-  const { low, check, lowNote } = shareHeight(height, NORMAL, needs, undefined);
-  expect([lowNote, rowsIn(low + check, NORMAL)]).toEqual([shown, rows]);
+  const { low, check } = shareHeight(height, NORMAL, needs, undefined);
+  expect([low.noted, rowsIn(low.height + check.height, NORMAL)]).toEqual([shown, rows]);
 });
 
 describe("on any screen", () => {
@@ -76,8 +76,12 @@ describe("on any screen", () => {
       fc.property(heights, anyMetrics, anyCounts, (height, metrics, counts) => {
         fc.pre(holdsBoth(height, metrics));
         const { low, check } = shareRows(height, metrics, counts, undefined);
+        const { noted } = shareHeight(height, metrics, counts, undefined).check;
         const spare =
-          height - 2 * metrics.headerHeight - NOTE_HEIGHT - heightOf(low + check, metrics);
+          height -
+          2 * metrics.headerHeight -
+          (noted ? NOTE_HEIGHT : 0) -
+          heightOf(low + check, metrics);
         expect(spare).toBeGreaterThanOrEqual(0);
         expect(spare).toBeLessThan(heightOf(1, metrics));
         expect([low, check].every((rows) => Number.isInteger(rows) && rows >= 1)).toBe(true);

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useMemo } from "react";
 import { View } from "react-native";
 import { Label } from "@/components/Label";
@@ -7,6 +6,7 @@ import { isolated } from "@/rules/text/direction";
 import { counted, dotted, longDay } from "@/rules/text/wording";
 import { actions, useShopper, useToday } from "@/store";
 import { OptionRow } from "../../../shared/lists/OptionRow";
+import { goTo } from "../../../shared/navigation";
 import { SheetScreen } from "../../../shared/sheets/SheetScreen";
 
 const NAMES_SHOWN = 4;
@@ -19,7 +19,7 @@ function describeShop({ shopName, lines }: PastShop): string {
 
 async function listAgain({ lines }: PastShop) {
   const saved = await actions.listOnCheck(lines);
-  if (saved) router.dismissTo("/");
+  if (saved) goTo.backHome();
   return saved;
 }
 

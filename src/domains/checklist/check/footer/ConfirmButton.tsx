@@ -1,4 +1,5 @@
 import { memo } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { useCheckConfirm } from "../../../shared/useCheckConfirm";
 
@@ -12,8 +13,11 @@ export const ConfirmButton = memo(function ConfirmButton({ disabled }: { disable
         maxScale={1.3}
         disabled={disabled}
         onPress={confirm}
+        style={styles.button}
       />
       {question}
     </>
   );
 });
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: 10 } });
