@@ -21,10 +21,10 @@ test("a usual shop of twenty lines takes 25 taps, and two more with last prices"
     if (await nextPage.isDisabled()) break;
     await tap(nextPage);
   }
-  await expect(app.id("check-prices")).toHaveText("About $59.06" + "20 of 20 ticked");
+  await expect(app.id("check-prices")).toHaveAccessibleName("About $57.06, 20 of 20 ticked");
   await tap(app.id("check-prices"));
   await tap(app.id("use-last-prices"));
-  await expect(app.id("check-total")).toHaveText("$59.06");
+  await expect(app.id("check-total")).toHaveText("$57.06");
   await tap(app.id("check-confirm"));
   expect(taps).toBe(25 + 2);
 
@@ -53,7 +53,7 @@ test("Same as usual, in the order of the shop, one shop at a time", async ({ app
   await expect(app.id("group-heading")).toHaveText(["Fridge", "Fruit and veg"]);
 
   await app.row("check", "Milk").getByTestId("check-tick").tap();
-  await expect(app.id("check-progress")).toHaveText("1 of 17 · all about $46");
+  await expect(app.id("check-progress")).toHaveText("1 of 17 · all about $44");
   await expect(app.row("check", "Milk")).toHaveAccessibleName(/quantity 4, .*Big Store, ticked$/);
 });
 
@@ -63,7 +63,7 @@ test("ten weeks of lists and later shops leave History equal to a ledger", async
   context,
 }) => {
   const PLACES = { "Big Store": { lat: 51.6, lng: 0 }, "Corner Market": { lat: 51.5, lng: 0 } };
-  const A_WEEK = { Milk: 4, Eggs: 6, Rice: 1, Bread: 2 };
+  const A_WEEK = { Milk: 4, Eggs: 6, Oats: 1, Bread: 2 };
   const ledger = [];
   let day = 0;
 
@@ -101,10 +101,10 @@ test("ten weeks of lists and later shops leave History equal to a ledger", async
     await expect(app.id("check-progress")).toHaveText("0 of 4 ticked");
     await pass(2);
 
-    const soldOut = ["Milk", "Eggs", "Rice"].filter((_, at) => at === week % 4);
+    const soldOut = ["Milk", "Eggs", "Oats"].filter((_, at) => at === week % 4);
     await buy(
       "Big Store",
-      ["Milk", "Eggs", "Rice"].filter((name) => !soldOut.includes(name))
+      ["Milk", "Eggs", "Oats"].filter((name) => !soldOut.includes(name))
     );
     // Every other week, midnight is left to do it.
     if (week % 2 === 0) await app.id("check-confirm").tap();

@@ -12,8 +12,6 @@ interface Group<L> {
   lines: L[];
 }
 
-export const DEFAULT_ORDER: CheckOrder = "category";
-
 const BLANK_GROUP: Record<CheckOrder, string> = { added: "", shop: "No shop", category: "Other" };
 
 export const ownShop: ShopOf = (line) => line.shopId;
@@ -37,7 +35,7 @@ export function inGroups<L extends Line>(
   { items, shops, settings }: Household,
   lines: readonly L[],
   shopOf = ownShop,
-  order = settings.checkOrder ?? DEFAULT_ORDER
+  order: CheckOrder = settings.checkOrder ?? "category"
 ): Group<L>[] {
   function nameOf(line: Line): string {
     if (order === "category") return items.get(line.itemId)?.category ?? "";

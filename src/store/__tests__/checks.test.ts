@@ -19,7 +19,7 @@ it("takes Rice from low, through the check, into stock and history", async () =>
   const [low] = allLowLines(phone.state);
   expect([oneDecimal(low.estimate), describeDaysLeft(low)]).toEqual(["0.2", "2 days left"]);
   await phone.actions.addToCheck(["rice"]);
-  await phone.actions.editCheck("rice", { quantity: 3, unitPrice: 2.5 });
+  await phone.actions.editLine(phone.check(), { quantity: 3, unitPrice: 2.5 });
   await phone.actions.confirmChecks();
 
   const { stocks, checks, purchases, ledgers } = await (await phone.restarted()).data();

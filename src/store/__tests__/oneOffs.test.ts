@@ -24,7 +24,7 @@ it("takes a one-off to History, but never to the low list or Items", async () =>
 
 it.each([
   ["is flicked away", ({ actions }, id) => actions.stepCheck(id, -1)],
-  ["is removed", ({ actions }, id) => actions.removeCheck(id)],
+  ["is removed", ({ actions, check }, id) => actions.removeLine(check(id))],
   ["is undone", ({ actions }) => actions.undo()],
   [
     "is bought and taken back",
@@ -59,7 +59,7 @@ it("is used again by name, and outlives a later line while it has a purchase", a
   await phone.actions.confirmChecks();
   await phone.actions.listOnCheck([{ name: " CANDLES", quantity: 2 }]);
   expect(phone.check(id).quantity).toBe(2);
-  await phone.actions.removeCheck(id);
+  await phone.actions.removeLine(phone.check(id));
   expect(candlesIn(phone)).toMatchObject([{ id, active: false, oneOff: true }]);
 });
 
@@ -71,6 +71,6 @@ it("makes one item of a new name that is listed twice", async () => {
 
 it("is an ordinary item when the shopper chooses to track it", async () => {
   const { phone, id } = await withCandles({ track: true });
-  await phone.actions.removeCheck(id);
+  await phone.actions.removeLine(phone.check(id));
   expect(allLowLines(phone.state).map(({ item }) => item.name)).toContain("Candles");
 });

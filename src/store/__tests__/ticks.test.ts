@@ -158,9 +158,9 @@ describe("a listed line", () => {
 
 it("keeps a note and a tick through a backup, and drops a blank note", async () => {
   const phone = await phoneWith({ checks: [aCheck({ planned: true })] });
-  await phone.actions.editCheck("rice", { note: " unsalted " });
+  await phone.actions.editLine(phone.check(), { note: " unsalted " });
   await phone.restore((await phone.backup()).text);
   expect(phone.check()).toMatchObject({ note: "unsalted", planned: true });
-  await phone.actions.editCheck("rice", { note: " " });
+  await phone.actions.editLine(phone.check(), { note: " " });
   expect(phone.check().note).toBeUndefined();
 });

@@ -176,7 +176,7 @@ export function checkActions(engine: Engine, locator: Locator) {
         return `${name} set on ${counted(checks.length, "row")}`;
       }),
 
-    orderChecks: (checkOrder: CheckOrder) =>
+    orderChecks: (checkOrder: CheckOrder | undefined) =>
       engine.changeUnannounced((draft) => draft.configure({ checkOrder })),
 
     orderCategories: (categoryOrder: string[]) =>

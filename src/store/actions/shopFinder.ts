@@ -21,7 +21,7 @@ export function shopFinder(engine: Engine, locator: Locator) {
   /** Never asks for the position when it could not be used. */
   async function locate() {
     const anyPlace = [...engine.store.getState().household.shops.values()].some(hasPlace);
-    return anyPlace ? locator.locate("quiet") : undefined;
+    return anyPlace ? locator.locate() : undefined;
   }
 
   return {

@@ -53,7 +53,7 @@ export const CheckSection = memo(function CheckSection({
       title={dotted(kind.title, list.count > 0 && String(list.count))}
       action={isNarrow(placement) && <AddButton />}
       toolbar={list.shops.length > 0 && <ShopChips list={list} />}
-      topKey={list.shopName}
+      topKey={dotted(list.order, list.shopName)}
       ids={list.ids}
       groups={list.groups}
       note={<CheckNote list={list} />}

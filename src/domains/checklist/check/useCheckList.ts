@@ -41,6 +41,8 @@ export function useCheckList(
 ) {
   const [shopName, setShopName] = useState<string>();
   const byShop = expanded && height - TOOLBAR_HEIGHT >= pitchOf(metrics);
+  // Beside the low list, a flicked row is looked for at the end. In the shop, it is in its aisle.
+  const order = state.household.settings.checkOrder ?? (expanded ? "category" : "added");
   const list = useMemo(() => {
     const { household } = state;
     const shopOf = shopOfIn(state);
@@ -48,11 +50,12 @@ export function useCheckList(
     const everyShop = byShop ? inGroups(household, all, shopOf, "shop") : [];
     const shops = everyShop.length > 1 ? everyShop : [];
     const shop = shops.find(({ name }) => name === shopName);
-    const groups = inGroups(household, shop?.lines ?? all, shopOf);
+    const groups = inGroups(household, shop?.lines ?? all, shopOf, order);
     // Two branches can share a name, and so a chip.
     const [shopId, branch] = new Set(shop?.lines.map(shopOf));
     return {
       count: all.length,
+      order,
       ids: groups.flatMap(({ lines }) => lines.map((line) => line.itemId)),
       groups: groups.flatMap(({ name, lines }) => lines.map(() => name)),
       shops: shops.map(({ name, lines }) => ({ name, count: lines.length })),
@@ -63,7 +66,7 @@ export function useCheckList(
         setShopName(name);
       },
     };
-  }, [state, refresh, byShop, shopName]);
+  }, [state, refresh, order, byShop, shopName]);
   if (shopName !== list.shopName) setShopName(undefined);
   return list;
 }

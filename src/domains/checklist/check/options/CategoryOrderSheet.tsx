@@ -11,12 +11,11 @@ import { announce } from "@/services/assistive";
 import { actions, useShopper } from "@/store";
 import { SPACE, themed } from "@/theme";
 import { PageList } from "../../../shared/lists/PageList";
+import { goTo } from "../../../shared/navigation";
 import { SheetScreen } from "../../../shared/sheets/SheetScreen";
-import { useLeave } from "../../../shared/sheets/useLeave";
 
 export function CategoryOrderSheet() {
   const styles = useStyles();
-  const { leave } = useLeave();
   const items = useShopper((state) => state.household.items);
   const placed = useShopper((state) => state.household.settings.categoryOrder);
   const names = useMemo(() => {
@@ -37,7 +36,7 @@ export function CategoryOrderSheet() {
     <SheetScreen
       tall
       title="Category order"
-      footer={<Button grow label="Done" testID="sheet-save" onPress={leave} />}
+      footer={<Button grow label="Done" testID="sheet-save" onPress={goTo.backHome} />}
     >
       <PageList
         data={names}

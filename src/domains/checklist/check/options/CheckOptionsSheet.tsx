@@ -1,7 +1,7 @@
 import { Choices } from "@/components/controls/Choices";
 import { MenuRow } from "@/components/controls/MenuRow";
 import { Toggle } from "@/components/controls/Toggle";
-import { DEFAULT_ORDER } from "@/rules/checks/checkList";
+import { Label } from "@/components/Label";
 import type { CheckOrder } from "@/rules/model";
 import { actions, useShopper } from "@/store";
 import { goTo } from "../../../shared/navigation";
@@ -10,7 +10,8 @@ import { useLeave } from "../../../shared/sheets/useLeave";
 import { ListActions } from "./ListActions";
 import { ShopForAll } from "./ShopForAll";
 
-const ORDERS: { value: CheckOrder; label: string }[] = [
+const ORDERS: { value: CheckOrder | undefined; label: string }[] = [
+  { value: undefined, label: "Auto" },
   { value: "category", label: "Category" },
   { value: "shop", label: "Shop" },
   { value: "added", label: "When added" },
@@ -26,9 +27,14 @@ export function CheckOptionsSheet() {
       <Choices
         label="Order by"
         options={ORDERS}
-        value={settings.checkOrder ?? DEFAULT_ORDER}
+        value={settings.checkOrder}
         onChange={(order) => leaveOnceSaved(actions.orderChecks(order))}
       />
+      {settings.checkOrder === undefined && (
+        <Label type="meta" color="secondary">
+          As added, and by category when the check is expanded
+        </Label>
+      )}
       <MenuRow
         icon="swap-vertical"
         label="Category order"
