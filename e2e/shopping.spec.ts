@@ -112,6 +112,7 @@ test("ten weeks of lists and later shops leave History equal to a ledger", async
     await app.settle();
     await buy("Corner Market", ["Bread", ...(week % 3 === 0 ? soldOut : [])]);
     await pass(4);
+    await app.id("receipt-dismiss").tap();
   }
 
   const { purchases } = await app.backUp();

@@ -3,7 +3,6 @@ import {
   editCheck,
   guessShop,
   isListing,
-  type LineEdit,
   ONE_UNIT,
   stepCheck,
 } from "@/rules/checks/checks";
@@ -153,19 +152,6 @@ export function checkActions(engine: Engine, locator: Locator) {
       engine.changeWithUndo((draft) => {
         untickLines(draft, draft.household.checks.keys());
         return "Kept as a list";
-      }),
-
-    /** Leave `shopId` out unless the shopper has chosen. */
-    editCheck: (itemId: string, details: LineEdit) =>
-      engine.changeWithUndo((draft) => {
-        editCheck(draft, itemId, details);
-        return `${nameOf(draft, itemId)} updated`;
-      }),
-
-    removeCheck: (itemId: string) =>
-      engine.changeWithUndo((draft) => {
-        draft.remove("checks", itemId);
-        return `${nameOf(draft, itemId)} removed`;
       }),
 
     setShopOnChecks: (shopId: string | undefined, rows: keyof typeof SHOP_TARGETS) =>

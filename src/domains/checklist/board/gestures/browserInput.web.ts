@@ -9,8 +9,6 @@ export const keyProps = (keys: Keys) => ({
     event.preventDefault();
     if (!event.repeat) action();
   },
-  // A button would also click when the space bar comes up.
-  onKeyUp: (event: KeyboardEvent) => event.key === " " && event.preventDefault(),
   onClick: (event: MouseEvent) => event.detail === 0 && keys.Enter?.(),
 });
 

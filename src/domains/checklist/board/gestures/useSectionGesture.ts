@@ -1,5 +1,5 @@
 import { startTransition, useEffect, useLayoutEffect, useMemo } from "react";
-import { Gesture } from "react-native-gesture-handler";
+import { Gesture, PointerType } from "react-native-gesture-handler";
 import { Easing, type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 import { isStrayTap } from "@/components/controls/doubleTap";
@@ -145,7 +145,9 @@ export function useSectionGesture(
       .maxDistance(SLOP)
       .maxDuration(1000)
       .runOnJS(true)
-      .onEnd(({ x, y, absoluteX: pageX, absoluteY: pageY }, finished) => {
+      .onEnd(({ x, y, absoluteX: pageX, absoluteY: pageY, pointerType }, finished) => {
+        // The library makes a tap of Enter and Space, which the row has already answered.
+        if (pointerType === PointerType.KEY) return;
         const id = rowAt(board.get(), x, y, justFlickedId())?.id;
         if (!finished || !id || isStrayTap(name + id, { pageX, pageY })) return;
         if (tick && x < board.get().left + TICK_WIDTH) startTransition(() => tick(id));

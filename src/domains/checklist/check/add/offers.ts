@@ -1,6 +1,7 @@
 import type { Item } from "@/rules/model";
 import { findByName } from "@/rules/text/names";
 import { searchByName } from "@/rules/text/search";
+import { similarlyNamed } from "@/rules/text/similarNames";
 import { listedItems, usualLines } from "@/store/selectors";
 import type { ShopperState } from "@/store/state";
 
@@ -29,9 +30,11 @@ export function offersBeforeTyping(state: ShopperState): Offer[] {
 export function offersFor(name: string, items: readonly Item[]): Offer[] {
   const matches = searchByName(items, name);
   const exact = findByName(matches, name);
-  if (exact) return [exact, ...matches.filter((item) => item !== exact)].map(offerOf);
+  const likeliest = exact ?? similarlyNamed(items, name);
+  const found = [...new Set(likeliest ? [likeliest, ...matches] : matches)].map(offerOf);
+  if (exact) return found;
   return [
-    ...matches.map(offerOf),
+    ...found,
     { kind: "new", key: "once", name, track: false },
     { kind: "new", key: "tracked", name, track: true },
   ];

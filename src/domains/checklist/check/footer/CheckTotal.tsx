@@ -13,7 +13,7 @@ import { goTo } from "../../../shared/navigation";
 const MAX_SCALE = 1.3;
 /** The width of a character in these texts, as a share of the type's size. */
 const CHARACTER = { amount: 0.58, words: 0.51 };
-const LARGEST_FIRST = ["tightTitle", "strong", "label"] as const;
+const LARGEST_FIRST = ["tightTitle", "strong", "tab"] as const;
 
 function enterPrices() {
   if (countTicked(engine.store.getState()) > 0) goTo.priceShop("check");
@@ -33,7 +33,7 @@ export function CheckTotal({ ids }: { ids: readonly string[] }) {
     width === 0 || text.length * character * TYPE[type].size * scale <= width;
 
   const total = about ? `About ${amount}` : amount;
-  const shown = fits(total, "label", CHARACTER.amount) ? total : amount;
+  const shown = fits(total, "tab", CHARACTER.amount) ? total : amount;
   const type = LARGEST_FIRST.find((size) => fits(shown, size, CHARACTER.amount));
   const caption = progress.find((text) => fits(text, "meta", CHARACTER.words)) ?? progress.at(-1);
   const small = (text: string) => (
