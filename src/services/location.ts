@@ -17,7 +17,7 @@ export type Finding = Fix | "refused" | "failed";
 
 export interface Locator {
   /** Never rejects, and never prompts twice. */
-  locate(purpose?: "quiet"): Promise<Fix | undefined>;
+  locate(): Promise<Fix | undefined>;
 }
 
 const FIX_TIMEOUT_MS = 10_000;
