@@ -26,6 +26,8 @@ export const ThingTile = memo(function ThingTile({
 }: Props) {
   const styles = useStyles();
   const { surface } = useCardStyles();
+  // A line never breaks between a number and its word.
+  const pace = describePace(detailsOf(thing, people)).replace(/(\d) /g, "$1\u00a0");
   return (
     <View style={[styles.cell, { width: `${Math.floor(10_000 / columns) / 100}%` }]}>
       <Touchable
@@ -42,7 +44,7 @@ export const ThingTile = memo(function ThingTile({
           {thing.name}
         </Label>
         <Label type="meta" color="secondary" center>
-          {describePace(detailsOf(thing, people))}
+          {pace}
         </Label>
         {chosen && (
           <View style={styles.tick}>
