@@ -1,5 +1,6 @@
 import type { Day, Item, Trip } from "../model";
 import type { Draft } from "../model/draft";
+import { earlierDay, laterDay } from "../text/days";
 import { dailyRate } from "./estimate";
 import { daysAwayOf } from "./journal/daysAway";
 import { pastDaysAway } from "./journal/replay";
@@ -33,9 +34,14 @@ export function catchUpWithTrips(draft: Draft, item: Item): void {
   if (moved && moved !== stock) draft.put("stocks", moved);
 }
 
-/** Brings the stocks up to date for the days away that have passed after `since`. */
-export function passDaysAway(draft: Draft, since: Day): void {
-  const { items, trips } = draft.household;
-  if (![...trips.values()].some(({ from, to }) => to > since && from <= draft.today)) return;
-  for (const item of items.values()) catchUpWithTrips(draft, item);
+/** Brings the stocks up to date for the days away that have passed. */
+export function passDaysAway(draft: Draft, _since?: Day): void {
+  const { household, today } = draft;
+  const lastDayAway = [...household.trips.values()]
+    .filter(({ from }) => from <= today)
+    .reduce((last, { to }) => laterDay(last, earlierDay(to, today)), "");
+  for (const { itemId, baseDate } of household.stocks.values()) {
+    const item = baseDate < lastDayAway && household.items.get(itemId);
+    if (item) catchUpWithTrips(draft, item);
+  }
 }
