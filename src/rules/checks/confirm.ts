@@ -46,8 +46,8 @@ export const confirmAll = (draft: Draft): void =>
 export function rollOver(draft: Draft): void {
   const { today } = draft;
   const { settings, receipt } = draft.household;
+  passDaysAway(draft);
   if (today <= settings.lastRolloverDate) return;
-  passDaysAway(draft, settings.lastRolloverDate);
   if (receiptOf(receipt)?.bookedBy === "hand") dismissReceipt(draft);
   book(
     draft,
