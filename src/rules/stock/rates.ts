@@ -1,26 +1,22 @@
-import type { Item } from "../model";
+import type { Day, Item, StockEvent } from "../model";
 import type { Draft } from "../model/draft";
 import { dailyRate } from "./estimate";
-import { daysAwayOf } from "./journal/daysAway";
 import { overrides } from "./journal/replay";
-import { rewriteJournal } from "./journal/write";
+import { rateInForce, rewriteJournal } from "./journal/write";
 import { keepUnitOnEntries } from "./purchases";
 import { catchUpWithTrips } from "./trips";
 
+/** An event of its own, so that the rate keeps to its days whatever becomes of the purchases. */
+function endOfRate(draft: Draft, itemId: string, date: Day, rate: number): StockEvent {
+  return { itemId, kind: "rate", date, sequence: draft.nextSequence(), quantity: 0, rate };
+}
+
 /** Keeps stock and history true to an edited item. A new rate applies from the base date. */
 export function followItemEdit(draft: Draft, before: Item, after: Item): void {
-  const { stocks, trips } = draft.household;
-  const date = stocks.get(before.id)?.baseDate;
+  const date = draft.household.stocks.get(before.id)?.baseDate;
   const rate = dailyRate(before);
   if (date && rate !== dailyRate(after)) {
-    // Days away can move the base past the last event, and the old rate holds up to there.
-    if (daysAwayOf(before, trips.values()).some(({ from, to }) => from <= date && date <= to)) {
-      const sequence = draft.nextSequence();
-      draft.log({
-        collection: "events",
-        after: { itemId: before.id, kind: "rate", date, sequence, quantity: 0, rate },
-      });
-    }
+    draft.log({ collection: "events", after: endOfRate(draft, before.id, date, rate) });
     catchUpWithTrips(draft, after);
   }
   if (before.unitLabel !== after.unitLabel) keepUnitOnEntries(draft, before, after.unitLabel);
@@ -38,8 +34,12 @@ export function backdateRate(draft: Draft, itemId: string): void {
   rewriteJournal(draft, itemId, (journal, item) => {
     const newestFirst = journal.filter((event) => !event.inBase).reverse();
     const beforeLast = newestFirst.filter((event) => event.kind === "purchase")[1];
-    const anchor = newestFirst.findIndex((event) => overrides(event) || event === beforeLast);
-    const since = new Set(anchor < 0 ? newestFirst : newestFirst.slice(0, anchor));
-    return journal.map((event) => (since.has(event) ? { ...event, rate: dailyRate(item) } : event));
+    const since = newestFirst.find((event) => overrides(event) || event === beforeLast)?.date ?? "";
+    const rate = dailyRate(item);
+    const backdated = journal.map((event) =>
+      event.date > since && !event.inBase ? { ...event, rate } : event
+    );
+    const oldRate = rateInForce(journal, item, { date: since, sequence: 0 });
+    return since ? [...backdated, endOfRate(draft, itemId, since, oldRate)] : backdated;
   });
 }

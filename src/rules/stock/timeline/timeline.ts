@@ -59,7 +59,10 @@ export function timelineOf(
   today: Day
 ): Timeline {
   const away = joined(daysAwayOf(item, trips));
-  const [first = openingOf(stock), ...later] = journal.filter((event) => !event.inBase);
+  const [first = openingOf(stock), ...later] = journal
+    .filter((event) => !event.inBase)
+    // A rate that ends on the day of the event before it adds nothing to the story.
+    .filter(({ kind, date }, at, all) => kind !== "rate" || date !== all[at - 1]?.date);
   const pointOf = (date: Day, quantity: number) => ({ day: daysBetween(today, date), quantity });
 
   let standing: Standing = { baseQuantity: 0, baseDate: first.date };

@@ -69,6 +69,12 @@ it("lists counts, purchases and days away by date, whenever they were entered", 
   ]);
 });
 
+it("spends no row on a change of rate that dates from the row before", () => {
+  const lasting = (consumptionValue) => (draft) => updateItem(draft, "rice", { consumptionValue });
+  const { rows } = after([count(2), lasting(3), lasting(4)].map((rule) => [TODAY, rule]));
+  expect(rows).toEqual(["12-29 In stock 1.0", "01-06 Counted 0.2 2.0"]);
+});
+
 it("keeps to the last three events, and to the days away since the first of them", () => {
   const { rows } = after([
     ["2027-01-02", count(1)],
