@@ -84,9 +84,9 @@ function* readLists(unchecked: Record<BackupList, unknown[]>): Work<BackupLists>
 
 function openChecks({ checks, shops }: BackupLists): PurchaseCheck[] {
   const shopIds = new Set<string | undefined>(shops.map((shop) => shop.id));
-  return checks
-    .filter((check) => check.status === "open")
-    .map((check) => (shopIds.has(check.shopId) ? check : { ...check, shopId: undefined }));
+  const open = checks.filter((check) => check.status === "open");
+  for (const check of open) if (!shopIds.has(check.shopId)) delete check.shopId;
+  return open;
 }
 
 function highestSequence({ checks, purchases, events }: BackupLists, floor: number): number {
@@ -104,17 +104,19 @@ export function* readBackup(
   const { exportedAt, settings, lastSequence, ...unchecked } = readOutline(bytes);
   const lists = yield* stretch(0.1, 0.7, readLists(unchecked));
   yield* stretch(0.7, 0.8, verifyLinks(lists));
-  yield* stretch(0.8, 0.8, numberChecks(lists.checks));
+  const checks = openChecks(lists);
+  const confirmedChecks = lists.checks.filter((check) => check.status === "confirmed");
+  for (const list of [checks, confirmedChecks]) yield* stretch(0.8, 0.8, numberChecks(list));
   const purchases = yield* stretch(0.8, 0.8, orderPurchases(lists.purchases));
   const migration = migrate({
     ...lists,
     settings,
     lastSequence: highestSequence(lists, lastSequence),
-    checks: openChecks(lists),
+    checks,
     receipt: lists.receiptLines,
     firstReceipt: lists.receipt,
     purchases,
-    confirmedChecks: lists.checks.filter((check) => check.status === "confirmed"),
+    confirmedChecks,
   });
   const snapshot = yield* stretch(0.8, 0.9, migration);
   return { exportedAt, ...(yield* stretch(0.9, 1, keepEmbeddedImages(snapshot))) };

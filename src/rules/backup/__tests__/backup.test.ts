@@ -64,9 +64,9 @@ describe("a file with only the specification's fields", () => {
       purchases: [aPurchase({ itemId: "gone", shopId: "gone", shopName: "Old Shop" })],
     });
     expect(snapshot.items).toHaveLength(2);
-    expect(snapshot.checks).toEqual([aCheck({ quantity: 0 })]);
+    expect(snapshot.checks).toEqual([aCheck({ quantity: 0, sequence: 0 })]);
     expect(snapshot.confirmedChecks).toEqual([
-      aCheck({ id: "old", status: "confirmed", sequence: 2 }),
+      aCheck({ id: "old", status: "confirmed", sequence: 0 }),
     ]);
     expect(snapshot.purchases).toMatchObject([{ itemId: "gone", shopName: "Old Shop" }]);
   });
@@ -80,6 +80,18 @@ describe("a file with only the specification's fields", () => {
     expect(snapshot.purchases.map(({ id, sequence }) => id + sequence).join()).toBe("a1,b2,c3,d4");
     expect(snapshot.lastSequence).toBe(Math.max(...snapshot.events.map((e) => e.sequence)));
   });
+});
+
+test("open checks keep their order when a confirmed one shares a number with them", () => {
+  const { checks } = restored({
+    items: [anItem(), anItem({ id: "tea" })],
+    checks: [
+      aCheck({ id: "old", status: "confirmed", sequence: 1 }),
+      aCheck({ id: "second", sequence: 2 }),
+      aCheck({ id: "first", itemId: "tea", sequence: 1 }),
+    ],
+  });
+  expect(checks.map(({ id, sequence }) => id + sequence)).toEqual(["second2", "first1"]);
 });
 
 test("the counter resumes after the highest sequence", () => {
