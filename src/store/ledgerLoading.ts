@@ -1,5 +1,6 @@
 import type { Household, Ledger } from "@/rules/model";
 import { LedgerIndex, type Ledgers } from "@/rules/model/ledgers";
+import { OutdatedError } from "@/services/storage/errors";
 import type { Repository } from "@/services/storage/repository";
 import { HistoryIndex } from "./historyIndex";
 import { nextTask, pacer } from "./slices";
@@ -34,7 +35,7 @@ export function loadLedgers(
       await repository.loadLedger(ledger, async (page) => {
         // The first page waits for Home to paint, and is all that History needs to open.
         if (firstPage) await nextTask();
-        if (!stillWanted()) return;
+        if (!stillWanted()) throw new OutdatedError();
         ledgers[ledger].addStoredPage(page);
         if (firstPage) onGrown(ledger);
         firstPage = false;
