@@ -7,6 +7,7 @@ import { Draft, type Rule } from "@/rules/model/draft";
 import { toHousehold } from "@/rules/model/household";
 import { StillLoading } from "@/rules/model/ledgers";
 import { afterRollover, changeOf, takeBack } from "@/rules/model/undo";
+import { passDaysAway } from "@/rules/stock/trips";
 import { dayOf } from "@/rules/text/days";
 import type { Repository } from "@/services/storage/repository";
 import { unloadedLedgers } from "./ledgerLoading";
@@ -130,10 +131,15 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
 
     undo(): Promise<boolean> {
       keepUpIfNewDay();
-      const { changes = [], message } = getState().undo ?? {};
+      const { undo } = getState();
       return run(
-        (draft) => [...changes].reverse().forEach((change) => takeBack(draft, change)),
-        () => ({ undo: undefined, notice: { message: `Undone: ${message}` } })
+        (draft) => {
+          // It may have waited for a ledger, and been overtaken.
+          if (!undo || undo !== getState().undo) return;
+          for (const change of [...undo.changes].reverse()) takeBack(draft, change);
+          passDaysAway(draft);
+        },
+        () => ({ undo: undefined, notice: { message: `Undone: ${undo?.message}` } })
       );
     },
   };

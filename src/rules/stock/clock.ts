@@ -4,7 +4,7 @@ import type { Draft } from "../model/draft";
 import { LEDGER_DATE } from "../model/ledgers";
 import { earlierDay } from "../text/days";
 import { counted } from "../text/wording";
-import { bringBackToToday } from "./journal/write";
+import { bringBackToToday, isDatedAhead } from "./journal/write";
 
 /** How much was re-dated, and from how many different days. */
 interface Redated {
@@ -78,7 +78,11 @@ export function bringDatesBack(draft: Draft): Redated | undefined {
     clockJumps: clockJumps?.length ? clockJumps : undefined,
   });
 
-  const ahead = [...stocks.values()].filter((stock) => stock.baseDate > today);
+  for (const stock of [...stocks.values()]) {
+    if ((stock.trackingDeclinedDate ?? today) > today)
+      draft.put("stocks", { ...stock, trackingDeclinedDate: today });
+  }
+  const ahead = [...stocks.values()].filter((stock) => isDatedAhead(stock, today));
   for (const itemId of new Set([...events, ...ahead].map((record) => record.itemId))) {
     bringBackToToday(draft, itemId);
   }

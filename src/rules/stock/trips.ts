@@ -1,4 +1,4 @@
-import type { Day, Item, Trip } from "../model";
+import type { Item, Trip } from "../model";
 import type { Draft } from "../model/draft";
 import { earlierDay, laterDay } from "../text/days";
 import { dailyRate } from "./estimate";
@@ -35,7 +35,7 @@ export function catchUpWithTrips(draft: Draft, item: Item): void {
 }
 
 /** Brings the stocks up to date for the days away that have passed. */
-export function passDaysAway(draft: Draft, _since?: Day): void {
+export function passDaysAway(draft: Draft): void {
   const { household, today } = draft;
   const lastDayAway = [...household.trips.values()]
     .filter(({ from }) => from <= today)

@@ -40,6 +40,22 @@ describe("a clock that jumped ahead and came back", () => {
     expect((await phone.foregroundOn(TOMORROW)).estimate()).toBeCloseTo(3.9, 9);
   });
 
+  it("leaves no date ahead when a line from then is confirmed before the fix", async () => {
+    const phone = await (await phoneWith()).foregroundOn(FUTURE);
+    await phone.actions.addToCheck(["rice"]);
+    await phone.actions.stopTracking(["rice"]);
+    await (await phone.foregroundOn(TODAY)).actions.confirmChecks();
+    await phone.actions.bringDatesBack();
+    expect(JSON.stringify({ ...(await phone.data()), items: [] })).not.toContain("2032-");
+  });
+
+  it("gives back days away that pass before the fix", async () => {
+    const phone = await (await fourAndTwoChecked()).foregroundOn(FUTURE);
+    await (await phone.foregroundOn(TODAY)).actions.countStock("rice", 5);
+    await phone.actions.addTrip({ from: TOMORROW, to: dayAfter(TODAY, 9) });
+    expect((await phone.foregroundOn(dayAfter(TODAY, 10))).estimate()).toBeCloseTo(4.9, 9);
+  });
+
   it("lets a count made before the fix stand", async () => {
     const phone = await (await fourAndTwoChecked()).foregroundOn(FUTURE);
     await phone.foregroundOn(TODAY);
@@ -83,9 +99,27 @@ describe("a clock that is behind for no known reason", () => {
   });
 });
 
-it("takes one day back for a flight west, and follows the specification's steps on it", async () => {
-  const phone = await (await fourAndTwoChecked()).foregroundOn(YESTERDAY);
-  expect([troubleOf(phone), phone.estimate()]).toEqual([undefined, 4]);
-  await phone.actions.replenish("rice", { quantity: 1 });
-  expect(phone.stock()).toMatchObject({ baseQuantity: 5, baseDate: YESTERDAY });
+describe("a flight west", () => {
+  it("takes one day back, and follows the specification's steps on it", async () => {
+    const phone = await (await fourAndTwoChecked()).foregroundOn(YESTERDAY);
+    expect([troubleOf(phone), phone.estimate()]).toEqual([undefined, 4]);
+    await phone.actions.replenish("rice", { quantity: 1 });
+    expect(phone.stock()).toMatchObject({ baseQuantity: 5, baseDate: YESTERDAY });
+  });
+
+  it("does not add a past shop to the count that overrode it", async () => {
+    const phone = await phoneWith();
+    await phone.actions.countStock("rice", 5);
+    await phone.actions.addPastShop(YESTERDAY, [{ itemId: "rice", quantity: 3 }]);
+    await (await phone.foregroundOn(YESTERDAY)).actions.replenish("rice", { quantity: 1 });
+    expect(phone.estimate()).toBe(6);
+  });
+
+  it("charges nothing for a day away that comes round again, also after an undo", async () => {
+    const phone = await (await phoneWith()).foregroundOn(YESTERDAY);
+    await phone.actions.addTrip({ from: TODAY, to: TODAY });
+    await phone.actions.countStock("rice", 0);
+    await (await phone.foregroundOn(TODAY)).actions.undo();
+    expect(phone.estimate()).toBeCloseTo(0.3, 9);
+  });
 });

@@ -220,6 +220,36 @@ describe("a rate from a tip", () => {
   });
 });
 
+describe.each([
+  ["typed", undefined],
+  ["from a tip", backdateRate],
+])("a rate that is %s keeps to its own days", (_, then) => {
+  /** 10 at one a day, 1 bought on day 8 and 1 more after it, and from then on ten days each. */
+  async function slowedOnDay8() {
+    const phone = await (await having(10, 1)).foregroundOn(day(8));
+    await phone.actions.replenish("rice", { quantity: 1 });
+    if (then) await (await phone.foregroundOn(day(9))).actions.replenish("rice", { quantity: 1 });
+    await edit(phone, { consumptionValue: 10 }, then);
+    if (!then) await phone.actions.replenish("rice", { quantity: 1 });
+    return phone.foregroundOn(day(10));
+  }
+
+  it("when the purchase that it dates from is moved, and moved back", async () => {
+    const phone = await slowedOnDay8();
+    const [, entry] = phone.history;
+    for (const number of [9, 7, 8]) {
+      await phone.actions.editPurchase(entry, { date: day(number) });
+      expect(phone.estimate()).toBeCloseTo(3.8, 9);
+    }
+  });
+
+  it("when that purchase was not bought", async () => {
+    const phone = await slowedOnDay8();
+    await phone.actions.takeBackPurchases([phone.history[1]]);
+    expect(phone.estimate()).toBeCloseTo(2.8, 9);
+  });
+});
+
 describe("a rollover days after the purchase", () => {
   const reopenedOn = async (number) => (await having(2, 2, checked(6))).foregroundOn(day(number));
   const offer = (phone) => ask(phone, (draft) => likelierStocks(draft, ["rice"]))[0]?.likelier;
@@ -252,17 +282,34 @@ describe("a rollover days after the purchase", () => {
   });
 });
 
-it("folds five years of weekly shops into a short journal with the same stock", async () => {
-  const phone = await having(0, 8);
-  for (let week = 0; week < 260; week += 1) {
-    phone.setDay(day(7 * week));
-    void phone.actions.replenish("rice", { quantity: 1 });
+describe("folding", () => {
+  async function weeklyShops(weeks) {
+    const phone = await having(0, 8);
+    for (let week = 0; week < weeks; week += 1) {
+      phone.setDay(day(7 * week));
+      void phone.actions.replenish("rice", { quantity: 1 });
+    }
+    return phone.idle();
   }
-  const later = await (await phone.idle()).restarted();
-  await later.actions.foldJournals();
-  expect(later.state.ledgers.events.entries).toHaveLength(38);
-  await away(later, -9, -5);
-  expect(later.stock()).toEqual(phone.stock());
-  const oldEnough = later.history.filter((entry) => why(later, entry));
-  expect(oldEnough[0].date < dayAfter(later.state.today, -180)).toBe(true);
+
+  it("makes five years of weekly shops a short journal with the same stock", async () => {
+    const phone = await weeklyShops(260);
+    const later = await phone.restarted();
+    await later.actions.foldJournals();
+    expect(later.state.ledgers.events.entries).toHaveLength(38);
+    await away(later, -9, -5);
+    expect(later.stock()).toEqual(phone.stock());
+    const oldEnough = later.history.filter((entry) => why(later, entry));
+    expect(oldEnough[0].date < dayAfter(later.state.today, -180)).toBe(true);
+  });
+
+  it("keeps nothing of days away that are then undone", async () => {
+    const phone = await weeklyShops(60);
+    const before = phone.estimate();
+    await away(phone, 20, 59);
+    await phone.actions.foldJournals();
+    await phone.actions.undo();
+    await boughtOn(phone, 7 * 59 - 1, 1);
+    expect(phone.estimate()).toBe(before + 1);
+  });
 });

@@ -1,4 +1,4 @@
-import { aCheck, aSnapshot, TODAY } from "@/rules/__tests__/support";
+import { aCheck, anItem, aSnapshot, TODAY } from "@/rules/__tests__/support";
 import { dayAfter, pantry, pastOf } from "./support/households";
 import { gate } from "./support/memoryStore";
 import { aPhone, deviceWith, leftovers, pageKeys, phoneWith } from "./support/phone";
@@ -68,6 +68,20 @@ it("confirms at once while the journal is loading, and holds a past shop until i
   slow.open();
   expect([await late, phone.estimate()]).toEqual([true, expect.closeTo(4.2, 9)]);
   await expectShownIsStored(phone);
+});
+
+it("drops an undo that had to wait for history, if something else was done meanwhile", async () => {
+  const items = [anItem({ active: false, oneOff: true })];
+  const phone = aPhone({ device: await deviceWith({ items, ...pastOf(300) }) });
+  const slow = slowHistory(phone.device);
+  await phone.engine.open();
+  await slow.reached;
+  await phone.actions.addToCheck(["rice"]);
+  const undone = phone.actions.undo();
+  await phone.actions.editLine(phone.check(), { quantity: 4 });
+  slow.open();
+  await undone;
+  expect(phone.check()).toMatchObject({ quantity: 4 });
 });
 
 describe("while a save is under way", () => {

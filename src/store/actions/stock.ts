@@ -1,5 +1,4 @@
 import type { PurchaseDetails, Trip } from "@/rules/model";
-import { isLedgerEdit } from "@/rules/model/draft";
 import { bringDatesBack } from "@/rules/stock/clock";
 import { enterStock, type StockEntry } from "@/rules/stock/entries";
 import { foldJournals } from "@/rules/stock/journal/write";
@@ -53,14 +52,11 @@ export const stockActions = (engine: Engine) => ({
       return "Stock corrected for the days since";
     }),
 
-  /** For when the app leaves the screen. An item that Undo could still change is left for later. */
+  /** For when the app leaves the screen. */
   foldJournals: () =>
     engine.changeUnannounced((draft) => {
-      const edits = engine.store.getState().undo?.changes.flatMap((change) => change.edits) ?? [];
-      const itemIds = edits
-        .filter(isLedgerEdit)
-        .map((edit) => (edit.before ?? edit.after)?.itemId ?? "");
-      foldJournals(draft, new Set(itemIds));
+      const undoable = engine.store.getState().undo?.changes.flatMap((change) => change.edits);
+      foldJournals(draft, undoable);
     }),
 
   bringDatesBack: () =>

@@ -1,11 +1,11 @@
-import type { Day, Item, StockEvent } from "../../model";
-import { differences, type Draft } from "../../model/draft";
+import type { Day, Item, Stock, StockEvent } from "../../model";
+import { differences, type Draft, type Edit } from "../../model/draft";
 import { oldestFirst } from "../../model/ledgers";
 import { earlierDay } from "../../text/days";
 import { dailyRate, withoutFloatError } from "../estimate";
 import { daysAwayOf } from "./daysAway";
 import { folded } from "./fold";
-import { afterEvent, type Journal, pastDaysAway, replay } from "./replay";
+import { afterEvent, boughtOnOf, type Journal, pastDaysAway, replay } from "./replay";
 
 // Every change to a stock's quantity goes through here, which keeps it the result of its journal.
 
@@ -58,24 +58,29 @@ export function rewriteJournal(
   if (differences(stock, replayed)) draft.put("stocks", replayed);
 }
 
-/** Gives today's date to whatever the item's journal dates later. */
+/** True when the item's journal dates anything after today. */
+export const isDatedAhead = ({ baseDate, lastCountDate, habit }: Stock, today: Day): boolean =>
+  [baseDate, lastCountDate, habit?.date].some((day) => day !== undefined && day > today);
+
+/** Gives today's date to whatever the item's journal dates later, and keeps its order. */
 export function bringBackToToday(draft: Draft, itemId: string): void {
   const { today } = draft;
   const back = (day: Day | undefined) => day && earlierDay(day, today);
   rewriteJournal(draft, itemId, (journal) =>
-    journal.map((event) =>
-      event.date > today
-        ? {
-            ...event,
-            date: today,
-            boughtOn: event.boughtOn && event.boughtOn < today ? event.boughtOn : undefined,
-            until: back(event.until),
-            lastPurchaseDate: back(event.lastPurchaseDate),
-            lastCountDate: back(event.lastCountDate),
-            habit: event.habit && event.habit.date <= today ? event.habit : undefined,
-          }
-        : event
-    )
+    journal.map((event) => {
+      if (event.date <= today)
+        return boughtOnOf(event) > today ? { ...event, boughtOn: undefined } : event;
+      return {
+        ...event,
+        date: today,
+        sequence: draft.nextSequence(),
+        boughtOn: event.boughtOn && event.boughtOn < today ? event.boughtOn : undefined,
+        until: back(event.until),
+        lastPurchaseDate: back(event.lastPurchaseDate),
+        lastCountDate: back(event.lastCountDate),
+        habit: event.habit && event.habit.date <= today ? event.habit : undefined,
+      };
+    })
   );
 }
 
@@ -84,8 +89,8 @@ export function recordFact(draft: Draft, itemId: string, fact: Fact): void {
   const { items, stocks, trips } = draft.household;
   const item = items.get(itemId);
   if (!item) return;
-  const event = { itemId, ...fact, sequence: draft.nextSequence(), rate: dailyRate(item) };
   if (fact.date < draft.today) {
+    const event = { itemId, ...fact, sequence: draft.nextSequence() };
     rewriteJournal(draft, itemId, (journal) => [
       ...journal,
       { ...event, rate: rateInForce(journal, item, event) },
@@ -93,18 +98,25 @@ export function recordFact(draft: Draft, itemId: string, fact: Fact): void {
     return;
   }
 
-  if ((stocks.get(itemId)?.baseDate ?? "") > draft.today) bringBackToToday(draft, itemId);
-  const stock = draft.household.stocks.get(itemId) ?? {
-    itemId,
-    baseQuantity: 0,
-    baseDate: fact.date,
-  };
+  const empty = { itemId, baseQuantity: 0, baseDate: fact.date };
+  if (isDatedAhead(stocks.get(itemId) ?? empty, draft.today)) bringBackToToday(draft, itemId);
+  const stock = draft.household.stocks.get(itemId) ?? empty;
+  const event = { itemId, ...fact, sequence: draft.nextSequence(), rate: dailyRate(item) };
   draft.log({ collection: "events", after: event });
   draft.put("stocks", { ...stock, ...afterEvent(stock, event, daysAwayOf(item, trips.values())) });
 }
 
-/** Keeps the journals short, so that their cost does not grow with the years. */
-export function foldJournals(draft: Draft, spared: ReadonlySet<string>): void {
+/**
+ * Keeps the journals short, so that their cost does not grow with the years. Folding is for good, so
+ * it leaves every item whose stock depends on an edit that can still be undone.
+ */
+export function foldJournals(draft: Draft, undoable: readonly Edit[] = []): void {
+  const spared = new Set<string>();
+  for (const { collection, before, after } of undoable) {
+    if (collection === "trips") return;
+    const record = before ?? after;
+    if (record) spared.add("itemId" in record ? record.itemId : record.id);
+  }
   for (const item of draft.household.items.values()) {
     const journal = journalOf(draft, item.id);
     const shorter = folded(journal, daysAwayOf(item, draft.household.trips.values()));
