@@ -9,7 +9,7 @@ import { recordPurchase, takeBackPurchases } from "@/rules/stock/purchases";
 import { countStock, replenish } from "@/rules/stock/stock";
 import { addTrip, removeTrip } from "@/rules/stock/trips";
 import { dayAfter } from "./support/households";
-import { confirmed, corrected, livedInOrder } from "./support/oracle";
+import { awayOn, confirmed, corrected, livedInOrder } from "./support/oracle/steps";
 
 const day = (number) => dayAfter("2027-01-01", number);
 const LAST = 60;
@@ -60,9 +60,9 @@ it("facts on different days give the same stock in every order of entry", () =>
       const lived = [{ kind: "count", at: 0, quantity: 3 }, ...all]
         .filter(({ kind }) => kind !== "trip")
         .map(({ kind, at, quantity }) => ({ date: day(at), quantity, counted: kind === "count" }));
-      const trips = all.filter(({ kind }) => kind === "trip").map(tripOf);
+      const isAway = awayOn(all.filter(({ kind }) => kind === "trip").map(tripOf));
       expect(estimateOf(afterTelling(all, daysAUnit))).toBeCloseTo(
-        livedInOrder(lived, 1 / daysAUnit, trips, day(LAST)),
+        livedInOrder(lived, (time) => (isAway(time) ? 0 : 1 / daysAUnit), day(LAST)),
         8
       );
     }),
@@ -104,7 +104,8 @@ it("with nothing back-dated, the stock is that of the specification's steps, als
       let household = opening(10);
       let [today, rate, check] = [0, 0.1, undefined];
       let stock = { baseQuantity: 3, baseDate: day(0) };
-      const book = (line) => void (stock = line ? confirmed(stock, rate, line, day(today)) : stock);
+      const book = (line) =>
+        void (stock = line ? confirmed(stock, () => rate, line, day(today)) : stock);
 
       for (const { action, wait, quantity, daysAUnit } of moves) {
         today += wait;
@@ -126,7 +127,7 @@ it("with nothing back-dated, the stock is that of the specification's steps, als
         bySpecification();
         const live = on(today, household, byApp).household;
         household = on(today, live, (draft) => {
-          foldJournals(draft, new Set());
+          foldJournals(draft);
           rewriteJournal(draft, "rice");
         }).household;
         for (const { stocks } of [live, household]) {

@@ -101,7 +101,8 @@ export function aPhone({
       return phone.idle();
     },
     /** A new launch on a copy of the device, so this one can go on being used. */
-    restarted: () => aPhone({ device: device.copy(), images, locator, room, clock }).open(),
+    nextLaunch: () => aPhone({ device: device.copy(), images, locator, room, clock }),
+    restarted: () => phone.nextLaunch().open(),
 
     /** What the screens show. The counter is left out, as undo does not turn it back. */
     shown() {
