@@ -10,13 +10,8 @@ import { verifyLinks } from "./links";
 import { numberChecks, orderPurchases } from "./order";
 import { badBackup, badRecord } from "./refusal";
 import { isRecord } from "../model/schemas/parts";
-import {
-  BACKUP_VERSION,
-  type BackupList,
-  type BackupLists,
-  OUTLINE_SCHEMA,
-  RECORD_SCHEMA,
-} from "./schema";
+import { type BackupList, type BackupLists, OUTLINE_SCHEMA, RECORD_SCHEMA } from "./schema";
+import { BACKUP_VERSION } from "./write";
 
 const NOT_A_BACKUP = "This file is not a backup made by this app.";
 

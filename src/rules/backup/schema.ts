@@ -10,8 +10,6 @@ import { SETTINGS } from "../model/schemas/settings";
 import { SHOP } from "../model/schemas/shop";
 import { TRIP } from "../model/schemas/trip";
 
-export const BACKUP_VERSION = 1;
-
 export const RECORD_SCHEMA = {
   items: ITEM,
   stocks: STOCK_OF_ANY_FORMAT,

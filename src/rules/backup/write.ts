@@ -4,7 +4,8 @@ import type { Snapshot } from "../model";
 import { confirmedCheckOf } from "../checks/confirmedChecks";
 import { stretch, visitEach } from "../progress";
 import { Refusal, type Work } from "../work";
-import { BACKUP_VERSION } from "./schema";
+
+export const BACKUP_VERSION = 1;
 
 const CHUNK_LENGTH = 50_000;
 
