@@ -39,12 +39,10 @@ export function describeTrolley(
   const share = `${count} of ${lines.length}`;
   const missing = unpriced > 0 && !nonePriced && `${unpriced} unpriced`;
   const more = missing || (whole && whole.cents > 0 && describeWhole(whole, currency));
+  const shorter = missing ? [`+ ${missing}`] : [`${share} ticked`, share];
   return {
     about,
     amount: nonePriced ? `${unpriced} unpriced` : formatCents(cents, currency),
-    progress:
-      lines.length === 0
-        ? []
-        : [...(more ? [dotted(share, more)] : []), missing ? `+ ${missing}` : `${share} ticked`],
+    progress: lines.length === 0 ? [] : [...(more ? [dotted(share, more)] : []), ...shorter],
   };
 }

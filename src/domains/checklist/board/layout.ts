@@ -114,6 +114,8 @@ export function shareHeight(
       [only]: { height: Math.max(pitchOf(metrics), room), noted },
     };
   }
-  const low = lowRowsOf(rowsIn(room, metrics), needs) * pitchOf(metrics);
+  // An empty Home's first steps are in the upper section, so there it gets the odd part of a row.
+  const odd = needs.low + needs.check === 0 ? Math.floor(room % pitchOf(metrics)) : 0;
+  const low = lowRowsOf(rowsIn(room, metrics), needs) * pitchOf(metrics) + odd;
   return { low: { height: low, noted }, check: { height: room - low, noted: checkNoted } };
 }

@@ -20,40 +20,45 @@ import { CheckQuantity } from "./CheckQuantity";
 import { CheckTick } from "./CheckTick";
 
 /** The longest total that leaves the name beside it enough room. */
-const SHORT_TOTAL = { narrow: 6, wide: 9 };
+const SHORT_TOTAL = { narrow: 7, wide: 10 };
 
-function rowOf(state: ShopperState, itemId: string) {
+function factsOf(state: ShopperState, itemId: string) {
   const { items, shops, settings } = state.household;
   const line = lineOrNext(state.household, itemId);
-  const cents = lineCents(line);
-  const known = line.unitPrice ?? lastPriceIn(state)(itemId);
-  const amount = known === undefined ? undefined : formatPrice(known, settings.currency);
   return {
     item: items.get(itemId),
+    shop: shops.get(shopOfIn(state)(line) ?? ""),
     quantity: line.quantity,
     ticked: !line.planned,
-    note: line.note && isolated(line.note),
-    price: cents === undefined ? amount && `Last ${amount}` : `${amount} each`,
-    total: cents === undefined ? undefined : formatCents(cents, settings.currency),
-    where: isolated(shops.get(shopOfIn(state)(line) ?? "")?.name ?? "No shop"),
+    note: line.note,
+    unitPrice: line.unitPrice,
+    lastPrice: lastPriceIn(state)(itemId),
+    currency: settings.currency,
   };
 }
 
 export const CheckRow = memo(function CheckRow({ itemId, narrow, metrics }: RowProps) {
   const styles = useStyles();
-  const row = useShopperSoon(useShallow((state) => rowOf(state, itemId)));
-  const { item, quantity, ticked, note, price = "No price", total, where } = row;
+  const facts = useShopperSoon(useShallow((state) => factsOf(state, itemId)));
+  const { item, quantity, ticked, unitPrice, lastPrice, currency } = facts;
   if (!item) return null;
+
+  const cents = lineCents({ quantity, unitPrice });
+  const total = cents === undefined ? undefined : formatCents(cents, currency);
+  const hint = lastPrice === undefined ? "No price" : `Last ${formatPrice(lastPrice, currency)}`;
+  const price = unitPrice === undefined ? hint : `${formatPrice(unitPrice, currency)} each`;
+  const where = isolated(facts.shop?.name ?? "No shop");
+  const note = facts.note && isolated(facts.note);
 
   const photo = !narrow && item.imageUri !== undefined;
   const emoji = !photo && !metrics.stacked && emojiOf(item);
-  const beside =
-    !metrics.stacked && total && total.length <= SHORT_TOTAL[narrow ? "narrow" : "wide"];
+  const longTotal = total !== undefined && total.length > SHORT_TOTAL[narrow ? "narrow" : "wide"];
+  const beside = !metrics.stacked && total !== undefined && !longTotal;
   // In the aisle, a note matters more than a hint at the price.
-  const about = dotted(note, (!note || total !== undefined) && price);
+  const priced = longTotal ? total : (!note || total !== undefined) && price;
   const metaLines = metrics.stacked
-    ? [about, dotted(total, where)]
-    : [dotted(!beside && total, about, where)];
+    ? [dotted(note, priced), dotted(!longTotal && total, where)]
+    : [dotted(note, priced, where)];
 
   return (
     <FlickRow
@@ -85,7 +90,13 @@ export const CheckRow = memo(function CheckRow({ itemId, narrow, metrics }: RowP
           )}
         </Row>
         {metaLines.map((line, at) => (
-          <Label key={at} type="meta" color="secondary" numberOfLines={1}>
+          <Label
+            key={at}
+            type="meta"
+            color="secondary"
+            numberOfLines={1}
+            maxScale={longTotal ? 1.3 : undefined}
+          >
             {line}
           </Label>
         ))}
