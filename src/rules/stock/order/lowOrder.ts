@@ -42,6 +42,8 @@ export function inLowOrder(
   }
 
   function notBoughtLately({ item, stock }: StockLine): boolean {
+    // The shopper has seen that it is out, so that is no mere estimate.
+    if (stock.baseQuantity === 0 && stock.lastCountDate === stock.baseDate) return false;
     const lasted = Math.floor(outlookAfter(item, stock.baseQuantity, 0).daysLeft);
     const daysOut = Math.min(
       daysBetween(stock.baseDate, today) - lasted,

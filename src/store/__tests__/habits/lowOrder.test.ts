@@ -50,6 +50,10 @@ describe("the low list", () => {
     await phone.actions.countStock("Yeast", 0);
     await phone.foregroundOn(ago(-1));
     expect(Object.entries(groups(phone))[0]).toEqual(["Yeast", "neededNow"]);
+    for (const days of [7, 14, 21, 28]) {
+      await (await phone.foregroundOn(ago(-days))).actions.replenish("Milk", { quantity: 1 });
+    }
+    expect(groups(phone).Yeast).toBe("neededNow");
   });
 
   test("is in order before any history has loaded, and a flick moves no other row", async () => {
