@@ -11,7 +11,7 @@ import { passDaysAway } from "@/rules/stock/trips";
 import { dayOf } from "@/rules/text/days";
 import type { Repository } from "@/services/storage/repository";
 import { unloadedLedgers } from "./ledgerLoading";
-import { createPersistence } from "./persistence";
+import { type Author, createPersistence } from "./persistence";
 import { pacer } from "./slices";
 import { type Notice, type ShopperState, standingError } from "./state";
 
@@ -56,22 +56,23 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
 
   /** Resolves to whether the change was saved. `extras` is published along with it. */
   async function run<T>(
+    author: Author,
     rule: Rule<T>,
     extras: (draft: Draft, result: T) => Partial<ShopperState>
   ): Promise<boolean> {
     if (getState().status !== "ready") return false;
     const outcome = attempt(rule);
     if (outcome instanceof StillLoading)
-      return (await whenLoaded(outcome.ledger)) && run(rule, extras);
+      return (await whenLoaded(outcome.ledger, author)) && run(author, rule, extras);
     const { draft, result } = outcome;
-    return !draft.changed || publish(draft, extras(draft, result));
+    return !draft.changed || publish(draft, author, extras(draft, result));
   }
 
   /** Reads the clock, and rolls over if the date has moved on. */
   function keepUp(): void {
     const clockDay = dayOf(now());
     setState({ clockDay, today: todayBy(getState().household.settings, clockDay) });
-    void run(rollOver, () => {
+    void run("app", rollOver, () => {
       const { undo } = getState();
       const changes = undo && afterRollover(undo.changes);
       return changes
@@ -95,7 +96,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     /** A change that the shopper can undo. The rule says what it did. */
     changeWithUndo(rule: Rule<string | Notice>, { extendUndo = false } = {}): Promise<boolean> {
       keepUpIfNewDay();
-      return run(rule, (draft, said) => {
+      return run("shopper", rule, (draft, said) => {
         const notice = typeof said === "string" ? { message: said } : said;
         const earlier = extendUndo ? (getState().undo?.changes ?? []) : [];
         return {
@@ -108,11 +109,11 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     /** A change with no undo, which the shopper has confirmed or can simply edit again. */
     changeForGood(rule: Rule<string>): Promise<boolean> {
       keepUpIfNewDay();
-      return run(rule, (_, message) => ({ undo: undefined, notice: { message } }));
+      return run("shopper", rule, (_, message) => ({ undo: undefined, notice: { message } }));
     },
 
     /** A change that the shopper did not ask for. It leaves the toast and the undo alone. */
-    changeUnannounced: (rule: Rule): Promise<boolean> => run(rule, () => ({})),
+    changeUnannounced: (rule: Rule): Promise<boolean> => run("app", rule, () => ({})),
 
     /** What a rule would do, with nothing changed. None while a ledger that it needs is loading. */
     preview<T>(rule: Rule<T>) {
@@ -133,6 +134,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
       keepUpIfNewDay();
       const { undo } = getState();
       return run(
+        "shopper",
         (draft) => {
           // It may have waited for a ledger, and been overtaken.
           if (!undo || undo !== getState().undo) return;

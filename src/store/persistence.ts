@@ -22,10 +22,12 @@ const NOT_SAVED =
 const REPLACED = "All data was being replaced, so that was not saved.";
 const CHANGED_ELSEWHERE = "This data changed in another tab, so that was not saved. Try it again.";
 
+/** A change that the app makes by itself it will make again, so one that is overtaken is no news. */
+export type Author = "shopper" | "app";
+
 interface Unsaved {
   draft: Draft;
-  /** False for a change that the app made by itself, and will make again. */
-  asked: boolean;
+  author: Author;
   resolve: (saved: boolean) => void;
 }
 
@@ -53,7 +55,7 @@ export function createPersistence(
     const [oldest] = unsaved;
     if (!oldest) return;
     const edits = reversed(unsaved.flatMap(({ draft }) => draft.edits));
-    const worthSaying = message === NOT_SAVED || unsaved.some(({ asked }) => asked);
+    const worthSaying = message === NOT_SAVED || unsaved.some(({ author }) => author === "shopper");
     const notice = worthSaying ? { message, isError: true } : standingError(getState());
     setState({ ...showing(getState(), oldest.draft.original, edits), undo: undefined, notice });
     for (const { resolve } of unsaved.splice(0)) resolve(false);
@@ -128,20 +130,19 @@ export function createPersistence(
     onReadFault,
 
     /** Shows a draft's result along with `extras`. Resolves to whether it was saved. */
-    publish(draft: Draft, extras: Partial<ShopperState>): Promise<boolean> {
-      const asked = extras.notice !== undefined && !extras.notice.isError;
-      const saved = new Promise<boolean>((resolve) => unsaved.push({ draft, asked, resolve }));
+    publish(draft: Draft, author: Author, extras: Partial<ShopperState>): Promise<boolean> {
+      const saved = new Promise<boolean>((resolve) => unsaved.push({ draft, author, resolve }));
       setState({ ...showing(getState(), draft.household, draft.edits), ...extras });
       void inTurn(flush);
       return saved;
     },
 
     /** Resolves to false, and says why, when other data has come in the meantime. */
-    async whenLoaded(ledger: Ledger): Promise<boolean> {
+    async whenLoaded(ledger: Ledger, author: Author): Promise<boolean> {
       const { ledgers } = getState();
       await loading?.[ledger];
       const loaded = getState().ledgers === ledgers && ledgers[ledger].complete;
-      if (!loaded && getState().status === "ready")
+      if (!loaded && author === "shopper" && getState().status === "ready")
         setState({ notice: { message: CHANGED_ELSEWHERE, isError: true } });
       return loaded;
     },

@@ -177,6 +177,18 @@ describe("two copies of the app", () => {
     expect(second.history).toHaveLength(4);
   });
 
+  it("say nothing of folding that the other one overtook", async () => {
+    const [first, second] = await twoTabs();
+    const slow = slowHistory(first.device, "events");
+    await second.engine.open();
+    await slow.reached;
+    const folded = second.actions.foldJournals();
+    await first.actions.addToCheck(["milk"]);
+    await second.engine.open();
+    slow.open();
+    expect([await folded, second.state.notice]).toEqual([false, undefined]);
+  });
+
   it("keep one whole first save on a new install", async () => {
     const first = await aPhone().open();
     const second = await aPhone({ device: first.device }).open();
