@@ -1,8 +1,8 @@
 import { aCheck, aStock, TODAY } from "@/rules/__tests__/support";
 import { clockTrouble } from "@/rules/model/calendar";
 import { bringDatesBack } from "@/rules/stock/clock";
-import { dayAfter, pastOf } from "./support/households";
-import { phoneWith } from "./support/phone";
+import { dayAfter, pastOf } from "../support/households";
+import { phoneWith } from "../support/phone";
 
 const [PAST, FUTURE] = ["2020-05-05", "2032-03-03"];
 const [YESTERDAY, TOMORROW] = [dayAfter(TODAY, -1), dayAfter(TODAY, 1)];

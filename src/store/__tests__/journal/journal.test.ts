@@ -4,8 +4,8 @@ import { journalOf } from "@/rules/stock/journal/write";
 import { likelierStocks } from "@/rules/stock/lateBooking";
 import { importPurchases, whyHistoryOnly } from "@/rules/stock/purchases";
 import { backdateRate } from "@/rules/stock/rates";
-import { dayAfter } from "./support/households";
-import { phoneWith } from "./support/phone";
+import { dayAfter } from "../support/households";
+import { phoneWith } from "../support/phone";
 
 /** Day 0 is 1 January. */
 const day = (number) => dayAfter("2027-01-01", number);

@@ -1,7 +1,7 @@
 import { aCheck, anItem, aSnapshot, TODAY } from "@/rules/__tests__/support";
-import { dayAfter, pantry, pastOf } from "./support/households";
-import { gate } from "./support/memoryStore";
-import { aPhone, deviceWith, leftovers, pageKeys, phoneWith } from "./support/phone";
+import { dayAfter, pantry, pastOf } from "../support/households";
+import { gate } from "../support/memoryStore";
+import { aPhone, deviceWith, leftovers, pageKeys, phoneWith } from "../support/phone";
 
 async function expectShownIsStored(phone) {
   const data = await phone.data();

@@ -8,8 +8,8 @@ import { foldJournals, rewriteJournal } from "@/rules/stock/journal/write";
 import { recordPurchase, takeBackPurchases } from "@/rules/stock/purchases";
 import { countStock, replenish } from "@/rules/stock/stock";
 import { addTrip, removeTrip } from "@/rules/stock/trips";
-import { dayAfter } from "./support/households";
-import { awayOn, confirmed, corrected, livedInOrder } from "./support/oracle/steps";
+import { dayAfter } from "../support/households";
+import { awayOn, confirmed, corrected, livedInOrder } from "../support/oracle/steps";
 
 const day = (number) => dayAfter("2027-01-01", number);
 const LAST = 60;

@@ -3,9 +3,9 @@ import fc from "fast-check";
 import { aCheck, aSnapshot } from "@/rules/__tests__/support";
 import { saveShop } from "@/rules/shops";
 import { room } from "@/services/storage/room.web";
-import { pantry, pastOf, times } from "./support/households";
-import { FAULTS, MemoryStore } from "./support/memoryStore";
-import { aPhone, leftovers, pageKeys } from "./support/phone";
+import { pantry, pastOf, times } from "../support/households";
+import { FAULTS, MemoryStore } from "../support/memoryStore";
+import { aPhone, leftovers, pageKeys } from "../support/phone";
 
 const BROWSER_CHARACTERS = 5_200_000;
 

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { anItem, aSnapshot, TODAY } from "@/rules/__tests__/support";
-import { dayAfter } from "./support/households";
-import { confirmed, estimate } from "./support/oracle/steps";
-import { aPhone } from "./support/phone";
+import { dayAfter } from "../support/households";
+import { confirmed, estimate } from "../support/oracle/steps";
+import { aPhone } from "../support/phone";
 
 const day = fc.constantFrom(-900, -400, -30, -2, -1, 0, 1, 60).map((n) => dayAfter(TODAY, n));
 const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });

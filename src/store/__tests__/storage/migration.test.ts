@@ -1,8 +1,8 @@
 import { room } from "@/services/storage/room.web";
-import backupFile from "./fixtures/backup-v1-lived-in.json";
-import deviceValues from "./fixtures/device-v1-lived-in.json";
-import { FAULTS, MemoryStore } from "./support/memoryStore";
-import { aPhone, leftovers } from "./support/phone";
+import backupFile from "../fixtures/backup-v1-lived-in.json";
+import deviceValues from "../fixtures/device-v1-lived-in.json";
+import { FAULTS, MemoryStore } from "../support/memoryStore";
+import { aPhone, leftovers } from "../support/phone";
 
 // Five weeks as release 1.0 wrote them: counts, two stays away, a deleted entry, a changed rate,
 // a late rollover whose offer was taken, and a receipt of three bookings.
