@@ -5,7 +5,7 @@ import { TODAY } from "./support/backups";
 import { LAUNCH, PHONE } from "./support/browser";
 import { livedIn } from "./support/household";
 import { serve } from "./support/server";
-import { centreOf } from "./support/touch";
+import { weeklyList, weeklyShop } from "./support/weeklyShop";
 
 async function main() {
   const server = await serve();
@@ -18,22 +18,36 @@ async function main() {
     await page.screenshot({ path: `docs/images/${name}.png` });
   }
 
-  await app.open(livedIn());
+  await app.open();
+  await app.id("starter-open").tap();
+  for (const tile of [0, 1, 2, 4, 6]) {
+    await app.settle();
+    await app.id("starter-item").nth(tile).tap();
+  }
+  await shoot("starter-list");
   await page.reload();
-  await app.drag(await centreOf(app.row("low", "Dish soap")), 0, 18);
+
+  await app.restore(livedIn());
+  await page.reload();
+  await app.id("low-row").first().waitFor();
   await shoot("home");
-  await app.lift();
-  await app.id("toast-undo").tap();
-  await app.settle();
-  await app.row("low", "Rice").tap();
-  await shoot("stock-sheet");
-  await app.id("sheet-close").tap();
   await app.tab("history");
-  await shoot("history");
+  await app.text("Spending").tap();
+  await app.id("month-bar").nth(4).tap();
+  await shoot("spending");
+
   await page.emulateMedia({ colorScheme: "dark" });
   await app.tab("home");
-  await app.id("check-confirm").tap();
-  await shoot("receipt-dark");
+  const ticked = { planned: false, shopId: "Big Store" };
+  const lines = {
+    Bananas: { ...ticked, unitPrice: 0.23 },
+    Carrots: ticked,
+    Apples: { note: "Small, red" },
+  };
+  await app.restore(weeklyShop({ checks: weeklyList(14, lines) }));
+  await page.reload();
+  await app.button("Expand Purchase check").tap();
+  await shoot("in-the-shop");
 
   await browser.close();
   server.close();
