@@ -1,6 +1,6 @@
 import { groupedBy } from "../groups";
 import { shopDirectory } from "../history/shopDirectory";
-import type { CheckOrder, Household, PurchaseCheck } from "../model";
+import type { CheckOrder, Household, PurchaseCheck, Settings } from "../model";
 import { compareNames, nameKey } from "../text/names";
 import { inOrderAdded, type Line, lineOrNext } from "./checks";
 
@@ -15,6 +15,10 @@ interface Group<L> {
 const BLANK_GROUP: Record<CheckOrder, string> = { added: "", shop: "No shop", category: "Other" };
 
 export const ownShop: ShopOf = (line) => line.shopId;
+
+/** Beside the low list, a flicked row is looked for at the end. In the shop, it is in its aisle. */
+export const checkOrderOf = ({ checkOrder }: Settings, where: "besideLow" | "alone"): CheckOrder =>
+  checkOrder ?? (where === "alone" ? "category" : "added");
 
 /** Those that the shopper has placed come first, then the rest by name, then a blank. */
 export function inWalkingOrder<T extends { name: string }>(
@@ -35,7 +39,7 @@ export function inGroups<L extends Line>(
   { items, shops, settings }: Household,
   lines: readonly L[],
   shopOf = ownShop,
-  order: CheckOrder = settings.checkOrder ?? "category"
+  order = checkOrderOf(settings, "alone")
 ): Group<L>[] {
   function nameOf(line: Line): string {
     if (order === "category") return items.get(line.itemId)?.category ?? "";
@@ -54,15 +58,16 @@ export function inGroups<L extends Line>(
   ).map((group) => ({ ...group, name: group.name || BLANK_GROUP[order] }));
 }
 
-export const orderedChecks = (household: Household, order?: CheckOrder): PurchaseCheck[] =>
-  inGroups(household, inOrderAdded(household.checks), ownShop, order).flatMap(({ lines }) => lines);
+export const orderedChecks = (household: Household): PurchaseCheck[] =>
+  inGroups(household, inOrderAdded(household.checks)).flatMap(({ lines }) => lines);
 
-/** Where an item comes in the chosen order when it is the latest to be put on the check. */
+/** Where an item lands when it is flicked from the low list. */
 export function placeOnCheck(household: Household, itemId: string, shopOf?: ShopOf) {
   const own = lineOrNext(household, itemId);
   const others = [...household.checks.values()].filter((check) => check !== own);
+  const order = checkOrderOf(household.settings, "besideLow");
   let index = -1;
-  for (const { name, lines } of inGroups(household, [...others, own], shopOf)) {
+  for (const { name, lines } of inGroups(household, [...others, own], shopOf, order)) {
     index += lines.length;
     if (lines.at(-1) === own) return { index, group: name };
   }

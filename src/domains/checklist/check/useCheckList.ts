@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { inGroups } from "@/rules/checks/checkList";
+import { checkOrderOf, inGroups } from "@/rules/checks/checkList";
 import { inOrderAdded } from "@/rules/checks/checks";
 import { shopOfIn } from "@/store/checkFigures";
 import type { ShopperState, Undo } from "@/store/state";
@@ -41,8 +41,7 @@ export function useCheckList(
 ) {
   const [shopName, setShopName] = useState<string>();
   const byShop = expanded && height - TOOLBAR_HEIGHT >= pitchOf(metrics);
-  // Beside the low list, a flicked row is looked for at the end. In the shop, it is in its aisle.
-  const order = state.household.settings.checkOrder ?? (expanded ? "category" : "added");
+  const order = checkOrderOf(state.household.settings, expanded ? "alone" : "besideLow");
   const list = useMemo(() => {
     const { household } = state;
     const shopOf = shopOfIn(state);

@@ -13,11 +13,10 @@ import { PricingSheet } from "./PricingSheet";
 function linesFrom(source: string | undefined): readonly LineKey[] {
   if (source === undefined) return purchasesToPrice.getState().keys;
   const state = engine.store.getState();
-  const { household } = state;
   const all =
     source === "receipt"
       ? (latestReceipt(state)?.lines.map(purchaseKeyOf) ?? [])
-      : orderedChecks(household, household.settings.checkOrder).filter((check) => !check.planned);
+      : orderedChecks(state.household).filter((check) => !check.planned);
   const unpriced = all.filter((key) => lineOf(state, key)?.unitPrice === undefined);
   return unpriced.length > 0 ? unpriced : all;
 }

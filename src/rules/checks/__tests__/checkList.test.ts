@@ -24,7 +24,8 @@ it.each([
   ["shop", ["oats", "rice", "soap", "milk"]],
   ["category", ["milk", "rice", "oats", "soap"]],
 ])("orders by %s, with blanks last and equals as added", (order, ids) => {
-  expect(orderedChecks(aHousehold(documents), order).map(({ itemId }) => itemId)).toEqual(ids);
+  const household = aHousehold({ ...documents, settings: { checkOrder: order } });
+  expect(orderedChecks(household).map(({ itemId }) => itemId)).toEqual(ids);
 });
 
 it("puts categories in the shopper's order, whatever their case, and then the rest by name", () => {
@@ -99,7 +100,10 @@ it("tells an added item's place in any order, both before and after it is added"
       const [before, after] = [checks.slice(0, -1), checks].map((open) =>
         aHousehold({ ...documents, items, checks: open, settings: { checkOrder } })
       );
-      const place = orderedChecks(after, checkOrder).findIndex((check) => check.itemId === itemId);
+      // With no order chosen, the check beside the low list is as added.
+      const place = checkOrder
+        ? orderedChecks(after).findIndex((check) => check.itemId === itemId)
+        : rows.length;
       expect([before, after].map((household) => placeOnCheck(household, itemId).index)).toEqual([
         place,
         place,
