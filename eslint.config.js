@@ -59,7 +59,13 @@ module.exports = defineConfig([
   expo,
   {
     settings: { "import/resolver": { typescript: true } },
-    rules: { eqeqeq: "error", "import/no-named-as-default-member": "off" },
+    rules: {
+      eqeqeq: "error",
+      // These parse every imported library again, to find what the type check has found.
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
   },
   { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
   { files: ["*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
