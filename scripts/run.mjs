@@ -23,10 +23,10 @@ export function run(command, args = [], env = {}) {
       stdio: "inherit",
       shell,
     });
-    const passOn = (signal) => child.kill(signal);
-    process.on("SIGTERM", passOn);
+    const stop = () => child.kill();
+    process.on("SIGTERM", stop).on("exit", stop);
     child.on("close", (code) => {
-      process.off("SIGTERM", passOn);
+      process.off("SIGTERM", stop).off("exit", stop);
       if (code !== 0) process.exit(code ?? 1);
       resolve();
     });

@@ -1,5 +1,5 @@
 // What the package's commands do. Each installs what is missing first.
-import { ensureChromium } from "./chromium.mjs";
+import { ensureChromium, ensureHeadlessShell } from "./chromium.mjs";
 import { installPackages } from "./install.mjs";
 import { run } from "./run.mjs";
 
@@ -43,13 +43,20 @@ const TASKS = {
   },
 
   async test() {
-    await run("prettier", ["--check", "."]);
-    await run("eslint", [".", "--max-warnings", "0"]);
-    await run("tsc");
-    await run("knip");
+    async function checkSource() {
+      await run("prettier", ["--check", "."]);
+      await run("tsc");
+      await run("eslint", [".", "--max-warnings", "0"]);
+      await run("knip");
+    }
+    async function prepareBrowser() {
+      await buildWeb();
+      return { ...(await withChromium()), HEADLESS_SHELL_PATH: await ensureHeadlessShell() };
+    }
+    // Each of these two keeps one core busy. Jest and Playwright share out their own work.
+    const [browsers] = await Promise.all([prepareBrowser(), checkSource()]);
     await run("jest");
-    await buildWeb();
-    await run("playwright", ["test"], await withChromium());
+    await run("playwright", ["test"], browsers);
   },
 };
 
