@@ -39,6 +39,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     reportFault,
     onAdopted: keepUp,
   });
+  let keepsUndoSteps = false;
 
   /** The rule's outcome, or the ledger that it has to wait for. */
   function attempt<T>(rule: Rule<T>): { draft: Draft; result: T } | StillLoading {
@@ -98,12 +99,20 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
       keepUpIfNewDay();
       return run("shopper", rule, (draft, said) => {
         const notice = typeof said === "string" ? { message: said } : said;
-        const earlier = extendUndo ? (getState().undo?.changes ?? []) : [];
+        const { undo } = getState();
+        const step =
+          extendUndo && undo ? undo : { changes: [], earlier: keepsUndoSteps ? undo : undefined };
         return {
-          undo: { message: notice.message, changes: [...earlier, changeOf(draft)] },
+          undo: { ...step, message: notice.message, changes: [...step.changes, changeOf(draft)] },
           notice: { ...notice, undoable: true },
         };
       });
+    },
+
+    /** Changes made until the result is called can all be undone, one after another. */
+    keepUndoSteps() {
+      keepsUndoSteps = true;
+      return () => void (keepsUndoSteps = false);
     },
 
     /** A change with no undo, which the shopper has confirmed or can simply edit again. */
@@ -141,7 +150,7 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
           for (const change of [...undo.changes].reverse()) takeBack(draft, change);
           passDaysAway(draft);
         },
-        () => ({ undo: undefined, notice: { message: `Undone: ${undo?.message}` } })
+        () => ({ undo: undo?.earlier, notice: { message: `Undone: ${undo?.message}` } })
       );
     },
   };

@@ -20,7 +20,12 @@ export interface Undo {
   message: string;
   /** Oldest first. */
   changes: readonly Change[];
+  /** What can be undone next, once this has been. */
+  earlier?: Undo;
 }
+
+export const undoableEdits = (undo: Undo | undefined): Edit[] =>
+  undo ? [...undoableEdits(undo.earlier), ...undo.changes.flatMap(({ edits }) => edits)] : [];
 
 export interface ShopperState {
   status: "opening" | "ready" | "unreadable";

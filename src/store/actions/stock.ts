@@ -6,6 +6,7 @@ import { adoptLikelierStock } from "@/rules/stock/lateBooking";
 import { justBooked } from "@/rules/stock/stock";
 import { addTrip, removeTrip } from "@/rules/stock/trips";
 import type { Engine } from "../engine";
+import { undoableEdits } from "../state";
 import { nameOf } from "./nameOf";
 
 const enterAll = (engine: Engine, itemId: string, entries: readonly StockEntry[]) =>
@@ -54,10 +55,9 @@ export const stockActions = (engine: Engine) => ({
 
   /** For when the app leaves the screen. */
   foldJournals: () =>
-    engine.changeUnannounced((draft) => {
-      const undoable = engine.store.getState().undo?.changes.flatMap((change) => change.edits);
-      foldJournals(draft, undoable);
-    }),
+    engine.changeUnannounced((draft) =>
+      foldJournals(draft, undoableEdits(engine.store.getState().undo))
+    ),
 
   bringDatesBack: () =>
     engine.changeWithUndo((draft) => {

@@ -114,6 +114,34 @@ describe("tidying up", () => {
     expect(await phone.data()).toEqual(before);
   });
 
+  test("every answer can be undone, the latest first", async () => {
+    const phone = await untidy();
+    const before = await phone.data();
+    const close = phone.engine.keepUndoSteps();
+    await phone.actions.stopTracking(["Salt"]);
+    await phone.actions.countStock("Tea", 2);
+    await phone.actions.undo();
+    expect([...notBoughtLatelyIds(phone.state)]).toEqual(["Tea"]);
+    await phone.actions.addToCheck(["Tea"]);
+    close();
+    await phone.actions.undo();
+    await phone.actions.undo();
+    expect([await phone.data(), phone.state.undo]).toEqual([before, undefined]);
+  });
+
+  test.each([
+    ["a change made elsewhere", (phone, close) => close()],
+    ["midnight", (phone) => phone.foregroundOn(ago(-1))],
+  ])("undo does not reach back past %s", async (_, intervene) => {
+    const phone = await untidy();
+    const close = phone.engine.keepUndoSteps();
+    await phone.actions.stopTracking(["Salt"]);
+    await intervene(phone, close);
+    await phone.actions.countStock("Tea", 2);
+    await phone.actions.undo();
+    expect([itemOf(phone, "Salt").active, phone.state.undo]).toEqual([false, undefined]);
+  });
+
   test("an item that is out even at the slower rate is not asked about again", async () => {
     const phone = await phoneKeeping({ Milk: MILK, Tea: { bought: every(7, 20, 56) } });
     await phone.actions.buyLessOften("Tea", slowerOf(phone, "Tea"));
