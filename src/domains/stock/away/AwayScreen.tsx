@@ -4,13 +4,14 @@ import { Button } from "@/components/controls/Button";
 import { Toggle } from "@/components/controls/Toggle";
 import { Label } from "@/components/Label";
 import { daysBetween } from "@/rules/text/days";
-import { counted, oneDecimal } from "@/rules/text/wording";
+import { counted } from "@/rules/text/wording";
 import { actions, useShopper } from "@/store";
 import { SPACE } from "@/theme";
 import { PageList } from "../../shared/lists/PageList";
 import { RangeCalendar } from "../../shared/pickers/RangeCalendar";
 import { SheetScreen } from "../../shared/sheets/SheetScreen";
 import { useLeave } from "../../shared/sheets/useLeave";
+import { describeEffect } from "./describeTrip";
 import { TripRow } from "./TripRow";
 import { TripSummary } from "./TripSummary";
 import { useTripDraft } from "./useTripDraft";
@@ -65,13 +66,12 @@ export function AwayScreen() {
               </Label>
             );
           if (!("item" in row)) return <TripRow trip={row} />;
-          const [before, after] = [row.before, row.after].map(oneDecimal);
           const ticked = !leftOut.has(row.item.id);
           return (
             <Toggle
               testID="away-row"
               label={row.item.name}
-              hint={ticked ? `${before} becomes ${after}` : `Stays ${before}`}
+              hint={describeEffect(row, ticked)}
               value={ticked}
               onChange={() => draft.toggle(row.item.id)}
             />

@@ -9,12 +9,10 @@ import { SIZE, SPACE } from "@/theme";
 import { describeTrip } from "./describeTrip";
 import type { TripDraft } from "./useTripDraft";
 
-function whatItDoes({ to }: DayRange, changed: number, today: Day): string {
-  const toCome = to > today;
+function whatItDoes({ from, to }: DayRange, listed: number, today: Day): string {
   return [
-    changed > 0 && "Untick what was used all the same.",
-    changed === 0 && (toCome ? "Nothing changes yet." : "No estimate changes."),
-    toCome && "Stock will stand still on the days to come.",
+    from > today ? "Nothing changes yet." : listed === 0 && "No estimate changes.",
+    listed > 0 && `Untick what ${to > today ? "is" : "was"} used all the same.`,
     "Items that go off get no days back.",
   ]
     .filter(Boolean)

@@ -1,8 +1,7 @@
 import { useCallback, useDeferredValue, useState } from "react";
 import type { DayRange } from "@/rules/model";
 import type { Draft } from "@/rules/model/draft";
-import { estimatesChangedBy } from "@/rules/stock/overview";
-import { addTrip } from "@/rules/stock/trips";
+import { previewTrip } from "@/rules/stock/tripPreview";
 import { usePreview } from "@/store";
 
 /** A trip that is being entered: its days, the estimates that it changes and the items left out. */
@@ -12,14 +11,7 @@ export function useTripDraft() {
   // The tapped day is painted first, as the preview replays every item.
   const previewed = useDeferredValue(range);
   const effects = usePreview(
-    useCallback(
-      (draft: Draft) => {
-        if (!previewed) return undefined;
-        addTrip(draft, previewed);
-        return estimatesChangedBy(draft).filter(({ item }) => item.active);
-      },
-      [previewed]
-    )
+    useCallback((draft: Draft) => previewed && previewTrip(draft, previewed), [previewed])
   );
   const changedIds = effects?.map(({ item }) => item.id) ?? [];
   const stillUsed = changedIds.filter((id) => leftOut.has(id));
@@ -30,7 +22,7 @@ export function useTripDraft() {
     /** None until they are known. */
     effects,
     leftOut,
-    givenBack: changedIds.length - stillUsed.length,
+    givenBack: effects?.filter(({ item, today }) => today && !leftOut.has(item.id)).length ?? 0,
     trip: range && { ...range, stillUsed: stillUsed.length > 0 ? stillUsed : undefined },
     toggle(id: string) {
       const next = new Set(leftOut);
