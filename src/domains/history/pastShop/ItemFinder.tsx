@@ -6,8 +6,7 @@ import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
 import type { Item } from "@/rules/model";
 import { FIELD, problemWith } from "@/rules/model/fields";
-import { findByName } from "@/rules/text/names";
-import { searchByName } from "@/rules/text/search";
+import { meantBy } from "@/rules/text/meant";
 import { useShopper } from "@/store";
 import { linesMostOftenBought } from "@/store/selectors";
 import { NEXT_KEY } from "../../shared/forms/nextKey";
@@ -27,15 +26,11 @@ export function ItemFinder({ ref, entered, onPick }: Props) {
   const [query, setQuery] = useState("");
   const name = query.trim();
   const lines = useShopper(linesMostOftenBought);
-  const { matches, isNew } = useMemo(() => {
-    const found = searchByName(
-      lines.map((line) => line.item),
-      name
-    );
-    const exact = name ? findByName(found, name) : undefined;
-    return { matches: exact ? [...new Set([exact, ...found])] : found, isNew: !!name && !exact };
-  }, [lines, name]);
-  const offered = matches.filter((item) => name || !entered.has(item.id)).slice(0, OFFERED);
+  const items = useMemo(() => lines.map((line) => line.item), [lines]);
+  const { isNew, likely, doubtful } = useMemo(() => meantBy(items, name), [items, name]);
+  const offered = [...likely, ...doubtful]
+    .filter((item) => name || !entered.has(item.id))
+    .slice(0, OFFERED);
   const problem = isNew ? problemWith(FIELD.name, name) : undefined;
 
   async function pick(thing: Item | string) {
@@ -51,14 +46,14 @@ export function ItemFinder({ ref, entered, onPick }: Props) {
         testID="picker-search"
         value={query}
         onChangeText={setQuery}
-        onSubmitEditing={() => name && !problem && pick(offered[0] ?? name)}
+        onSubmitEditing={() => name && !problem && pick(likely[0] ?? name)}
       />
       <Row wrap>
-        {offered.map((item, at) => (
+        {offered.map((item) => (
           <Chip
             key={item.id}
             label={item.name}
-            accent={at === 0 && name !== ""}
+            accent={item === likely[0] && name !== ""}
             testID="past-item"
             onPress={() => pick(item)}
           />
@@ -66,7 +61,7 @@ export function ItemFinder({ ref, entered, onPick }: Props) {
         {isNew && !problem && (
           <Chip
             label={`Add “${name}”`}
-            accent={offered.length === 0}
+            accent={likely.length === 0}
             testID="create-item"
             onPress={() => pick(name)}
           />

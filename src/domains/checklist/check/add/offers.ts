@@ -1,7 +1,5 @@
 import type { Item } from "@/rules/model";
-import { findByName } from "@/rules/text/names";
-import { searchByName } from "@/rules/text/search";
-import { similarlyNamed } from "@/rules/text/similarNames";
+import { meantBy } from "@/rules/text/meant";
 import { listedItems, usualLines } from "@/store/selectors";
 import type { ShopperState } from "@/store/state";
 
@@ -11,6 +9,7 @@ export type NewOffer = { kind: "new"; key: string; name: string; track: boolean 
 export type Offer = { kind: "heading" | "item"; key: string } | NewOffer;
 
 const USUAL_OFFERS = 8;
+const DID_YOU_MEAN = "Did you mean";
 
 const offerOf = ({ id }: Item): Offer => ({ kind: "item", key: id });
 
@@ -28,14 +27,11 @@ export function offersBeforeTyping(state: ShopperState): Offer[] {
 
 /** Earlier one-offs are found too, so that they are used again. */
 export function offersFor(name: string, items: readonly Item[]): Offer[] {
-  const matches = searchByName(items, name);
-  const exact = findByName(matches, name);
-  const likeliest = exact ?? similarlyNamed(items, name);
-  const found = [...new Set(likeliest ? [likeliest, ...matches] : matches)].map(offerOf);
-  if (exact) return found;
-  return [
-    ...found,
+  const { isNew, likely, respelt, doubtful } = meantBy(items, name);
+  const fresh: Offer[] = [
     { kind: "new", key: "once", name, track: false },
     { kind: "new", key: "tracked", name, track: true },
   ];
+  if (respelt) return [...headed(DID_YOU_MEAN, [...likely, ...doubtful]), ...fresh];
+  return [...likely.map(offerOf), ...(isNew ? fresh : []), ...headed(DID_YOU_MEAN, doubtful)];
 }

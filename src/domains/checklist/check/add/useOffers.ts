@@ -57,7 +57,7 @@ export function useOffers() {
     showsOldSearch: kept !== undefined,
     take: (offer: Offer) => void take(offer),
     takeFirst() {
-      const [first] = found ?? [];
+      const first = found?.find(({ kind }) => kind !== "heading");
       if (first && (first.kind === "item" || !problemWith(FIELD.name, name))) void take(first);
     },
   };
