@@ -1,17 +1,21 @@
 import type { ShopOf } from "@/rules/checks/checkList";
+import { lineOrNext } from "@/rules/checks/checks";
 import { shopOfLine } from "@/rules/checks/usualShops";
-import { lastPriced } from "@/rules/history/prices";
+import { lastPaidAt } from "@/rules/purchases/lastPaid";
 import type { ShopperState } from "./state";
 
+type Sources = Pick<ShopperState, "household" | "history">;
+
 export const shopOfIn =
-  ({ household, history }: ShopperState): ShopOf =>
+  ({ household, history }: Sources): ShopOf =>
   (line) =>
     shopOfLine(line, history.index.ofItem(line.itemId), household.shops);
 
-export const lastPriceIn =
-  ({ household, history }: Pick<ShopperState, "household" | "history">) =>
-  (itemId: string) =>
-    lastPriced(history.index.ofItem(itemId), household.items.get(itemId))?.unitPrice;
+export const lastPriceIn = (sources: Sources) => (itemId: string) => {
+  const { household, history } = sources;
+  const shopId = shopOfIn(sources)(lineOrNext(household, itemId));
+  return lastPaidAt(shopId, history.index.ofItem(itemId), household.items.get(itemId))?.unitPrice;
+};
 
 /** How many of these items' lines are ticked. */
 export function countTicked(

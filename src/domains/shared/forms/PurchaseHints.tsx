@@ -2,22 +2,23 @@ import { useMemo } from "react";
 import { Chip } from "@/components/controls/Chip";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
-import {
-  cheapestShop,
-  describeCheapestShop,
-  lastPriced,
-  usualQuantity,
-} from "@/rules/history/prices";
+import { cheapestShop, describeCheapestShop, usualQuantity } from "@/rules/history/prices";
 import type { Item } from "@/rules/model";
-import { describeLastPaid } from "@/rules/purchases/lastPaid";
+import { describeLastPaid, lastPaidAt } from "@/rules/purchases/lastPaid";
 import { formatPrice } from "@/rules/text/money";
 import { useCurrency, usePurchasesOf, useShopper, useToday } from "@/store";
 import { asTyped } from "./formValues";
 import { fillPrice, type PurchaseForm } from "./purchaseForm";
 import { fill } from "./StepperEntry";
 
+interface Props {
+  item: Item;
+  form: PurchaseForm;
+  shopId?: string;
+}
+
 /** What was bought and paid before, one tap away. Nothing is filled in unless it is tapped. */
-export function PurchaseHints({ item, form }: { item: Item; form: PurchaseForm }) {
+export function PurchaseHints({ item, form, shopId }: Props) {
   const today = useToday();
   const currency = useCurrency();
   const purchases = usePurchasesOf(item.id);
@@ -26,7 +27,7 @@ export function PurchaseHints({ item, form }: { item: Item; form: PurchaseForm }
   const usual = usualQuantity(purchases, item);
   if (usual === undefined) return null;
 
-  const last = lastPriced(purchases, item);
+  const last = lastPaidAt(shopId, purchases, item);
   const fillUsual = () => fill(form, "quantity", asTyped(usual));
   return (
     <>
