@@ -51,6 +51,10 @@ const openingOf = ({ itemId, baseDate, baseQuantity }: Stock): StockEvent => ({
   rate: 0,
 });
 
+/** A new item starts at nothing and its stock is then guessed, perhaps twice. The last guess is enough. */
+const isRestatedBy = ({ kind, date }: StockEvent, next: StockEvent | undefined) =>
+  (kind === "rate" || kind === "opening") && next?.kind === "opening" && next.date === date;
+
 /** How the item's stock came to be today's estimate. */
 export function timelineOf(
   { item, stock }: { item: Item; stock: Stock },
@@ -62,7 +66,8 @@ export function timelineOf(
   const [first = openingOf(stock), ...later] = journal
     .filter((event) => !event.inBase)
     // A rate that ends on the day of the event before it adds nothing to the story.
-    .filter(({ kind, date }, at, all) => kind !== "rate" || date !== all[at - 1]?.date);
+    .filter(({ kind, date }, at, all) => kind !== "rate" || date !== all[at - 1]?.date)
+    .filter((event, at, all) => !isRestatedBy(event, all[at + 1]));
   const pointOf = (date: Day, quantity: number) => ({ day: daysBetween(today, date), quantity });
 
   let standing: Standing = { baseQuantity: 0, baseDate: first.date };

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { aHousehold, anItem, aStock, run, TODAY } from "../../../__tests__/support";
 import { rollOver } from "../../../checks/confirm";
 import { updateItem } from "../../../items";
+import { setLevel } from "../../../starter/levels";
 import { shiftDay } from "../../../text/days";
 import { oneDecimal } from "../../../text/wording";
 import { describeHappening } from "../../explain";
@@ -162,4 +163,13 @@ it("always ends at the estimate, and stays inside the chart", () => {
     }),
     { numRuns: 300 }
   );
+});
+
+it("shows only the last of a day's guesses at a new item's stock", () => {
+  const guesses = ["some", "plenty"].map((level) => [
+    TODAY,
+    (draft) => setLevel(draft, "rice", level),
+  ]);
+  const { rows } = after(guesses, { stocks: [aStock({ baseQuantity: 0, baseDate: TODAY })] });
+  expect(rows).toEqual(["01-06 In stock 3.0"]);
 });
