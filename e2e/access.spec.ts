@@ -72,7 +72,7 @@ for (const { subject, tour, name, width, height, colorScheme, text, audit } of V
     await app.open();
     const faults = [];
     await tour(app, async (screen) => {
-      await page.waitForTimeout(350);
+      await app.atRest();
       if (process.env.SHOTS) {
         await page.screenshot({
           path: `${process.env.SHOTS}/${screen}-${colorScheme}-${text}x.png`,
@@ -80,7 +80,10 @@ for (const { subject, tour, name, width, height, colorScheme, text, audit } of V
       }
       const found = await page.evaluate(layoutFaults);
       const { violations = [] } = audit
-        ? await new AxeBuilder({ page }).setLegacyMode().analyze()
+        ? await new AxeBuilder({ page })
+            .setLegacyMode()
+            .options({ resultTypes: ["violations"] })
+            .analyze()
         : {};
       for (const { id, impact, nodes } of violations) {
         if (/serious|critical/.test(impact)) found.push(`${id}: ${nodes[0].html.slice(0, 200)}`);

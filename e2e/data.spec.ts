@@ -163,10 +163,7 @@ test("a double tap on a button that writes, writes once", async ({ app, page }) 
   async function doubleTap(locator) {
     await locator.scrollIntoViewIfNeeded();
     await app.settle();
-    const spot = await centreOf(locator);
-    await app.tapAt(spot);
-    await page.waitForTimeout(90);
-    await app.tapAt(spot);
+    await app.doubleTapAt(await centreOf(locator), 90);
     await app.settle();
   }
   const names = numbered(12);

@@ -46,7 +46,7 @@ test("an empty Home shows every way to start, on a phone of any height", async (
   await app.open();
   for (const height of [568, 667, 740, 800, 844]) {
     await page.setViewportSize({ width: 320, height });
-    await page.waitForTimeout(100);
+    await app.atRest();
     await expect(app.text("Nothing is running low")).toBeInViewport({ ratio: 1 });
     for (const name of ["Choose what you keep", "Add your first item", "Import", "Restore"]) {
       await expect(app.button(name)).toBeInViewport({ ratio: 1 });

@@ -10,6 +10,15 @@ const sixtyChecked = (quantity) => ({
 });
 const quantityOf = (app, name) => app.row("check", name).getByTestId("check-quantity");
 
+/** Flicks on one spot, this many milliseconds apart. */
+const flickRun = (app, spot, dy, count, apart) =>
+  app.withClockStopped(async () => {
+    for (let flick = 0; flick < count; flick += 1) {
+      await app.swipe(spot, 0, dy, 2);
+      await app.pass(apart);
+    }
+  });
+
 test("twenty rapid flicks count once each", async ({ app }) => {
   await app.open(sixtyChecked(1));
   const spot = await centreOf(app.row("check", "Item 02"));
@@ -30,12 +39,12 @@ test("a swipe at any angle flicks or pages, never both and never neither", async
       const before = Number(await quantityOf(app, "Item 02").innerText());
       const angle = (degrees * Math.PI) / 180;
       await app.swipe({ x: 280, y }, -120 * Math.cos(angle), 120 * Math.sin(angle), steps);
-      await app.page.waitForTimeout(250);
+      await app.pass(250);
       const paged = (await pageNumber()) - 1;
       const flicked = Number(await quantityOf(app, "Item 02").innerText()) - before;
       outcomes.push([degrees, paged, flicked]);
       if (paged) await app.button("Previous page of Purchase check").tap();
-      await app.page.waitForTimeout(250);
+      await app.pass(250);
     }
   }
   expect(outcomes).toEqual(
@@ -59,8 +68,7 @@ test("sideways swipes change no quantity, even when they curve", async ({ app })
 test("a double flick never reaches the row that slides into place", async ({ app }) => {
   await app.open(sixtyLow());
   const low = await centreOf(app.row("low", "Item 01"));
-  await app.swipe(low, 0, 60, 2);
-  await app.swipe(low, 0, 60, 2);
+  await flickRun(app, low, 60, 2, 100);
   await app.settle();
   await expect(app.id("low-count")).toHaveText(/ 59$/);
   await app.swipe(low, 0, 60, 2);
@@ -68,26 +76,17 @@ test("a double flick never reaches the row that slides into place", async ({ app
 
   await app.restore(sixtyChecked(1));
   const checked = await centreOf(app.row("check", "Item 01"));
-  await app.swipe(checked, 0, -60, 2);
-  await app.swipe(checked, 0, -60, 2);
+  await flickRun(app, checked, -60, 2, 100);
   await app.settle();
   await expect(app.id("check-count")).toHaveText(/ 59$/);
 });
 
-/** Flicks on one spot, which start this many milliseconds apart. */
-async function flickRun(app, row, dy, count, apart) {
-  const spot = await centreOf(row);
-  for (let flick = 0; flick < count; flick += 1) {
-    await Promise.all([app.swipe(spot, 0, dy, 2), app.page.waitForTimeout(apart)]);
-  }
-}
-
 test("a run of flicks does what was meant, and is undone as a whole", async ({ app }) => {
   await app.open({ ...sixtyLow(), checks: NAMES.slice(50).map((name) => check(name)) });
-  await flickRun(app, app.row("check", "Item 51"), -60, 3, 400);
+  await flickRun(app, await centreOf(app.row("check", "Item 51")), -60, 3, 400);
   await expect(app.id("check-count")).toHaveText(/ 9$/);
 
-  await flickRun(app, app.row("low", "Item 01"), 60, 5, 470);
+  await flickRun(app, await centreOf(app.row("low", "Item 01")), 60, 5, 470);
   await expect(app.id("toast")).toContainText("5 items added");
   await app.id("toast-undo").tap();
   await expect(app.id("check-count")).toHaveText(/ 9$/);
@@ -97,17 +96,19 @@ test("Undo answers a tap 50 ms after a flick", async ({ app, page }) => {
   await app.open(sixtyChecked(1));
   await app.flickDown(app.row("check", "Item 01"));
   const undo = await centreOf(app.id("toast-undo"));
-  await app.swipe(await centreOf(app.row("check", "Item 02")), 0, 120, 3);
-  await page.waitForTimeout(50);
-  await app.tapAt(undo);
+  const flickAndUndo = (name) =>
+    app.withClockStopped(async () => {
+      await app.swipe(await centreOf(app.row("check", name)), 0, 120, 3);
+      await page.clock.runFor(50);
+      await app.tapAt(undo);
+    });
+  await flickAndUndo("Item 02");
   await expect(app.id("toast")).toHaveText("Undone: Item 02: 2");
   await expect(quantityOf(app, "Item 02")).toHaveText("1");
 
   // This time the flick has to bring the button back.
   await app.settle();
-  await app.swipe(await centreOf(app.row("check", "Item 03")), 0, 120, 3);
-  await page.waitForTimeout(50);
-  await app.tapAt(undo);
+  await flickAndUndo("Item 03");
   await expect(app.id("toast")).toHaveText("Undone: Item 03: 2");
 });
 
@@ -145,7 +146,7 @@ test("the toast goes after five seconds, and the menu still has the undo", async
   await app.flickDown(app.id("low-row"));
   await expect(app.id("toast-undo")).toBeVisible();
   await page.clock.fastForward(5000);
-  await expect(app.id("toast-undo")).toHaveCount(0, { timeout: 1000 });
+  await expect(app.id("toast-undo")).toHaveCount(0, { timeout: 4000 });
   await app.menu("undo");
   await expect(app.row("low", "Rice")).toBeVisible();
 });

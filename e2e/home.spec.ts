@@ -68,10 +68,7 @@ test("search forgives a typo and a slow double tap, and stays ready for a one-of
   await expect(app.text("You usually buy")).toBeVisible();
   await app.id("picker-search").fill("shampo0");
   await app.settle();
-  const spot = await centreOf(app.row("option", "Shampoo"));
-  await app.tapAt(spot);
-  await page.waitForTimeout(350);
-  await app.tapAt(spot);
+  await app.doubleTapAt(await centreOf(app.row("option", "Shampoo")), 350);
   await page.keyboard.type("Candles");
   await app.settle();
   await app.id("create-item").tap();

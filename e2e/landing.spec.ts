@@ -50,8 +50,10 @@ for (const checkOrder of ["added", "category"]) {
 test("a row takes a flick as soon as it shows", async ({ app }) => {
   await app.open(allLow());
   for (const name of NAMES) {
-    await app.flickDown(app.row("low", name));
-    await app.flickDown(app.row("check", name));
+    await app.withClockStopped(async () => {
+      await app.flickDown(app.row("low", name));
+      await app.flickDown(app.row("check", name));
+    });
     await app.settle();
   }
   const { checks } = await app.backUp();

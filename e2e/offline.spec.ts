@@ -42,9 +42,10 @@ test("after one visit a whole shop is done with no server, and a new build keeps
     const [page] = browser.pages();
     page.on("pageerror", (error) => faults.push(error.stack));
     page.on("requestfailed", (request) => faults.push(`Not cached: ${request.url()}`));
+    const app = await shopperOn(page, origin);
     await page.goto(origin + path);
-    await expect(page.getByTestId("action-menu")).toBeVisible();
-    return shopperOn(page, origin);
+    await expect(app.id("action-menu")).toBeVisible();
+    return app;
   }
   const workerIs = ({ page }, state) =>
     page.evaluate(

@@ -1,12 +1,11 @@
 import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
+import { timeOn } from "./time";
 import { fingerOn } from "./touch";
-
-/** Longer than the app ignores a second flick on the same spot, or a second tap on a button. */
-const SETTLED_MS = 500;
 
 /** What a shopper can do, in their words. */
 export async function shopperOn(page, origin) {
+  const [finger, time] = await Promise.all([fingerOn(page), timeOn(page)]);
   const id = (testID) => page.getByTestId(testID);
   const button = (name) => page.getByRole("button", { name, exact: true });
 
@@ -39,8 +38,7 @@ export async function shopperOn(page, origin) {
   async function restore(data) {
     const buffer = typeof data === "string" ? data : JSON.stringify(data);
     await choose({ name: "backup.json", buffer }, () => menu("restore"));
-    // No person chooses a file within a double tap's time.
-    await page.waitForTimeout(300);
+
     await id("dialog-confirm").tap();
     await noSheet();
   }
@@ -54,11 +52,18 @@ export async function shopperOn(page, origin) {
     choose,
     downloaded,
     restore,
-    ...(await fingerOn(page)),
+    ...finger,
+    ...time,
     text: (words) => page.getByText(words, { exact: typeof words === "string" }),
     row: (kind, name) => id(`${kind}-row`).filter({ hasText: name }),
     tab: (name) => id(`tab-${name}`).tap(),
-    settle: () => page.waitForTimeout(SETTLED_MS),
+
+    doubleTapAt: (spot, apart) =>
+      time.withClockStopped(async () => {
+        await finger.tapAt(spot);
+        await time.pass(apart);
+        await finger.tapAt(spot);
+      }),
 
     async open(data) {
       await page.goto(origin);

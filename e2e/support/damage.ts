@@ -17,7 +17,6 @@ export async function damageRoot(page) {
 export async function recoverWith(app, data) {
   const file = { name: "backup.json", buffer: JSON.stringify(data) };
   await app.choose(file, () => app.id("action-restore").tap());
-  await app.settle();
   await app.id("dialog-confirm").tap();
   await app.id("low-count").waitFor();
 }
