@@ -1,9 +1,17 @@
-/** History repeats a few names many times, so each is worked on once. */
-export function onceEach<T>(compute: (name: string) => T) {
-  const known = new Map<string, T>();
-  return (name = ""): T => {
-    let result = known.get(name);
-    if (result === undefined) known.set(name, (result = compute(name)));
+interface Memory<Key, T> {
+  get(key: Key): T | undefined;
+  set(key: Key, result: T): unknown;
+}
+
+/** Works each key out once, however often it comes up. */
+export function onceEach<Key, T>(compute: (key: Key) => T, known: Memory<Key, T> = new Map()) {
+  return (key: Key): T => {
+    let result = known.get(key);
+    if (result === undefined) known.set(key, (result = compute(key)));
     return result;
   };
 }
+
+/** The same for objects, whose results go when they do. */
+export const onceEachObject = <Key extends object, T>(compute: (key: Key) => T) =>
+  onceEach(compute, new WeakMap<Key, T>());

@@ -2,12 +2,14 @@ import type { Work } from "./work";
 
 const RECORDS_PER_PAUSE = 200;
 
+/** Visits each record in turn, with pauses. A short list is done in one step. */
 export function* visitEach<T>(
   records: readonly T[],
-  visit: (record: T, index: number) => void
+  visit: (record: T, index: number) => void,
+  perPause = RECORDS_PER_PAUSE
 ): Work<void> {
   for (let index = 0; index < records.length; index++) {
-    if (index % RECORDS_PER_PAUSE === 0) yield index / records.length;
+    if (index > 0 && index % perPause === 0) yield index / records.length;
     visit(records[index] as T, index);
   }
 }

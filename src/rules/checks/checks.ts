@@ -52,13 +52,19 @@ export function changeLine(draft: Draft, itemId: string, fields: Partial<Purchas
 /** A `shopId` that is present, even as undefined, was chosen unless `shopChosen` is false. */
 export type LineEdit = Partial<LineDetails & Pick<PurchaseCheck, "shopChosen">>;
 
+/** An edit's fields that a purchase shares, and those that only a check has. */
+export function partsOf(edit: LineEdit) {
+  const { note, shopChosen = true, ...details } = edit;
+  const checkOnly = {
+    ...("shopId" in edit && { shopChosen: shopChosen || undefined }),
+    ...("note" in edit && { note: note?.trim() || undefined }),
+  };
+  return { details, checkOnly };
+}
+
 export function editCheck(draft: Draft, itemId: string, edit: LineEdit): void {
-  const { shopChosen = true, ...details } = edit;
-  changeLine(draft, itemId, {
-    ...details,
-    ...("shopId" in details && { shopChosen: shopChosen || undefined }),
-    ...("note" in details && { note: details.note?.trim() || undefined }),
-  });
+  const { details, checkOnly } = partsOf(edit);
+  changeLine(draft, itemId, { ...details, ...checkOnly });
 }
 
 /** The app's idea of the shop, which never replaces the shopper's. */

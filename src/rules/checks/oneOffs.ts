@@ -1,7 +1,8 @@
 import { createItem, deleteItem, type ItemDetails, STARTER_DETAILS } from "../items";
+import type { Item } from "../model";
 import type { Draft } from "../model/draft";
 import { guessedDetails } from "../starter/guess";
-import { nameKey } from "../text/names";
+import { indexByName, nameKey } from "../text/names";
 
 /** An item, or a valid name that may be new. `unitLabel` serves only a new one. */
 export type ItemOrName = { itemId: string } | { name: string; unitLabel?: string };
@@ -12,9 +13,9 @@ export const detailsFromName = (name: string): ItemDetails => ({
   name: name.trim(),
 });
 
-function createOneOff(draft: Draft, name: string, unitLabel?: string): string {
+function createOneOff(draft: Draft, name: string, unitLabel?: string): Item {
   const details = { ...detailsFromName(name), active: false, oneOff: true };
-  return createItem(draft, { ...details, unitLabel: unitLabel ?? details.unitLabel }, 0).id;
+  return createItem(draft, { ...details, unitLabel: unitLabel ?? details.unitLabel }, 0);
 }
 
 /** Finds the item that each line means. A name that no item has becomes a one-off. */
@@ -22,14 +23,14 @@ export function withItemIds<Line extends ItemOrName>(
   draft: Draft,
   lines: readonly Line[]
 ): (Line & { itemId: string })[] {
-  let known: Map<string, string> | undefined;
+  let known: Map<string, Item> | undefined;
   function idOf(line: ItemOrName): string {
     if ("itemId" in line) return line.itemId;
-    known ??= new Map([...draft.household.items.values()].map((it) => [nameKey(it.name), it.id]));
+    known ??= indexByName(draft.household.items.values());
     const key = nameKey(line.name);
-    const id = known.get(key) ?? createOneOff(draft, line.name, line.unitLabel);
-    known.set(key, id);
-    return id;
+    const item = known.get(key) ?? createOneOff(draft, line.name, line.unitLabel);
+    known.set(key, item);
+    return item.id;
   }
   return lines.map((line) => ({ ...line, itemId: idOf(line) }));
 }

@@ -1,24 +1,20 @@
-import { groupedBy } from "../groups";
+import { USUAL_OF_LAST } from "../history/prices";
 import { shopDirectory } from "../history/shopDirectory";
 import { isInUnitOf } from "../history/units";
+import { commonest } from "../lists";
 import type { Day, Household, Purchase } from "../model";
 import { shiftDay } from "../text/days";
 import type { Line } from "./checks";
 
 // Purchases are given newest first.
 
-const USUAL_OF_LAST = 5;
 const RECENT_DAYS = 60;
 const SHOPS_OFFERED = 8;
 
 /** The commonest shop of an item's last few purchases; among equals, the latest. */
 function usualShopId(purchases: readonly Purchase[], shops: Household["shops"]) {
   const recent = purchases.slice(0, USUAL_OF_LAST).map(shopDirectory(shops).keyOf);
-  const visits = groupedBy(
-    recent.filter((id) => shops.has(id)),
-    (id) => id
-  );
-  return [...visits.values()].sort((a, b) => b.length - a.length)[0]?.[0];
+  return commonest(recent.filter((id) => shops.has(id)));
 }
 
 /** Until a line is ticked, the location says only where it was listed, so habit outranks it. */

@@ -1,3 +1,4 @@
+import { onceEachObject } from "../onceEach";
 import { nameKey } from "../text/names";
 import { Refusal } from "../work";
 import { type Layout, LAYOUTS } from "./layouts";
@@ -28,6 +29,16 @@ export const keywordKey = (text: string): string =>
 /** A remark in brackets, as in "Quantity (packs)", or a currency, as in "Price €", may be left off. */
 const bareKey = (text: string) => keywordKey(text.replace(/[([].*|\p{Sc}/gu, ""));
 
+/** The column of each heading's key, in order of preference. */
+const spellingsOf = onceEachObject(
+  ({ headings }: Layout<string>) =>
+    new Map(
+      Object.entries(headings).flatMap(([column, others]) =>
+        [column, ...others].map((heading) => [keywordKey(heading), column] as const)
+      )
+    )
+);
+
 function headerIn<Column extends string>({ line, cells }: CsvRow, layout: Layout<Column>) {
   const width = cells.reduce((last, cell, at) => (cell.trim() ? at + 1 : last), 0);
   const headings = cells.slice(0, Math.min(width, MAX_HEADINGS)).map((cell) => cell.trim());
@@ -44,27 +55,12 @@ function headerIn<Column extends string>({ line, cells }: CsvRow, layout: Layout
     for (const list of keyLists) list[at] = "";
   }
 
-  const spellings = spellingsOf(layout);
+  const spellings = spellingsOf(layout) as Map<string, Column>;
   // "Price (total)" is a total, though it starts as a price.
   keyLists[0]?.forEach((key, at) => spellings.has(key) && keyLists[1]?.fill("", at, at + 1));
   spellings.forEach(claim);
   if (layout.vague) claim(layout.vague.meaning(header.positions), layout.vague.heading);
   return header;
-}
-
-const knownSpellings = new Map<object, Map<string, string>>();
-
-/** The column of each heading's key, in order of preference. */
-function spellingsOf<Column extends string>(layout: Layout<Column>): Map<string, Column> {
-  const spellings =
-    knownSpellings.get(layout) ??
-    new Map(
-      Object.entries<readonly string[]>(layout.headings).flatMap(([column, others]) =>
-        [column, ...others].map((heading) => [keywordKey(heading), column] as const)
-      )
-    );
-  knownSpellings.set(layout, spellings);
-  return spellings as Map<string, Column>;
 }
 
 const hasAll = <Column extends string>({ positions }: Header<Column>, columns: readonly Column[]) =>

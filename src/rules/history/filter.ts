@@ -1,7 +1,7 @@
 import type { DayRange, Household, Purchase } from "../model";
+import { onceEach } from "../onceEach";
 import { nameKey, searchKey } from "../text/names";
 import { searchWords } from "../text/search";
-import { onceEach } from "./onceEach";
 import { shopDirectory, type ShopMention } from "./shopDirectory";
 
 export interface HistoryFilter {
@@ -23,7 +23,7 @@ export const categoryName = (category: string): string => category || "No catego
 function textTest(words: readonly string[], { items, shops }: Catalogue): Test {
   // One bit for each word, set when the name holds it.
   const all = words.reduce((bits, _, at) => bits | (1 << at), 0);
-  const maskOf = onceEach((name) => {
+  const maskOf = onceEach((name: string = "") => {
     const key = searchKey(name);
     return words.reduce((bits, word, at) => (key.includes(word) ? bits | (1 << at) : bits), 0);
   });
@@ -45,7 +45,7 @@ function textTest(words: readonly string[], { items, shops }: Catalogue): Test {
 }
 
 function categoryTest(category: string, { items }: Catalogue): Test {
-  const isIt = onceEach((other) => nameKey(other) === nameKey(category));
+  const isIt = onceEach((other: string = "") => nameKey(other) === nameKey(category));
   return ({ itemId }) => isIt(items.get(itemId)?.category);
 }
 

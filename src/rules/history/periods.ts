@@ -1,3 +1,4 @@
+import { countLeading } from "../lists";
 import type { Day, DayRange, Purchase } from "../model";
 import {
   daysBetween,
@@ -50,19 +51,9 @@ export function periodBefore(range: DayRange): DayRange {
   };
 }
 
-function countNewer(purchases: readonly Purchase[], isNewer: (date: Day) => boolean): number {
-  let [low, high] = [0, purchases.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (isNewer((purchases[middle] as Purchase).date)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 /** Takes and gives purchases newest first, without reading those outside the period. */
 export const purchasesIn = (purchases: readonly Purchase[], { from, to }: DayRange): Purchase[] =>
   purchases.slice(
-    countNewer(purchases, (date) => date > to),
-    countNewer(purchases, (date) => date >= from)
+    countLeading(purchases, ({ date }) => date > to),
+    countLeading(purchases, ({ date }) => date >= from)
   );

@@ -1,10 +1,10 @@
 import type { Day, DayRange, Purchase } from "../model";
+import { onceEach } from "../onceEach";
 import { daysBetween, earlierDay, laterDay, shiftDay } from "../text/days";
 import { toCents } from "../text/money";
 import { roundTo } from "../text/wording";
 import type { Work } from "../work";
 import type { Catalogue } from "./filter";
-import { onceEach } from "./onceEach";
 import { purchasesIn } from "./periods";
 import { type DatedPrice, unitPriceOf } from "./prices";
 import { scan } from "./scan";

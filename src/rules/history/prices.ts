@@ -1,3 +1,4 @@
+import { commonest } from "../lists";
 import { daysBetween } from "../text/days";
 import { groupedBy } from "../groups";
 import type { Day, Household, Purchase } from "../model";
@@ -11,7 +12,8 @@ import { type HasUnit, isInUnitOf, isSameUnit, unitOf } from "./units";
 export type PricedPurchase = Purchase & { unitPrice: number };
 export type DatedPrice = Pick<PricedPurchase, "date" | "unitPrice">;
 
-const USUAL_OF_LAST = 5;
+/** What is "usual" for an item is read from this many of its purchases. */
+export const USUAL_OF_LAST = 5;
 /** Prices further apart than this say more about the times than about the shops. */
 const SAME_TIME_DAYS = 60;
 
@@ -88,8 +90,7 @@ export function usualQuantity(purchases: readonly Purchase[], item?: HasUnit): n
     .slice(0, USUAL_OF_LAST)
     .filter((purchase) => isInUnitOf(item, purchase))
     .map((purchase) => purchase.quantity);
-  const times = (quantity: number) => recent.filter((other) => other === quantity).length;
-  return [...recent].sort((a, b) => times(b) - times(a))[0];
+  return commonest(recent);
 }
 
 /** What the item has cost, in the unit that it was last paid for in. */

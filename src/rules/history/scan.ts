@@ -1,11 +1,7 @@
-import type { Work } from "../work";
+import { visitEach } from "../progress";
 
-const SLICE = 500;
+/** Enough to fill History's first screen before any pause. */
+const ENTRIES_PER_PAUSE = 500;
 
-/** Visits each member in turn, with pauses. A short list is done in one step. */
-export function* scan<T>(members: readonly T[], visit: (member: T) => void): Work<void> {
-  for (let start = 0; start < members.length; start += SLICE) {
-    if (start > 0) yield start / members.length;
-    members.slice(start, start + SLICE).forEach(visit);
-  }
-}
+export const scan = <T>(members: readonly T[], visit: (member: T) => void) =>
+  visitEach(members, visit, ENTRIES_PER_PAUSE);

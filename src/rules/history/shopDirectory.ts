@@ -1,7 +1,7 @@
 import { groupedBy } from "../groups";
 import type { Household, Purchase } from "../model";
+import { onceEach, onceEachObject } from "../onceEach";
 import { nameKey } from "../text/names";
-import { onceEach } from "./onceEach";
 
 /** How an entry names its shop. An imported one can have the name alone. */
 export type ShopMention = Pick<Purchase, "shopId" | "shopName">;
@@ -12,7 +12,7 @@ function buildDirectory(shops: Household["shops"]) {
   const namesakes = groupedBy(shops.values(), (shop) => nameKey(shop.name));
 
   /** A name alone means the household's shop of that name, if it has just one. */
-  const keyOfText = onceEach((name) => {
+  const keyOfText = onceEach((name: string) => {
     const [shop, branch] = namesakes.get(nameKey(name)) ?? [];
     return shop && !branch ? shop.id : `named ${nameKey(name)}`;
   });
@@ -35,13 +35,5 @@ function buildDirectory(shops: Household["shops"]) {
   };
 }
 
-type ShopDirectory = ReturnType<typeof buildDirectory>;
-
-const directories = new WeakMap<Household["shops"], ShopDirectory>();
-
 /** Says which shop an entry means, and what that shop is called now. */
-export function shopDirectory(shops: Household["shops"]): ShopDirectory {
-  const directory = directories.get(shops) ?? buildDirectory(shops);
-  directories.set(shops, directory);
-  return directory;
-}
+export const shopDirectory = onceEachObject(buildDirectory);

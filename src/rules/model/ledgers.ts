@@ -1,3 +1,4 @@
+import { countLeading } from "../lists";
 import type { Day, Ledger, Records } from ".";
 import type { Edit } from "./draft";
 
@@ -95,14 +96,7 @@ export class LedgerIndex<L extends Ledger> {
 
   /** Where this record is, or belongs. */
   private placeOf(list: readonly Records[L][], record: Records[L]): number {
-    let low = 0;
-    let high = list.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (this.compare(list[middle] as Records[L], record) > 0) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+    return countLeading(list, (other) => this.compare(other, record) > 0);
   }
 
   private insert(list: Records[L][], record: Records[L]): void {

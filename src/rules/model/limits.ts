@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const MAX_BOUGHT = 999;
 export const MAX_COUNTED = 1_000_000;

@@ -1,4 +1,4 @@
-import { editCheck, type LineEdit } from "../checks/checks";
+import { editCheck, type LineEdit, partsOf } from "../checks/checks";
 import type { Purchase, PurchaseCheck } from "../model";
 import type { Draft } from "../model/draft";
 import { editPurchase, takeBackPurchases } from "../stock/purchases";
@@ -30,15 +30,12 @@ function applyEdit(draft: Draft, line: Line | undefined, edit: LineEdit): void {
   if (!line) return;
   if (!isBooked(line)) return editCheck(draft, line.itemId, edit);
 
-  const { note, shopChosen = true, ...details } = edit;
+  const { details, checkOnly } = partsOf(edit);
   editPurchase(draft, line, details);
   // The receipt keeps what only a check can hold, for "Not bought yet".
   const onReceipt = draft.household.receipt.get(line.id);
-  const kept = {
-    ...("note" in edit && { note: note?.trim() || undefined }),
-    ...("shopId" in edit && { shopChosen: shopChosen || undefined }),
-  };
-  if (onReceipt && Object.keys(kept).length > 0) draft.put("receipt", { ...onReceipt, ...kept });
+  if (onReceipt && Object.keys(checkOnly).length > 0)
+    draft.put("receipt", { ...onReceipt, ...checkOnly });
 }
 
 export const editLine = (draft: Draft, key: LineKey, edit: LineEdit): void =>

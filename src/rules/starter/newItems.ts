@@ -1,6 +1,6 @@
 import { type ItemDetails, trackItem } from "../items";
 import type { Draft } from "../model/draft";
-import { nameKey } from "../text/names";
+import { indexByName, nameKey } from "../text/names";
 import { ASSUMED_LEVEL, setLevel } from "./levels";
 
 export interface NewItem {
@@ -11,9 +11,7 @@ export interface NewItem {
 
 /** Tracks those that are not tracked yet, each of which has a different name. */
 export function trackItems(draft: Draft, wanted: readonly NewItem[]) {
-  const byName = new Map(
-    [...draft.household.items.values()].map((item) => [nameKey(item.name), item])
-  );
+  const byName = indexByName(draft.household.items.values());
   return wanted.flatMap(({ details, haveNow }) => {
     const namesake = byName.get(nameKey(details.name));
     if (namesake && !namesake.oneOff) return [];

@@ -1,3 +1,4 @@
+import { countLeading } from "../lists";
 import type { Day, Ledger, Records } from "../model";
 import { clockTrouble } from "../model/calendar";
 import type { Draft } from "../model/draft";
@@ -18,8 +19,8 @@ interface Redated {
 
 function datedAfter<L extends Ledger>(draft: Draft, ledger: L, day: Day): readonly Records[L][] {
   const newestFirst = draft.storedLedger(ledger);
-  const end = newestFirst.findIndex((record) => LEDGER_DATE[ledger](record) <= day);
-  return end < 0 ? newestFirst : newestFirst.slice(0, end);
+  const later = countLeading(newestFirst, (record) => LEDGER_DATE[ledger](record) > day);
+  return newestFirst.slice(0, later);
 }
 
 function recordsAhead(draft: Draft) {

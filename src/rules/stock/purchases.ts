@@ -1,3 +1,4 @@
+import { unitPriceOf } from "../history/prices";
 import type { Day, Household, Item, Purchase, PurchaseDetails, StockEvent } from "../model";
 import { differences, type Draft } from "../model/draft";
 import { groupedBy } from "../groups";
@@ -71,11 +72,8 @@ export function editPurchase(draft: Draft, key: PurchaseKey, changes: PurchaseCh
   if (!before) return;
   const after = { ...before, ...changes };
   if ("unitPrice" in changes) after.total = totalOf(after.quantity, after.unitPrice);
-  else if (after.quantity !== before.quantity) {
-    // An entry from elsewhere can have a total and no unit price.
-    const unitPrice = before.unitPrice ?? (before.total && before.total / before.quantity);
-    after.total = totalOf(after.quantity, unitPrice);
-  }
+  else if (after.quantity !== before.quantity)
+    after.total = totalOf(after.quantity, unitPriceOf(before));
   // The same shop keeps the name that it had, also once it has been deleted.
   if ("shopId" in changes && (!after.shopId || after.shopId !== before.shopId)) {
     Object.assign(after, shopFields(draft.household.shops, after.shopId));

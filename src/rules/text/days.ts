@@ -7,6 +7,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
 import type { Day, DayRange } from "../model";
+import { onceEach } from "../onceEach";
 
 /** A calendar month as YYYY-MM. */
 export type Month = string;
@@ -19,16 +20,9 @@ export function isDay(text: string): boolean {
 }
 
 // Parsing is the slow part of every estimate, and a household has few distinct days.
-const dayNumbers = new Map<Day, number>();
-
-function dayNumber(day: Day): number {
-  let number = dayNumbers.get(day);
-  if (number === undefined) {
-    number = differenceInCalendarDays(parseISO(day), new Date(2000, 0, 1));
-    dayNumbers.set(day, number);
-  }
-  return number;
-}
+const dayNumber = onceEach((day: Day) =>
+  differenceInCalendarDays(parseISO(day), new Date(2000, 0, 1))
+);
 
 /** Negative when `to` is the earlier day. */
 export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);

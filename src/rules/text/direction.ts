@@ -1,4 +1,7 @@
-const RIGHT_TO_LEFT =
+/** The unseen marks that a right-to-left locale puts around a figure or a name. */
+export const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+export const RIGHT_TO_LEFT =
   /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
 
 /** Keeps right-to-left text from drawing the figures beside it into its own order. */

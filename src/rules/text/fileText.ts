@@ -1,6 +1,7 @@
+import { MEGABYTE } from "../model/limits";
 import { Refusal } from "../work";
 
-export const inMegabytes = (bytes: number): string => `${bytes / (1024 * 1024)} MB`;
+export const inMegabytes = (bytes: number): string => `${bytes / MEGABYTE} MB`;
 
 export function refuseOversize(size: number, maxBytes: number): void {
   if (size > maxBytes) {

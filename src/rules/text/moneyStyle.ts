@@ -1,5 +1,6 @@
+import { RIGHT_TO_LEFT } from "./direction";
+
 const NO_BREAK_SPACE = "\u00a0";
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufefc]/;
 const ENDS_IN_A_SIGN = /\p{Sc}$/u;
 
 export type MoneyWriter = (amount: number, currency: string) => string;

@@ -47,6 +47,10 @@ export function compareNames(a: string, b: string): number {
   return collator.compare(a, b);
 }
 
+/** For looking up many names. Of two with one key, the later is found. */
+export const indexByName = <T extends { name: string }>(records: Iterable<T>, keyOf = nameKey) =>
+  new Map([...records].map((record) => [keyOf(record.name), record]));
+
 export function findByName<T extends { name: string }>(records: Iterable<T>, name: string) {
   const key = nameKey(name);
   return [...records].find((record) => nameKey(record.name) === key);

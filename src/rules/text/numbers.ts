@@ -1,3 +1,5 @@
+import { DIRECTION_MARKS } from "./direction";
+
 export type DecimalMark = "." | ",";
 
 /** A problem completes "<Field> …". */
@@ -9,12 +11,12 @@ export const MAX_NUMBER_LENGTH = 60;
 const NOT_A_NUMBER = { problem: "must be a number" };
 
 /** Groups of three, or the Indian groups of two before a last three. */
-const groupedBy = (separators: string) =>
+const digitGroups = (separators: string) =>
   `[1-9]\\d{0,2}([${separators}])(?:(?:\\d{3}\\1)*|(?:\\d\\d\\1)+)\\d{3}`;
 
 const grammar = (mark: DecimalMark, separators: string) =>
   new RegExp(
-    `^[+-]?(?:${groupedBy(separators)}(?:[${mark}]\\d*)?` +
+    `^[+-]?(?:${digitGroups(separators)}(?:[${mark}]\\d*)?` +
       `|(?:\\d+(?:[${mark}]\\d*)?|[${mark}]\\d+)(?:e[+-]?\\d+)?)$`,
     "i"
   );
@@ -25,7 +27,6 @@ const NOTATION = {
 };
 
 const DIGIT = /\p{Nd}/u;
-const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 /** Unicode keeps each script's digits in a row, from zero to nine. */
 function latinDigit(character: string): string {
@@ -36,7 +37,7 @@ function latinDigit(character: string): string {
   return String((point - zero) % 10);
 }
 
-/** Also without the unseen marks that a right-to-left locale puts around a figure. */
+/** Also without direction marks. */
 export const withLatinDigits = (text: string): string =>
   text.replace(DIRECTION_MARKS, "").replace(/[^\0-~]/gu, latinDigit);
 

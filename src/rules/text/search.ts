@@ -1,4 +1,5 @@
 import Fuse from "fuse.js";
+import { onceEachObject } from "../onceEach";
 import { searchKey } from "./names";
 
 // Fuzzy matching is slow and loose, so it only runs when plain matching finds little.
@@ -20,18 +21,11 @@ interface Entry<T> {
   all: string;
 }
 
-const entryCache = new WeakMap<object, Entry<unknown>>();
-
-function entryFor<T extends Searchable>(record: T): Entry<T> {
-  let entry = entryCache.get(record);
-  if (!entry) {
-    const name = searchKey(record.name);
-    const rest = searchKey(`${record.category ?? ""} ${record.keywords ?? ""}`);
-    entry = { record, name, all: `${name} ${rest}` };
-    entryCache.set(record, entry);
-  }
-  return entry as Entry<T>;
-}
+const entryFor = onceEachObject((record: Searchable): Entry<Searchable> => {
+  const name = searchKey(record.name);
+  const rest = searchKey(`${record.category ?? ""} ${record.keywords ?? ""}`);
+  return { record, name, all: `${name} ${rest}` };
+});
 
 export const searchWords = (query: string): string[] =>
   searchKey(query).split(/\s+/).filter(Boolean);
@@ -61,7 +55,7 @@ export function searchByName<T extends Searchable>(records: readonly T[], query:
   const words = searchWords(query);
   if (words.length === 0) return records;
   const key = words.join(" ");
-  const entries = records.map(entryFor);
+  const entries = records.map(entryFor) as Entry<T>[];
   const plain = entries.filter(({ all }) => words.every((word) => all.includes(word)));
   const typos =
     plain.length < ENOUGH_PLAIN_MATCHES && key.length >= SHORTEST_TYPO

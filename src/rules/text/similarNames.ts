@@ -1,3 +1,4 @@
+import { onceEachObject } from "../onceEach";
 import { findByName, searchKey } from "./names";
 
 /** In a shorter name, one letter more often makes another word: butter and batter. */
@@ -14,13 +15,7 @@ export const looseKey = (name: string): string =>
     .map(stemOf)
     .join("");
 
-const looseKeys = new WeakMap<object, string>();
-
-function looseKeyOf(record: { name: string }): string {
-  const key = looseKeys.get(record) ?? looseKey(record.name);
-  looseKeys.set(record, key);
-  return key;
-}
+const looseKeyOf = onceEachObject(({ name }: { name: string }) => looseKey(name));
 
 /** A letter added, dropped, changed or swapped with the next. A digit tells two sizes apart. */
 function oneSlipApart(a: string, b: string): boolean {

@@ -1,4 +1,5 @@
 import type { Day } from "../model";
+import { onceEach } from "../onceEach";
 import { isDay, shiftDay } from "./days";
 import { searchKey } from "./names";
 import { MAX_NUMBER_LENGTH, type Reading, withLatinDigits } from "./numbers";
@@ -85,14 +86,8 @@ export function dateReader(locale: string): (text: string) => Reading<WrittenDat
   }
 
   // A long file has few distinct days.
-  const known = new Map<string, Reading<WrittenDate>>();
-  return (text) => {
-    let reading = known.get(text);
-    if (!reading) {
-      const value = text.length > 2 * MAX_NUMBER_LENGTH ? {} : readingsOf(text);
-      reading = Object.values(value).some(Boolean) ? { value } : NOT_A_DATE;
-      known.set(text, reading);
-    }
-    return reading;
-  };
+  return onceEach((text: string) => {
+    const value = text.length > 2 * MAX_NUMBER_LENGTH ? {} : readingsOf(text);
+    return Object.values(value).some(Boolean) ? { value } : NOT_A_DATE;
+  });
 }

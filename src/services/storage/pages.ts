@@ -1,3 +1,4 @@
+import { countLeading } from "@/rules/lists";
 import type { EditOf } from "@/rules/model/draft";
 import { RESIDENT_KEY } from "@/rules/model/household";
 import type { Collection, Ledger, Records } from "@/rules/model";
@@ -45,16 +46,8 @@ export interface PageShelf {
   add(text: string, count: number, packed: boolean): Promise<string>;
 }
 
-function pageFor(pages: readonly Page[], key: string): number {
-  let low = 0;
-  let high = pages.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if ((pages[middle]?.first ?? "") <= key) low = middle;
-    else high = middle - 1;
-  }
-  return low;
-}
+const pageFor = (pages: readonly Page[], key: string): number =>
+  Math.max(0, countLeading(pages, ({ first }) => first <= key) - 1);
 
 async function cut<C extends Collection>(
   collection: C,

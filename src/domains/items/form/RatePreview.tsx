@@ -3,8 +3,8 @@ import { type Control, useWatch } from "react-hook-form";
 import { Callout } from "@/components/layout/Callout";
 import { updateItem } from "@/rules/items";
 import type { Draft } from "@/rules/model/draft";
-import { dailyRate, outlookOn } from "@/rules/stock/estimate";
-import type { StockLine } from "@/rules/stock/overview";
+import { dailyRate } from "@/rules/stock/estimate";
+import { estimateIn, type StockLine } from "@/rules/stock/overview";
 import { describeLifetime, describePace, oneDecimal, shortDay } from "@/rules/text/wording";
 import { usePreview } from "@/store";
 import type { ItemValues } from "./itemValues";
@@ -28,8 +28,7 @@ export function RatePreview({ control, line }: Props) {
     (draft: Draft) => {
       if (!rate || !line || sameRate(rate, line.item)) return "";
       updateItem(draft, line.item.id, rate);
-      const stock = draft.household.stocks.get(line.item.id) ?? line.stock;
-      const after = oneDecimal(outlookOn(rate, stock, draft.today).estimate);
+      const after = oneDecimal(estimateIn(draft.household, line.item.id, draft.today));
       return ` It applies from ${shortDay(line.stock.baseDate, draft.today)}, so the estimate goes from ${oneDecimal(line.estimate)} to ${after}.`;
     },
     [rate, line]

@@ -1,3 +1,4 @@
+import { median } from "@/rules/lists";
 import type { Position } from "@/rules/model";
 import { metersBetween } from "@/rules/shops";
 
@@ -94,13 +95,11 @@ export function placesInView<T extends Position>(
   );
 }
 
-const median = (values: number[]) => values.sort((a, b) => a - b)[values.length >> 1] ?? 0;
-
 /** The place amid the others. A mean could be open country, or be dragged away by one far shop. */
 export function centralPlace<T extends Position>(places: readonly T[]): T | undefined {
   const middle = {
-    lat: median(places.map(({ lat }) => lat)),
-    lng: median(places.map(({ lng }) => lng)),
+    lat: median(places.map(({ lat }) => lat)) ?? 0,
+    lng: median(places.map(({ lng }) => lng)) ?? 0,
   };
   return places.reduce<T | undefined>(
     (best, place) =>

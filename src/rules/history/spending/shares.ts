@@ -1,10 +1,10 @@
 import { groupedBy } from "../../groups";
 import type { Household, Purchase } from "../../model";
+import { onceEach } from "../../onceEach";
 import { addToTally, emptyTally, lineCents, type Tally } from "../../text/money";
 import { nameKey } from "../../text/names";
 import type { Work } from "../../work";
 import { type Catalogue, categoryName, type HistoryFilter } from "../filter";
-import { onceEach } from "../onceEach";
 import { purchasesIn } from "../periods";
 import { scan } from "../scan";
 import { shopDirectory, type ShopMention } from "../shopDirectory";

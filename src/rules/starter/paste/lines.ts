@@ -1,3 +1,5 @@
+import { DIRECTION_MARKS } from "../../text/direction";
+
 export interface ListLine {
   /** Without its bullet, number or tick box. */
   text: string;
@@ -8,7 +10,7 @@ export interface ListLine {
 }
 
 const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
-const DIRECTION_MARKS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const ZERO_WIDTH_SPACE = /\u200b/g;
 const BULLET = /^(?:[-–—*+>•◦‣⁃·・●○■▪▫□◻⬜☐☑☒✅✓✔✗✘❌]\ufe0f?|\(?\p{Nd}{1,3}[.)．](?= |$))/u;
 const TICK_BOX = /^\[[ xXvV✓]?\]/;
 const SHARED_TITLE = "Purchase check";
@@ -26,6 +28,7 @@ function splitAtCommas(line: string): string[] {
 export function listLinesOf(pasted: string): ListLine[] {
   const filled = pasted
     .replace(DIRECTION_MARKS, "")
+    .replace(ZERO_WIDTH_SPACE, "")
     .split(LINE_BREAK)
     .map((line) => line.replace(/\s+/g, " ").trim())
     .filter(Boolean);

@@ -1,6 +1,6 @@
 import type { Household, Item } from "../../model";
 import { FIELD, problemWith } from "../../model/fields";
-import { nameKey } from "../../text/names";
+import { indexByName, nameKey } from "../../text/names";
 import type { DecimalMark } from "../../text/numbers";
 import { looseKey } from "../../text/similarNames";
 import { counted } from "../../text/wording";
@@ -24,9 +24,7 @@ export interface Pasted extends Meaning {
 type FindItem = (name: string) => Item | undefined;
 
 function itemFinder(items: Household["items"]): FindItem {
-  const by = (keyOf: (name: string) => string) =>
-    new Map([...items.values()].map((item) => [keyOf(item.name), item]));
-  const [exact, loose] = [by(nameKey), by(looseKey)];
+  const [exact, loose] = [indexByName(items.values()), indexByName(items.values(), looseKey)];
   return (name) => exact.get(nameKey(name)) ?? loose.get(looseKey(name));
 }
 

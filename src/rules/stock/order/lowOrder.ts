@@ -1,10 +1,11 @@
 import type { Day, Household, Stock } from "../../model";
+import { onceEach } from "../../onceEach";
 import { daysBetween, shiftDay } from "../../text/days";
 import { outlookAfter } from "../estimate";
 import { frequencyOn, lastBoughtDay } from "../habit";
-import { daysAtHome } from "../journal/daysAway";
+import { daysAtHome, inStartOrder } from "../journal/daysAway";
 import type { StockLine } from "../overview";
-import { inStartOrder, type Rhythm } from "./rhythm";
+import { type Rhythm } from "./rhythm";
 
 const GROUPS = ["neededNow", "later", "boughtToday", "notBoughtLately"] as const;
 
@@ -31,15 +32,12 @@ export function inLowOrder(
   today: Day
 ): LowLine[] {
   const excused = inStartOrder([...trips.values(), ...lapses]);
-  // Making a date is slow, and many items ran out on the same day.
-  const chances = new Map<number, number>();
 
-  /** Of the last so many days, those on which a purchase could have been recorded. */
-  function daysToBuyIn(days: number): number {
-    const found = chances.get(days) ?? daysAtHome(shiftDay(today, -days), today, excused);
-    chances.set(days, found);
-    return found;
-  }
+  // Of the last so many days, those on which a purchase could have been recorded. Making a date is
+  // slow, and many items ran out on the same day.
+  const daysToBuyIn = onceEach((days: number) =>
+    daysAtHome(shiftDay(today, -days), today, excused)
+  );
 
   function notBoughtLately({ item, stock }: StockLine): boolean {
     // The shopper has seen that it is out, so that is no mere estimate.

@@ -1,7 +1,8 @@
+import { median } from "../../lists";
 import type { Day, DayRange, Household, Settings, Stock } from "../../model";
 import { daysBetween, laterDay, shiftDay } from "../../text/days";
 import { frequencyOn, lastBoughtDay } from "../habit";
-import { daysAtHome } from "../journal/daysAway";
+import { daysAtHome, inStartOrder } from "../journal/daysAway";
 
 /** How the household as a whole shops and keeps its records. */
 export interface Rhythm {
@@ -20,9 +21,6 @@ const GUESSED_SHOP_GAP = 7;
 const SHOPS_READ = 8;
 const LAPSE = { days: 14, shops: 3 };
 
-export const inStartOrder = (ranges: Iterable<DayRange>): DayRange[] =>
-  [...ranges].sort((a, b) => daysBetween(b.from, a.from));
-
 /**
  * Stocks hold only each item's latest purchase, which hides a shop where the same things were bought
  * as at the next. The gap of the item bought most often covers that case.
@@ -36,7 +34,7 @@ function shopGapOf(stocks: readonly Stock[], today: Day): number {
     const [frequency, gap] = [frequencyOn(stock, today), stock.habit?.gap];
     if (gap && frequency > staple.frequency) staple = { frequency, gap };
   }
-  const gap = Math.min(gaps.sort((a, b) => a - b)[gaps.length >> 1] ?? Infinity, staple.gap);
+  const gap = Math.min(median(gaps) ?? Infinity, staple.gap);
   return gap === Infinity ? GUESSED_SHOP_GAP : gap;
 }
 

@@ -1,7 +1,8 @@
 import type { Item, Stock } from "../../model";
 import type { Draft } from "../../model/draft";
-import { dailyRate, outlookOn } from "../estimate";
+import { dailyRate } from "../estimate";
 import { recordFact } from "../journal/write";
+import { estimateIn } from "../overview";
 import { applySuggestion } from "../tips/answers";
 import type { Past } from "../tips/past";
 import { rateBoughtAt, type RateSuggestion } from "../tips/suggestion";
@@ -17,9 +18,8 @@ export function slowerRateOf(item: Item, past: Past): RateSuggestion | undefined
 
 export function buyLessOften(draft: Draft, itemId: string, slower: RateSuggestion): void {
   applySuggestion(draft, itemId, slower);
-  const [item, stock] = [draft.household.items.get(itemId), draft.household.stocks.get(itemId)];
   // The household still buys it, so one that is out even at this rate counts as out from today.
-  if (item && stock && outlookOn(item, stock, draft.today).estimate === 0) {
+  if (estimateIn(draft.household, itemId, draft.today) === 0) {
     recordFact(draft, itemId, { kind: "rate", date: draft.today, quantity: 0 });
   }
 }

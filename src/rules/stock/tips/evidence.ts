@@ -2,9 +2,8 @@ import type { Day, DayRange } from "../../model";
 import { daysBetween, laterDay } from "../../text/days";
 import { withoutFloatError } from "../estimate";
 import { HALF_LIFE_DAYS } from "../habit";
-import { daysAtHome } from "../journal/daysAway";
+import { daysAtHome, inStartOrder } from "../journal/daysAway";
 import { boughtOnOf } from "../journal/replay";
-import { inStartOrder } from "../order/rhythm";
 import type { Past } from "./past";
 
 /** An amount used over some days at home. */

@@ -1,8 +1,8 @@
+import { countLeading } from "../../lists";
 import type { Day, DayRange, Household, Item, StockEvent } from "../../model";
 import { daysBetween, shiftDay } from "../../text/days";
-import { daysAtHome, daysAwayOf } from "../journal/daysAway";
+import { daysAtHome, daysAwayOf, inStartOrder } from "../journal/daysAway";
 import type { Journal } from "../journal/replay";
-import { inStartOrder } from "../order/rhythm";
 
 /** All that is known of an item's use. It holds nothing of history, where entries can be deleted. */
 export interface Past {
@@ -16,15 +16,8 @@ export interface Past {
 
 const DAYS_SEARCHED = 365;
 
-function dayBefore(day: Day, newestFirst: readonly StockEvent[]): Day | undefined {
-  let [low, high] = [0, newestFirst.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if ((newestFirst[middle]?.date ?? "") < day) high = middle;
-    else low = middle + 1;
-  }
-  return newestFirst[low]?.date;
-}
+const dayBefore = (day: Day, newestFirst: readonly StockEvent[]): Day | undefined =>
+  newestFirst[countLeading(newestFirst, ({ date }) => date >= day)]?.date;
 
 /** The household's lapses in the last year. `events` are newest first. */
 export function lapsesIn(
