@@ -54,9 +54,9 @@ test("deleting an item says what goes with it; reactivating offers a count", asy
   await app.tab("items");
   await app.id("item-row").tap();
   await app.id("item-delete").tap();
-  await expect(page.getByText("2 purchases in history go with it")).toBeVisible();
+  await expect(page.getByText("2 purchases in History go with it")).toBeVisible();
   await app.button("Deactivate instead").tap();
-  await expect(app.id("item-row")).toContainText("Inactive");
+  await expect(app.id("item-row")).toContainText("Not tracked");
 
   await app.id("item-row").tap();
   await app.id("field-active").tap();

@@ -39,7 +39,7 @@ test("a suggestion is marked on the list, and applies only when tapped", async (
   await app.button("Use 20").tap();
   await expect(app.id("field-quantity")).toHaveValue("0.6");
   await app.id("toast-undo").tap();
-  await app.button("Dismiss suggestion").tap();
+  await app.button("Dismiss the tip").tap();
   await expect(app.id("rate-suggestion")).toHaveCount(0);
   await expect(app.id("stock-working")).toContainText("10 days a bag");
 });
@@ -48,7 +48,7 @@ test("a count that includes the checked purchase is not counted twice", async ({
   const items = [item("Rice"), item("Aloe", { active: false, since: 99 })];
   await app.open(backup({ items, checks: [check("Rice", { quantity: 6 })] }));
   await app.tab("stock");
-  await expect(page.getByRole("heading", { name: "Inactive" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Not tracked" })).toBeVisible();
   await app.row("stock", "Rice").tap();
   await app.id("field-quantity").fill("8");
   await app.button("View history").tap();
@@ -81,7 +81,7 @@ test("Replenish replaces a check, and corrects what the rollover booked", async 
 
   await app.row("stock", "Rice").tap();
   await choose(app, "Replenish");
-  await expect(app.id("just-booked")).toContainText("the 6 bags that you checked yesterday");
+  await expect(app.id("just-booked")).toContainText("the 6 bags that you ticked yesterday");
   await app.id("field-quantity").fill("6");
   await app.id("field-total").fill("9");
   await app.id("sheet-save").tap();

@@ -226,7 +226,7 @@ describe("without gestures", () => {
       "Rice removed",
       "Undone: Rice removed",
       "Rice updated",
-      "1 check confirmed",
+      "1 line confirmed",
     ]);
 
     await openTab("history");

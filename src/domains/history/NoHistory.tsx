@@ -9,7 +9,7 @@ export const NoHistory = () => (
     <EmptyState
       icon="receipt-outline"
       title="No purchases yet"
-      hint="Confirmed checks and replenishments are listed here."
+      hint="What you buy is listed here, with its price and shop."
       action={{ label: "See what is low", onPress: goTo.home }}
     >
       <Row wrap justify="center">

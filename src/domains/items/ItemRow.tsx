@@ -12,7 +12,7 @@ export const ItemRow = memo(function ItemRow({ item }: { item: Item }) {
       testID="item-row"
       subject={item}
       meta={dotted(item.category, describe(item))}
-      badge={!item.active && <Pill label="Inactive" />}
+      badge={!item.active && <Pill label="Not tracked" />}
       onPress={() => goTo.itemForm(item.id)}
     />
   );

@@ -8,7 +8,8 @@ import { AccessOff } from "../shared/AccessOff";
 import type { PlaceSearch } from "./usePlaceSearch";
 
 function troubleWith(state: PlaceSearch["state"], nearbyMeters: number): string | undefined {
-  if (state === "failed") return "No position was found. Drag the pin, type it, or leave it blank.";
+  if (state === "failed")
+    return "Your location was not found. Drag the pin, type the place, or leave it blank.";
   return typeof state === "object" && isTooVague(state, nearbyMeters)
     ? `This may be ${describeDistance(state.accuracy ?? 0)} off. Turn on precise location, or drag the pin.`
     : undefined;

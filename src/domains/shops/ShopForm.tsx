@@ -81,7 +81,7 @@ export function ShopForm({ shop }: { shop: Shop | undefined }) {
       {shop && deleting && (
         <DangerDialog
           title={`Delete ${shop.name}?`}
-          message="History keeps its name. Open checks lose it."
+          message="History keeps its name. Lines on the check lose it."
           confirm={{ label: "Delete", onPress: () => actions.deleteShop(shop.id) }}
           onCancel={() => setDeleting(false)}
         />

@@ -28,7 +28,7 @@ export function ShopsScreen() {
         <EmptyState
           icon="storefront-outline"
           title="No shops yet"
-          hint="Give a shop its place, and checks made near it get that shop."
+          hint="Give a shop its place, and it is filled in when you buy there."
           action={{ label: "Add your first shop", onPress: addShop }}
         >
           <Button kind="link" {...IMPORT} />

@@ -23,7 +23,7 @@ export function RateTip({ item }: { item: Item }) {
       />
       <IconButton
         icon="close"
-        label="Dismiss suggestion"
+        label="Dismiss the tip"
         color="secondary"
         onPress={() => actions.dismissSuggestion(item.id, suggestion)}
       />

@@ -94,7 +94,7 @@ function revision(entry: ItemEntry, item: Item, { household, today }: Holdings):
         describeFullRate(revised) !== describeFullRate(item) &&
           `${describeFullRate(revised)}, was ${describeFullRate(item)}`,
         changes?.category && `Moves to ${changes.category}`,
-        !item.active && "Stays inactive"
+        !item.active && "Still not tracked"
       ),
     write(draft, keepCounts) {
       if (changes) updateItem(draft, item.id, changes);

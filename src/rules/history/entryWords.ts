@@ -4,10 +4,11 @@ import { describeAmount } from "../text/wording";
 import { unitPriceOf } from "./prices";
 import { type HasUnit, isInUnitOf, unitOf } from "./units";
 
-/** "2 × $6.40", or "2 bags × $6.40" once the item is counted in something else. */
+/** "2 bags, no price", "2 × $6.40", or "2 bags × $6.40" once the item has another unit. */
 export function describeEntryAmount(entry: Purchase, item: HasUnit | undefined, currency: string) {
   const { quantity } = entry;
-  const amount = isInUnitOf(item, entry) ? quantity : describeAmount(quantity, unitOf(entry, item));
+  const amount = describeAmount(quantity, unitOf(entry, item));
   const price = unitPriceOf(entry);
-  return `${amount} × ${price === undefined ? "no price" : formatPrice(price, currency)}`;
+  if (price === undefined) return `${amount}, no price`;
+  return `${isInUnitOf(item, entry) ? quantity : amount} × ${formatPrice(price, currency)}`;
 }

@@ -57,7 +57,7 @@ export function withdrawPurchases(draft: Draft, keys: readonly PurchaseKey[]): S
   );
 }
 
-/** "Stock goes from 3.2 to 0.2 bag", "Only history changes" */
+/** "Stock goes from 3.2 to 0.2 bags", "Only history changes" */
 export function summariseEffect(effect: StockEffect): string {
   if (isHistoryOnly(effect)) return "Only history changes";
   const after = describeEstimate(effect.after, effect.unitLabel);

@@ -63,10 +63,3 @@ export function tallyParts(
 
 export const describeTally = (tally: Tally, currency: string): string =>
   tallyParts(tally, currency).join(" ");
-
-/** "2 × $6.40", "2 × no price" */
-export const describeQuantityAndPrice = (
-  { quantity, unitPrice }: PurchaseDetails,
-  currency: string
-): string =>
-  `${quantity} × ${unitPrice === undefined ? "no price" : formatPrice(unitPrice, currency)}`;

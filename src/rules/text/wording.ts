@@ -40,19 +40,19 @@ export const roundTo = (value: number, decimals: number): number =>
 /** An estimate, always to one decimal place. */
 export const oneDecimal = (value: number): string => roundTo(value, 1).toFixed(1);
 
-/** "bottles" for 4, "bottle" for 1 */
+/** "bottles" for 4 or 0.5, "bottle" for 1 */
 export function unitFor(quantity: number, unitLabel: string): string {
   const noun = nounOf(unitLabel);
-  return (noun && quantity > 1 ? PLURALS.get(noun) : noun) ?? unitLabel;
+  return (noun && quantity !== 1 ? PLURALS.get(noun) : noun) ?? unitLabel;
 }
 
-/** "3 packs", "0.25 bag" */
+/** "3 packs", "0.25 bags" */
 export function describeAmount(quantity: number, unitLabel: string): string {
   const shown = roundTo(quantity, 2);
   return `${shown} ${unitFor(shown, unitLabel)}`;
 }
 
-/** "0.2 bag", "3.0 packs" */
+/** "0.2 bags", "3.0 packs" */
 export const describeEstimate = (estimate: number, unitLabel: string): string =>
   `${oneDecimal(estimate)} ${unitFor(roundTo(estimate, 1), unitLabel)}`;
 

@@ -28,7 +28,7 @@ export async function pickImage(
     return asset ? { dataUri: await takeIn(asset, maxSide) } : "cancelled";
   } catch (cause) {
     if (isPermissionRefusal(cause)) return "denied";
-    throw new Refusal("That picture could not be opened. Try another one.", { cause });
+    throw new Refusal("That image could not be opened. Try another one.", { cause });
   }
 }
 

@@ -39,7 +39,7 @@ it("confirms only the ticked lines, and says what is left", async () => {
   await phone.actions.tickChecks(["tea"]);
   await phone.actions.confirmChecks();
   expect(booked(phone)).toEqual([`tea ${TODAY}`]);
-  expect(phone.state.notice.message).toBe("1 check confirmed, 2 still on the list");
+  expect(phone.state.notice.message).toBe("1 line confirmed, 2 still on the list");
 });
 
 it.each([

@@ -106,7 +106,7 @@ export function catalogueActions(engine: Engine, images: ImageFiles) {
         { ...changes, active: false },
         (draft, saved) => {
           updateItem(draft, id, saved);
-          return `${nameOf(draft, id)} is inactive`;
+          return `Stopped tracking ${nameOf(draft, id)}`;
         },
         "imageUri" in changes ? engine.changeForGood : engine.changeWithUndo
       ),

@@ -72,7 +72,7 @@ export function checkActions(engine: Engine, locator: Locator) {
     const count = tickedLines(draft.household.checks).length;
     confirmAll(draft);
     const left = draft.household.checks.size;
-    return `${counted(count, "check")} confirmed${left > 0 ? `, ${left} still on the list` : ""}`;
+    return `${counted(count, "line")} confirmed${left > 0 ? `, ${left} still on the list` : ""}`;
   }
 
   return {
@@ -90,7 +90,7 @@ export function checkActions(engine: Engine, locator: Locator) {
           const { lines, message } = addEach(draft, itemIds, earlier);
           return {
             lines,
-            message: again ? `${message} again. Undo restores its old row` : message,
+            message: again ? `${message} again. Undo restores its old line` : message,
           };
         },
         { extendUndo: again || earlier.length > 0 }
@@ -159,7 +159,7 @@ export function checkActions(engine: Engine, locator: Locator) {
         const checks = [...draft.household.checks.values()].filter(SHOP_TARGETS[rows]);
         for (const { itemId } of checks) editCheck(draft, itemId, { shopId });
         const name = draft.household.shops.get(shopId ?? "")?.name ?? "No shop";
-        return `${name} set on ${counted(checks.length, "row")}`;
+        return `${name} set on ${counted(checks.length, "line")}`;
       }),
 
     orderChecks: (checkOrder: CheckOrder | undefined) =>

@@ -27,7 +27,7 @@ export const tipActions = (engine: Engine) => ({
   dismissSuggestion: (itemId: string, suggestion: RateSuggestion) =>
     engine.changeWithUndo((draft) => {
       dismissSuggestion(draft, itemId, suggestion);
-      return "Suggestion dismissed";
+      return "Tip dismissed";
     }),
 
   buyLessOften: (itemId: string, slower: RateSuggestion) =>

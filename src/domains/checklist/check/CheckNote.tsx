@@ -19,7 +19,7 @@ export function CheckNote({ list: { count, ids, shopId } }: { list: CheckList })
   }
 
   if (count === 0) {
-    return canRepeat && <SectionNote text="Start a list from a recent shop" action={REPEAT} />;
+    return canRepeat && <SectionNote text="List what you bought before" action={REPEAT} />;
   }
   return anyTicked ? (
     <SectionNote text="Ticked lines count as bought tonight" testID="check-note" action={KEEP} />

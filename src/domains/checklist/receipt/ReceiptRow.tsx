@@ -3,7 +3,7 @@ import { Chip } from "@/components/controls/Chip";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
 import type { Purchase, ReceiptLine } from "@/rules/model";
-import { describeQuantityAndPrice } from "@/rules/text/money";
+import { describeEntryAmount } from "@/rules/history/entryWords";
 import { dotted } from "@/rules/text/wording";
 import { actions, useCurrency, useItem, useShopper } from "@/store";
 import { SPACE } from "@/theme";
@@ -11,7 +11,8 @@ import { SPACE } from "@/theme";
 /** It has no `purchase` until history has loaded, or once that has been taken back. */
 export function ReceiptRow({ line, purchase }: { line: ReceiptLine; purchase?: Purchase }) {
   const currency = useCurrency();
-  const name = useItem(line.itemId)?.name;
+  const item = useItem(line.itemId);
+  const name = item?.name;
   const returned = useShopper((state) => !state.household.receipt.has(line.purchaseId));
   return (
     <Row wrap testID="receipt-line" style={styles.row}>
@@ -21,7 +22,7 @@ export function ReceiptRow({ line, purchase }: { line: ReceiptLine; purchase?: P
         </Label>
         <Label type="meta" color="secondary">
           {purchase
-            ? dotted(describeQuantityAndPrice(purchase, currency), purchase.shopName)
+            ? dotted(describeEntryAmount(purchase, item, currency), purchase.shopName)
             : returned && "Back on the check"}
         </Label>
       </View>

@@ -12,19 +12,23 @@ interface Props {
 
 export function DeleteItemDialog({ item, onClose, onDeactivate, onDelete }: Props) {
   const known = useShopper((state) => state.history.index.complete);
-  const purchases = counted(usePurchasesOf(item.id).length, "purchase");
+  const bought = usePurchasesOf(item.id).length;
 
   const decide = (save: () => Promise<boolean>) => () => {
     onClose();
     return save();
   };
-  const loss = `Its stock, any open check and ${purchases} in history go with it. This cannot be undone.`;
+  const lost =
+    bought > 0
+      ? `Its stock, any line on the check and ${counted(bought, "purchase")} in History`
+      : "Its stock and any line on the check";
+  const loss = `${lost} go with it. This cannot be undone.`;
   return (
     <DangerDialog
       title={`Delete ${item.name}?`}
       message={
         known
-          ? loss + (item.active ? " Deactivating keeps them all." : "")
+          ? loss + (item.active ? " Deactivating only stops tracking it." : "")
           : "Counting its purchases…"
       }
       other={

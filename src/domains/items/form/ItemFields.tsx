@@ -60,7 +60,7 @@ export function ItemFields({ form, line }: Props) {
         control={control}
         name="active"
         label="Active"
-        hint="An inactive item is never listed as low"
+        hint="Tracked, so Home lists it when it runs low"
       />
     </>
   );

@@ -101,7 +101,7 @@ export function ItemForm({ line }: { line: StockLine | undefined }) {
       {line && asking === "count" && (
         <Dialog
           title={`Count ${line.item.name} now?`}
-          message={`Its estimate went on falling while it was inactive, and is now ${describeEstimate(line.estimate, line.item.unitLabel)}.`}
+          message={`Its estimate went on falling while it was not tracked, and is now ${describeEstimate(line.estimate, line.item.unitLabel)}.`}
           cancelLabel="Not now"
           confirm={{ label: "Count", onPress: () => goTo.countInstead(line.item.id) }}
           onCancel={leave}

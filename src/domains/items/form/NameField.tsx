@@ -44,7 +44,7 @@ export function NameField({ control, item }: Props) {
         name="name"
         label="Name"
         autoCapitalize="sentences"
-        hint={!item && knownThing(name) ? "What you left blank is filled with a guess." : undefined}
+        hint={!item && knownThing(name) ? "The rest is filled in with a guess." : undefined}
         problem={problem}
       />
       {similar && (

@@ -54,7 +54,7 @@ export function PickerSheet<T extends Option>({
           keyExtractor={(option) => option.id}
           ListEmptyComponent={
             query ? (
-              <EmptyState icon="search-outline" title="No match" hint="Try fewer letters" />
+              <EmptyState icon="search-outline" title="No match" hint="Try fewer letters." />
             ) : null
           }
           renderItem={({ item }) => (

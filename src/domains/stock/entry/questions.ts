@@ -10,8 +10,8 @@ async function includesCheck(ask: Ask, item: Item): Promise<boolean | undefined>
   const check = engine.store.getState().household.checks.get(item.id);
   if (!check) return false;
   return ask({
-    title: "Is the checked purchase included?",
-    message: `${item.name} is on the purchase check: ${describeAmount(check.quantity, item.unitLabel)}. If that is part of what you entered, it will not be added again.`,
+    title: "Does that include what is on the check?",
+    message: `${item.name} is on the check: ${describeAmount(check.quantity, item.unitLabel)}. If that is part of what you entered, it will not be added again.`,
     yes: "Yes, included",
     no: "No, still to buy",
   });
@@ -28,7 +28,7 @@ export async function countEntry(
 }
 
 export const describeBooked = ({ quantity, date }: Purchase, item: Item, today: Day): string =>
-  `Stock already includes the ${describeAmount(quantity, item.unitLabel)} that you checked ${whenPhrase(date, today)}.`;
+  `Stock already includes the ${describeAmount(quantity, item.unitLabel)} that you ticked ${whenPhrase(date, today)}.`;
 
 /** A correction keeps the booked price and shop, unless the shopper has given others. */
 export async function purchaseEntry(

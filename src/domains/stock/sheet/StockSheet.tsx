@@ -66,7 +66,7 @@ export function StockSheet({ line }: { line: StockLine }) {
     <SheetScreen
       title={item.name}
       unsaved={unsaved}
-      badge={item.active ? <UrgencyPill outlook={line} /> : <Pill label="Inactive" />}
+      badge={item.active ? <UrgencyPill outlook={line} /> : <Pill label="Not tracked" />}
       footer={
         <Button
           grow

@@ -23,7 +23,7 @@ const WORDS = {
     intro: "You buy these regularly, and they are not tracked.",
     all: "Track all",
     none: "Nothing more to track",
-    hint: "An untracked item appears here once you have bought it again and again.",
+    hint: "An item that is not tracked appears here if you keep buying it.",
   },
 };
 

@@ -28,7 +28,7 @@ export const GUIDES: Record<ImportKind, Guide> = {
     lead: "Only the date and item are needed. Stock does not change, and a purchase that is already in History is not added again.",
     columns: [
       ["date", "With its year, such as 2026-01-31 or 31 Jan 2026"],
-      ["item", "What you bought. One that you do not have arrives untracked"],
+      ["item", "What you bought. A new name is added, but not tracked"],
       ["quantity", "1 if left out. A weight counts as 1"],
       ["price, total", "The price of one, or what the line came to"],
       ["shop", "Where you bought it"],

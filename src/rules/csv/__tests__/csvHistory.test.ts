@@ -31,7 +31,7 @@ test("the example file imports whole, as untracked items with no stock", () => {
   const { history, household, skipped, upshot } = imported(example("history"));
   expect(skipped).toEqual([]);
   expect(upshot).toBe(
-    "Adds 7 purchases: $23.38 + 1 unpriced. 6 unknown items arrive untracked. No stock changes."
+    "Adds 7 purchases: $23.38 + 1 unpriced. 6 new items are added, but not tracked. No stock changes."
   );
   expect(history[1]).toMatchObject({ quantity: 24, unitPrice: 0.4375, total: 10.5 });
   expect(history[1]).toMatchObject({ shopName: "Corner Market", shopId: undefined });

@@ -74,7 +74,7 @@ function* matchPurchases(entries: readonly PurchaseEntry[], holdings: Holdings):
   });
 
   const adds = `Adds ${counted(spent.count, "purchase")}: ${describeTally(spent, currency)}.`;
-  const arrivals = `${counted(unknown.size, "unknown item arrives", "unknown items arrive")} untracked.`;
+  const arrivals = `${counted(unknown.size, "new item is", "new items are")} added, but not tracked.`;
   return {
     outcomes,
     warnings: [],

@@ -66,6 +66,11 @@ describe("after the item's unit has changed", () => {
   });
 });
 
+it("gives an unpriced entry its unit in place of a sum", () => {
+  const entry = aPurchase({ quantity: 3, unitPrice: undefined, total: undefined });
+  expect(describeEntryAmount(entry, anItem(), "$")).toBe("3 bags, no price");
+});
+
 it("shows the unit price of an entry that has only a total", () => {
   expect(describeEntryAmount(aPurchase({ quantity: 4, total: 5 }), anItem(), "$")).toBe(
     "4 × $1.25"

@@ -21,7 +21,7 @@ it.each([
   ["describeAmount", [1, "rolls"], "1 roll"],
   ["describeRate", [anItem({ unitLabel: "rolls" })], "10 days a roll"],
   ["describeAmount", [2, "kg"], "2 kg"],
-  ["describeAmount", [0.25, ""], "0.25 unit"],
+  ["describeAmount", [0.25, ""], "0.25 units"],
   ["describeEstimate", [1.04, "bag"], "1.0 bag"],
   ["describeDaysLeft", [{ estimate: 1, daysLeft: Infinity }], "Over 10 years left"],
   ["describeRate", [anItem()], "10 days a bag"],
@@ -55,7 +55,7 @@ it.each([
     "1 bag on 26 Dec, less 11 days at 10 days a bag, leaves 0.0.",
     "Ran out yesterday.",
   ],
-  [{ baseDate: TODAY, baseQuantity: 0 }, "0 bag today, used at 10 days a bag.", "Out of stock."],
+  [{ baseDate: TODAY, baseQuantity: 0 }, "0 bags today, used at 10 days a bag.", "Out of stock."],
 ])("explains the estimate of %j", (fields, working, runOut) => {
   expect(explainEstimate(anItem(), aStock(fields), TODAY)).toBe(working);
   expect(explainRunOut(anItem(), aStock(fields), TODAY)).toBe(runOut);

@@ -32,8 +32,8 @@ export function SameAsUsualSheet() {
     <SheetScreen title="Same as usual">
       <Label color="secondary">
         {shops.length > 0
-          ? "Choose a shop to list again, in the same quantities. Its lines wait until you tick them."
-          : "Once you have confirmed a shop, you can list it again from here."}
+          ? "Choose a day to list again, in the same quantities. The lines wait until you tick them."
+          : "Once you have bought something, you can list it again from here."}
       </Label>
       <View>
         {shops.map((shop) => (

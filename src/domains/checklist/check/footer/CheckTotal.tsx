@@ -51,7 +51,7 @@ export function CheckTotal({ ids }: { ids: readonly string[] }) {
   return (
     <Touchable
       aria-label={[total, ...progress.slice(0, 1)].join(", ")}
-      accessibilityHint="Enter prices"
+      accessibilityHint="Add prices"
       testID="check-prices"
       onPress={enterPrices}
       onLayout={measure}

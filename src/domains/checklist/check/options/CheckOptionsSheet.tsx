@@ -22,7 +22,7 @@ export function CheckOptionsSheet() {
   const anyOpen = useShopper((state) => state.household.checks.size > 0);
   const settings = useShopper((state) => state.household.settings);
   return (
-    <SheetScreen title="Purchase check">
+    <SheetScreen title="List options">
       {anyOpen && <ListActions />}
       <Choices
         label="Order by"

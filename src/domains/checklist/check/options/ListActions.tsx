@@ -32,7 +32,7 @@ export function ListActions() {
       {ticked > 0 && (
         <MenuRow
           icon="pricetags-outline"
-          label="Enter prices"
+          label="Add prices"
           hint={counted(ticked, "ticked line")}
           testID="enter-prices"
           onPress={enterPrices}
