@@ -13,7 +13,7 @@ test("what is not bought lately is counted, left out of Add, and tidied up", asy
     /Rice/,
     /Bagels.*not bought lately/,
   ]);
-  await app.button("Add 3").tap();
+  await app.button("Add 3 to the check").tap();
   await expect(app.id("check-row")).toHaveCount(3);
   await expect(app.id("add-all")).toHaveCount(0);
 

@@ -39,6 +39,8 @@ const styles = StyleSheet.create({
   base: {
     fontVariant: ["tabular-nums"],
     flexShrink: 1,
+    // In a browser, one long word would otherwise push its neighbours out of the row.
+    minWidth: 0,
     textAlign: "left",
     writingDirection: "ltr",
   },

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { type ColorName, RADIUS, SIZE, SPACE, themed } from "@/theme";
 import { Icon, type IconName } from "../Icon";
 import { Label } from "../Label";
+import { useMaxScale } from "./pinned";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 type Kind = "primary" | "danger" | "quiet" | "quietDanger" | "link";
@@ -34,10 +35,11 @@ export const Button = memo(function Button({
   ...rest
 }: Props) {
   const styles = useStyles();
+  const limit = useMaxScale();
   return (
     <Touchable style={[styles.base, styles[kind], grow && styles.grow, style]} {...rest}>
       {icon && <Icon name={icon} color={INK[kind]} size={18} />}
-      <Label type="strong" color={INK[kind]} center maxScale={maxScale}>
+      <Label type="strong" color={INK[kind]} center maxScale={maxScale ?? limit}>
         {label}
       </Label>
     </Touchable>

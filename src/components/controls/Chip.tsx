@@ -1,6 +1,7 @@
 import { SIZE, SPACE, themed } from "@/theme";
 import { Icon, type IconName } from "../Icon";
 import { Label } from "../Label";
+import { useMaxScale } from "./pinned";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface Props extends Omit<TouchableProps, "children"> {
@@ -14,6 +15,7 @@ interface Props extends Omit<TouchableProps, "children"> {
 
 export function Chip({ label, chosen, accent = chosen, icon, ...rest }: Props) {
   const styles = useStyles();
+  const maxScale = useMaxScale();
   const ink = accent ? "accent" : "secondary";
   return (
     <Touchable
@@ -22,7 +24,7 @@ export function Chip({ label, chosen, accent = chosen, icon, ...rest }: Props) {
       style={[styles.chip, accent && styles.accent]}
       {...rest}
     >
-      <Label type="strong" color={ink} center>
+      <Label type="strong" color={ink} center maxScale={maxScale}>
         {label}
       </Label>
       {icon && <Icon name={icon} color={ink} size={16} />}

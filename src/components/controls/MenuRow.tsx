@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SPACE, tintOf, useFills } from "@/theme";
+import { RADIUS, SPACE, tintOf, useFills, useStacked } from "@/theme";
 import { Captioned } from "../layout/Captioned";
 import { Icon, type IconName } from "../Icon";
 import { Label } from "../Label";
@@ -17,11 +17,14 @@ interface Props extends Omit<TouchableProps, "children"> {
 export function MenuRow({ icon, label, hint, value, danger, ...rest }: Props) {
   const tone = danger ? "danger" : "accent";
   const fill = useFills()[tintOf(tone)];
+  const stacked = useStacked();
   return (
     <Touchable style={styles.row} {...rest}>
-      <View style={[styles.tile, fill]}>
-        <Icon name={icon} color={tone} size={20} />
-      </View>
+      {!stacked && (
+        <View style={[styles.tile, fill]}>
+          <Icon name={icon} color={tone} size={20} />
+        </View>
+      )}
       <Captioned caption={hint}>
         <Row wrap justify="space-between" style={styles.line}>
           <Label type="title" color={danger ? "danger" : "text"}>

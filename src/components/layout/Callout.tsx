@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
-import { RADIUS, SPACE, tintOf, type Tone, useFills } from "@/theme";
+import { RADIUS, SPACE, tintOf, type Tone, useFills, useStacked } from "@/theme";
 import { Icon, type IconName } from "../Icon";
 import { Label } from "../Label";
 import { Row } from "./Row";
@@ -18,14 +18,15 @@ interface Props {
 /** Something that the shopper should know, on a tinted ground. */
 export function Callout({ tone, icon, text, testID, style, children }: Props) {
   const fill = useFills()[tintOf(tone)];
+  const stacked = useStacked();
   return (
     <View
       testID={testID}
       role={tone === "danger" ? "alert" : undefined}
       style={[styles.box, fill, style]}
     >
-      <Row style={styles.message}>
-        <Icon name={icon} color={tone} />
+      <Row style={[styles.message, stacked && styles.wholeLine]}>
+        {!stacked && <Icon name={icon} color={tone} />}
         <Label>{text}</Label>
       </Row>
       {children !== undefined && (
@@ -46,6 +47,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: RADIUS.tile,
   },
-  message: { flexGrow: 1, flexBasis: 190, paddingVertical: SPACE.sm },
+  message: { flexGrow: 1, flexBasis: 170, paddingVertical: SPACE.sm },
+  wholeLine: { flexBasis: "100%" },
   buttons: { gap: 0, maxWidth: "100%", marginRight: -SPACE.sm },
 });

@@ -12,11 +12,13 @@ interface Props {
   title: string;
   hint?: string;
   action?: { label: string; onPress: () => unknown; testID?: string };
+  /** A sheet hides the background image, so there the text needs no ground. */
+  inSheet?: boolean;
   /** Lesser ways on. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, hint, action, children }: Props) {
+export function EmptyState({ icon, title, hint, action, inSheet, children }: Props) {
   const { ground } = useCardStyles();
   return (
     <ScrollView
@@ -24,7 +26,7 @@ export function EmptyState({ icon, title, hint, action, children }: Props) {
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
     >
-      <View style={[ground, styles.box, icon && styles.roomy]}>
+      <View style={[!inSheet && ground, styles.box, icon && styles.roomy]}>
         {icon && <Icon name={icon} size={44} />}
         <Label type={icon ? "title" : "strong"} center>
           {title}

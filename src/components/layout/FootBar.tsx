@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { SPACE, themed } from "@/theme";
+import { Pinned } from "../controls/pinned";
 import { Row } from "./Row";
 
 /** The main actions of a screen or sheet, pinned within reach of the thumb. */
@@ -7,7 +8,7 @@ export function FootBar({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
     <Row wrap style={styles.bar}>
-      {children}
+      <Pinned value>{children}</Pinned>
     </Row>
   );
 }

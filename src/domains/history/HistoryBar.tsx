@@ -2,9 +2,10 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Choices } from "@/components/controls/Choices";
 import { IconButton } from "@/components/controls/IconButton";
+import { Pinned } from "@/components/controls/pinned";
 import { useCardStyles } from "@/components/layout/Card";
 import { Row } from "@/components/layout/Row";
-import { useTextScale } from "@/theme";
+import { SPACE, useTextScale } from "@/theme";
 import { Toolbar } from "../shared/lists/Toolbar";
 import { goTo } from "../shared/navigation";
 import { useHistoryPart } from "./filter";
@@ -28,16 +29,18 @@ export function HistoryBar() {
   };
   return (
     <Toolbar>
-      <Row>
+      <Row style={styles.bar}>
         <View style={styles.parts}>
-          <Choices
-            hideLabel
-            label="Show"
-            testID="history-parts"
-            options={PARTS}
-            value={part}
-            onChange={(chosen) => useHistoryPart.setState({ part: chosen })}
-          />
+          <Pinned value>
+            <Choices
+              hideLabel
+              label="Show"
+              testID="history-parts"
+              options={PARTS}
+              value={part}
+              onChange={(chosen) => useHistoryPart.setState({ part: chosen })}
+            />
+          </Pinned>
         </View>
         {roomy ? (
           <Button kind="link" {...add} />
@@ -49,4 +52,4 @@ export function HistoryBar() {
   );
 }
 
-const styles = StyleSheet.create({ parts: { flex: 1 } });
+const styles = StyleSheet.create({ bar: { gap: 0, marginRight: -SPACE.sm }, parts: { flex: 1 } });

@@ -38,7 +38,9 @@ export function NoticeToast({
   return (
     <View style={isError ? errorStyle : style}>
       <Toast message={message} isError={isError}>
-        {undoable && <Button kind="link" label="Undo" testID="toast-undo" onPress={undo} />}
+        {undoable && (
+          <Button kind="link" label="Undo" maxScale={1.5} testID="toast-undo" onPress={undo} />
+        )}
         {(isError || held) && (
           <IconButton icon="close" label="Dismiss" color="secondary" onPress={dismiss} />
         )}

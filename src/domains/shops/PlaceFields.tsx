@@ -1,11 +1,13 @@
 import { useEffect, useMemo } from "react";
 import { type UseFormReturn, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 import { Label } from "@/components/Label";
 import { FIELD } from "@/rules/model/fields";
 import { readCoordinate } from "@/rules/text/numbers";
 import { hasPlace } from "@/rules/shops";
 import { useShopper } from "@/store";
 import { shopsByName } from "@/store/selectors";
+import { useStacked } from "@/theme";
 import { numberProblem } from "../shared/forms/formValues";
 import { TextEntry } from "../shared/forms/TextEntry";
 import { LocateButton } from "./LocateButton";
@@ -22,6 +24,7 @@ interface Props {
 }
 
 export function PlaceFields({ form, search }: Props) {
+  const stacked = useStacked();
   const zoom = useShopper((state) => state.household.settings.zoom);
   const shops = useShopper(shopsByName);
   const neighbour = useMemo(() => centralPlace(shops.filter(hasPlace)), [shops]);
@@ -48,23 +51,26 @@ export function PlaceFields({ form, search }: Props) {
   return (
     <>
       <LocateButton search={search} />
-      {AXES.map((axis) => (
-        <TextEntry
-          key={axis}
-          control={form.control}
-          name={axis}
-          label={`${LABELS[axis]} (optional)`}
-          subject={LABELS[axis]}
-          // The decimal pad on iOS has no minus sign.
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-          problem={(text, values) =>
-            (values.lat + values.lng).trim() === ""
-              ? undefined
-              : numberProblem(text, FIELD[axis], readCoordinate)
-          }
-        />
-      ))}
+      <View style={[styles.axes, !stacked && styles.across]}>
+        {AXES.map((axis) => (
+          <View key={axis} style={!stacked && styles.half}>
+            <TextEntry
+              control={form.control}
+              name={axis}
+              label={`${LABELS[axis]} (optional)`}
+              subject={LABELS[axis]}
+              // The decimal pad on iOS has no minus sign.
+              keyboardType="numbers-and-punctuation"
+              autoCorrect={false}
+              problem={(text, values) =>
+                (values.lat + values.lng).trim() === ""
+                  ? undefined
+                  : numberProblem(text, FIELD[axis], readCoordinate)
+              }
+            />
+          </View>
+        ))}
+      </View>
       <ShopMap
         pins={[{ id: "shop", name: "This shop", lat, lng }]}
         zoom={known ? zoom : WHOLE_WORLD.zoom}
@@ -78,3 +84,9 @@ export function PlaceFields({ form, search }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  axes: { gap: 12 },
+  across: { flexDirection: "row", flexWrap: "wrap" },
+  half: { flexGrow: 1, flexBasis: 160 },
+});

@@ -6,7 +6,6 @@ import { FootBar } from "@/components/layout/FootBar";
 import { hasPlace } from "@/rules/shops";
 import { useShopper } from "@/store";
 import { shopsByName } from "@/store/selectors";
-import { useStacked } from "@/theme";
 import { goTo } from "../shared/navigation";
 import { PageList } from "../shared/lists/PageList";
 import { TabPage } from "../shared/lists/TabPage";
@@ -19,7 +18,6 @@ const IMPORT = { label: "Import", testID: "import-shops", onPress: () => goTo.im
 export function ShopsScreen() {
   const shops = useShopper(shopsByName);
   const zoom = useShopper((state) => state.household.settings.zoom);
-  const stacked = useStacked();
   const pins = useMemo(() => shops.filter(hasPlace), [shops]);
 
   if (shops.length === 0) {
@@ -41,14 +39,7 @@ export function ShopsScreen() {
       footer={
         <FootBar>
           <Button kind="quiet" {...IMPORT} />
-          <Button
-            grow
-            icon="add"
-            label={stacked ? "Add" : "Add shop"}
-            aria-label="Add shop"
-            testID="add-shop"
-            onPress={addShop}
-          />
+          <Button grow icon="add" label="Add shop" testID="add-shop" onPress={addShop} />
         </FootBar>
       }
     >

@@ -35,6 +35,7 @@ export function SectionBar(props: Props) {
     () => onExpand(expanded ? undefined : kind.name),
     [onExpand, expanded, kind]
   );
+  const narrow = width < NARROW_WIDTH;
   const titleStyle = [styles.title, props.oneLine && styles.grow];
   const title = (
     <Label
@@ -43,9 +44,10 @@ export function SectionBar(props: Props) {
       testID={`${kind.name}-count`}
       numberOfLines={metrics.stacked ? 1 : 2}
       maxScale={1.8}
+      style={narrow && styles.compact}
     >
       {/* A title that wraps keeps its count beside its last word. */}
-      {width >= NARROW_WIDTH ? props.title : props.title.replace(/ · (?=\d+$)/, "\u00a0·\u00a0")}
+      {narrow ? props.title.replace(/ · (?=\d+$)/, "\u00a0·\u00a0") : props.title}
     </Label>
   );
 
@@ -99,7 +101,9 @@ const styles = StyleSheet.create({
   bar: { marginLeft: SPACE.sm, marginRight: SPACE.xs, paddingLeft: SPACE.sm },
   inLine: { flexDirection: "row" },
   title: { height: BAR_HEIGHT, flexDirection: "row", alignItems: "center", gap: SPACE.xs },
-  grow: { flex: 1 },
+  compact: { textTransform: "none", letterSpacing: 0 },
+  // It leans into the padding of the control beside it.
+  grow: { flex: 1, marginRight: -SPACE.xs },
   folded: { justifyContent: "space-between", paddingRight: 11 },
   controls: { gap: 0, height: BAR_HEIGHT },
 });

@@ -19,8 +19,8 @@ import type { RowProps } from "../board/rowKind";
 import { CheckQuantity } from "./CheckQuantity";
 import { CheckTick } from "./CheckTick";
 
-/** The longest total that leaves the name beside it enough room. */
-const SHORT_TOTAL = { narrow: 7, wide: 10 };
+/** The longest amount that leaves the words beside it enough room. */
+const SHORT_AMOUNT = { narrow: 7, wide: 10 };
 
 function factsOf(state: ShopperState, itemId: string) {
   const { items, shops, settings } = state.household;
@@ -45,14 +45,16 @@ export const CheckRow = memo(function CheckRow({ itemId, narrow, metrics }: RowP
 
   const cents = lineCents({ quantity, unitPrice });
   const total = cents === undefined ? undefined : formatCents(cents, currency);
-  const hint = lastPrice === undefined ? "No price" : `Last ${formatPrice(lastPrice, currency)}`;
+  const last = lastPrice === undefined ? undefined : formatPrice(lastPrice, currency);
+  const hint = last ? `Last ${last}` : "No price";
   const price = unitPrice === undefined ? hint : `${formatPrice(unitPrice, currency)} each`;
   const where = isolated(facts.shop?.name ?? "No shop");
   const note = facts.note && isolated(facts.note);
 
   const photo = !narrow && item.imageUri !== undefined;
   const emoji = !photo && !metrics.stacked && emojiOf(item);
-  const longTotal = total !== undefined && total.length > SHORT_TOTAL[narrow ? "narrow" : "wide"];
+  const isLong = (amount = "") => amount.length > SHORT_AMOUNT[narrow ? "narrow" : "wide"];
+  const longTotal = isLong(total);
   const beside = !metrics.stacked && total !== undefined && !longTotal;
   // In the aisle, a note matters more than a hint at the price.
   const priced = longTotal ? total : (!note || total !== undefined) && price;
@@ -95,7 +97,7 @@ export const CheckRow = memo(function CheckRow({ itemId, narrow, metrics }: RowP
             type="meta"
             color="secondary"
             numberOfLines={1}
-            maxScale={longTotal ? 1.3 : undefined}
+            maxScale={isLong(total ?? last) ? 1.3 : undefined}
           >
             {line}
           </Label>

@@ -31,11 +31,12 @@ export const LowRow = memo(function LowRow({ itemId, narrow, metrics }: RowProps
     <FlickRow itemId={itemId} label={label} down="Add to check">
       {(!metrics.stacked || imageUri) && <Thumb {...line.item} />}
       <View style={styles.text}>
-        <Row justify="space-between">
-          <Label type="tightTitle" numberOfLines={metrics.nameLines}>
+        <Row style={styles.head}>
+          <Label type="tightTitle" numberOfLines={metrics.nameLines} style={styles.text}>
             {name}
           </Label>
           {!metrics.stacked && <Pill label={status} tone={tone} />}
+          {!narrow && <Icon name="chevron-down" size={16} />}
         </Row>
         {metrics.stacked && (
           <Label type="meta" color={tone ?? "secondary"} numberOfLines={1}>
@@ -46,9 +47,8 @@ export const LowRow = memo(function LowRow({ itemId, narrow, metrics }: RowProps
           {metrics.stacked ? (reason ?? amount) : dotted(amount, reason)}
         </Label>
       </View>
-      {!narrow && <Icon name="chevron-down" size={16} />}
     </FlickRow>
   );
 });
 
-const styles = StyleSheet.create({ text: { flex: 1 } });
+const styles = StyleSheet.create({ text: { flex: 1 }, head: { gap: 6 } });

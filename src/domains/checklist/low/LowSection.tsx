@@ -55,6 +55,8 @@ export const LowSection = memo(function LowSection({
             <Button
               kind="link"
               label={`Add ${wantedIds.length}`}
+              aria-label={`Add ${wantedIds.length} to the check`}
+              maxScale={1.5}
               testID="add-all"
               onPress={() => addAll(wantedIds)}
             />

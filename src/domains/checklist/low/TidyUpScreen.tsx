@@ -28,6 +28,7 @@ export function TidyUpScreen() {
         footer={<Button grow label="Done" testID="sheet-save" onPress={leave} />}
       >
         <EmptyState
+          inSheet
           icon="checkmark-done-outline"
           title={walk.size === 0 ? "Nothing to tidy up" : "That is all of them"}
           hint={skipped.size > 0 ? `${counted(skipped.size, "item")} skipped` : undefined}

@@ -4,6 +4,7 @@ import { Chip } from "@/components/controls/Chip";
 import { IconButton } from "@/components/controls/IconButton";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
+import { Pill } from "@/components/Pill";
 import { describeLastPaid } from "@/rules/purchases/lastPaid";
 import type { LineKey } from "@/rules/purchases/lines";
 import { formatPrice } from "@/rules/text/money";
@@ -28,6 +29,7 @@ export function PricingSheet({ keys }: { keys: readonly LineKey[] }) {
   if (!walk) return <Vanished />;
 
   const { form, field, step, at, count, waiting, rest } = walk;
+  const place = `${at + 1} of ${count}`;
   const known = rest.filter(({ last }) => last).length;
   /** In a browser a button takes the focus, and the keyboard would go with it. */
   function keepTyping(act: () => Promise<boolean>) {
@@ -38,6 +40,7 @@ export function PricingSheet({ keys }: { keys: readonly LineKey[] }) {
   return (
     <SheetScreen
       title="Prices"
+      badge={<Pill label={place} />}
       unsaved={form.formState.isDirty}
       footer={
         <>
@@ -62,7 +65,7 @@ export function PricingSheet({ keys }: { keys: readonly LineKey[] }) {
         </>
       }
     >
-      <PricingStep step={step} place={`${at + 1} of ${count}`} />
+      <PricingStep step={step} place={place} />
       <PriceEntry
         autoFocus
         ref={input}
@@ -71,7 +74,7 @@ export function PricingSheet({ keys }: { keys: readonly LineKey[] }) {
         standing={step.line.unitPrice}
         onNext={walk.next}
       />
-      {/* Both chips keep their places from line to line, so that neither slides under a finger. */}
+      {/* Both keep their places from line to line, so that neither slides under a finger. */}
       <Row wrap justify="space-between">
         <Chip
           label={step.last ? `Last ${formatPrice(step.last.unitPrice, currency)}` : "No last price"}
@@ -79,8 +82,8 @@ export function PricingSheet({ keys }: { keys: readonly LineKey[] }) {
           disabled={!step.last}
           onPress={() => keepTyping(walk.takeLastPrice)}
         />
-        <Chip
-          accent
+        <Button
+          kind="link"
           label="Use last prices"
           accessibilityHint={`Fills in ${counted(known, "line")}`}
           testID="use-last-prices"

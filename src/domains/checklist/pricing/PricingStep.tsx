@@ -1,4 +1,3 @@
-import { Label } from "@/components/Label";
 import { Captioned } from "@/components/layout/Captioned";
 import { Row } from "@/components/layout/Row";
 import { LiveLabel } from "@/components/LiveLabel";
@@ -26,9 +25,6 @@ export function PricingStep({ step: { line, item }, place }: { step: LineToPrice
           {item.name}
         </LiveLabel>
       </Captioned>
-      <Label type="meta" color="secondary" maxScale={1.3}>
-        {place}
-      </Label>
     </Row>
   );
 }

@@ -30,12 +30,13 @@ export function FullReceipt({ receipt }: { receipt: ReceiptView }) {
           onPress={goTo.receiptReview}
           style={styles.summary}
         >
-          <Icon name={asks ? "help-circle" : "checkmark-circle"} color={asks ? "accent" : "good"} />
+          <Icon
+            name={asks ? "help-circle-outline" : "checkmark-circle-outline"}
+            color={asks ? "accent" : "good"}
+          />
           <Captioned caption={dotted(when, detail)}>
             <Row style={styles.title}>
-              <Label type="strong">
-                {counted(lines.length, "item was", "items were")} added to stock
-              </Label>
+              <Label type="strong">{counted(lines.length, "item")} added to stock</Label>
               <Icon name="chevron-forward" size={16} />
             </Row>
           </Captioned>
@@ -74,7 +75,6 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
   },
   title: { gap: 2 },
-  // The words of the links line up with the title.
-  answers: { gap: 0, marginLeft: SIZE.icon },
+  answers: { gap: 0, marginLeft: -SPACE.sm },
   late: { marginRight: 12, marginBottom: 12 },
 });

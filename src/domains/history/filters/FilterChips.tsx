@@ -61,7 +61,12 @@ export function FilterChips() {
       })}
       {chip("dates", range && periodName(range), { range: undefined })}
       {isFiltered(filter) && (
-        <Chip label="Clear all" testID="filter-clear" onPress={() => replaceFilter({})} />
+        <Chip
+          label="Clear"
+          aria-label="Clear all filters"
+          testID="filter-clear"
+          onPress={() => replaceFilter({})}
+        />
       )}
       {picking === "item" && <ItemFilterSheet onClose={close} />}
       {picking === "shop" && (

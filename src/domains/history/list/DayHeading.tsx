@@ -12,15 +12,18 @@ import { SPACE } from "@/theme";
 
 interface Props {
   day: HistoryDay;
+  /** False when the day's total would only repeat the one beneath it. */
+  summed: boolean;
   /** Given, true or false, while selecting. */
   selected: boolean | undefined;
   onToggle: (entries: readonly Purchase[]) => void;
 }
 
-export function DayHeading({ day, selected, onToggle }: Props) {
+export function DayHeading({ day, summed, selected, onToggle }: Props) {
   const { ground } = useCardStyles();
   const name = longDay(day.date, useToday());
-  const total = describeTally(day, useCurrency());
+  const currency = useCurrency();
+  const total = summed && describeTally(day, currency);
   if (selected !== undefined) {
     return (
       <View style={[ground, styles.choosing]}>
@@ -38,9 +41,11 @@ export function DayHeading({ day, selected, onToggle }: Props) {
       <Label type="label" color="secondary" role="heading" aria-level={2}>
         {name}
       </Label>
-      <Label type="meta" color="secondary">
-        {total}
-      </Label>
+      {total && (
+        <Label type="meta" color="secondary">
+          {total}
+        </Label>
+      )}
     </Row>
   );
 }

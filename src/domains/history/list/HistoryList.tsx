@@ -43,7 +43,14 @@ export function HistoryList({ selection, onToggle, onDelete }: Props) {
   function renderRow({ item: row }: { item: HistoryListRow }) {
     switch (row.kind) {
       case "day":
-        return <DayHeading day={row.day} selected={allSelected(row.day)} onToggle={onToggle} />;
+        return (
+          <DayHeading
+            day={row.day}
+            summed={row.summed}
+            selected={allSelected(row.day)}
+            onToggle={onToggle}
+          />
+        );
       case "visit":
         return (
           <VisitHeading

@@ -11,7 +11,6 @@ import { shareFile } from "@/services/files";
 import { actions, useToday } from "@/store";
 import { SPACE } from "@/theme";
 import { attempt } from "../../shared/attempt";
-import { goTo } from "../../shared/navigation";
 import { narrowFilter, useHistoryFilter } from "../filter";
 import { FilterChips } from "../filters/FilterChips";
 import { ItemPrices } from "../prices/ItemPrices";
@@ -70,12 +69,6 @@ export function HistoryOverview({ filter, view, onSelect }: Props) {
             />
           )}
           <IconButton
-            icon="folder-open-outline"
-            label="Import history"
-            testID="history-import"
-            onPress={() => goTo.importFile("history")}
-          />
-          <IconButton
             icon="share-outline"
             label="Export as CSV"
             testID="history-export"
@@ -91,6 +84,6 @@ export function HistoryOverview({ filter, view, onSelect }: Props) {
 const styles = StyleSheet.create({
   overview: { gap: SPACE.sm },
   summary: { gap: 0, paddingLeft: SPACE.sm },
-  total: { flexGrow: 1, flexBasis: 125 },
+  total: { flexGrow: 1, flexShrink: 1 },
   buttons: { gap: 0 },
 });

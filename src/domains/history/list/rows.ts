@@ -3,7 +3,7 @@ import { type Visit, visitsOf } from "@/rules/history/visits";
 import type { Household, Purchase } from "@/rules/model";
 
 export type HistoryListRow = { key: string } & (
-  | { kind: "day"; day: HistoryDay }
+  | { kind: "day"; day: HistoryDay; summed: boolean }
   | { kind: "visit"; visit: Visit }
   | { kind: "entry"; entry: Purchase; first: boolean; last: boolean }
 );
@@ -22,9 +22,10 @@ export function listRows(days: readonly HistoryDay[], limit: number, shops?: Hou
 
   for (const day of days) {
     if (rows.length >= limit) break;
-    rows.push({ kind: "day", key: day.date, day });
-    if (!shops) addEntries(day);
-    for (const visit of shops ? visitsOf(day, shops) : []) {
+    const visits = shops && visitsOf(day, shops);
+    rows.push({ kind: "day", key: day.date, day, summed: (visits ?? day.entries).length > 1 });
+    if (!visits) addEntries(day);
+    for (const visit of visits ?? []) {
       rows.push({ kind: "visit", key: `${day.date} at ${visit.shopKey}`, visit });
       addEntries(visit);
     }

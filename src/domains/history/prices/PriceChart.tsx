@@ -59,7 +59,7 @@ export function PriceChart({ priced }: { priced: readonly PricedPurchase[] }) {
       </View>
       <Row wrap justify="space-between">
         {[start, end].map((caption) => (
-          <Label key={caption} type="meta" color="secondary">
+          <Label key={caption} type="meta" color="secondary" maxScale={1.3}>
             {caption}
           </Label>
         ))}

@@ -1,47 +1,32 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
-import { describeComparison, type Spending } from "@/rules/history/spending/spending";
+import type { Spending } from "@/rules/history/spending/spending";
 import { tallyParts } from "@/rules/text/money";
 import { useCurrency } from "@/store";
 import { TYPE, useTextScale } from "@/theme";
 
-const COMPARISON_LINES = 2;
+export const LINES_BESIDE_TOTAL = 2;
+const MAX_SCALE = 1.3;
 
-interface Props {
-  spending: Spending;
-  /** Otherwise its height is the same for every period. */
-  stacked?: boolean;
-}
-
-export function PeriodTotal({ spending, stacked }: Props) {
+/** Its height is the same for every period. `children` stand beside the total. */
+export function PeriodTotal({ spending, children }: { spending: Spending; children: ReactNode }) {
   const currency = useCurrency();
-  const minHeight = TYPE.meta.line * COMPARISON_LINES * useTextScale();
+  const height = TYPE.meta.line * LINES_BESIDE_TOTAL * Math.min(MAX_SCALE, useTextScale());
   return (
     <View accessible>
-      <Label type="meta" color="secondary" testID="spending-period">
+      <Label type="meta" color="secondary" maxScale={MAX_SCALE} testID="spending-period">
         {spending.name}
       </Label>
-      <Row wrap={stacked} style={stacked ? styles.stacked : { minHeight }}>
-        <Label type="sheetTitle" maxScale={1.4} testID="spending-total" style={styles.total}>
+      <Row style={{ height }}>
+        <Label type="sheetTitle" maxScale={MAX_SCALE} testID="spending-total" style={styles.total}>
           {tallyParts(spending.total, currency)[0]}
         </Label>
-        <Label
-          type="meta"
-          color="secondary"
-          testID="spending-comparison"
-          style={styles.comparison}
-          numberOfLines={stacked ? undefined : COMPARISON_LINES}
-        >
-          {describeComparison(spending, currency)}
-        </Label>
+        {children}
       </Row>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  stacked: { rowGap: 0 },
-  total: { flexShrink: 0 },
-  comparison: { minWidth: 0 },
-});
+const styles = StyleSheet.create({ total: { flexShrink: 0 } });

@@ -100,6 +100,7 @@ export function ThingsSheet({ onAdd }: Props) {
         ))}
         {shown.length === 0 && (
           <EmptyState
+            inSheet
             icon="search-outline"
             title="Nothing more on this list"
             hint="What you already track is left out."

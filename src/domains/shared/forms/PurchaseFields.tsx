@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
 import type { Item } from "@/rules/model";
@@ -5,6 +6,7 @@ import { outlookOn, runOutDay } from "@/rules/stock/estimate";
 import { formatCents, lineCents } from "@/rules/text/money";
 import { shortDay } from "@/rules/text/wording";
 import { useCurrency, useShopper, useToday } from "@/store";
+import { SPACE } from "@/theme";
 import { ShopPicker } from "../pickers/ShopPicker";
 import type { ShopChoice } from "../pickers/useShopChoice";
 import { BoughtEntry } from "./BoughtEntry";
@@ -43,12 +45,12 @@ export function PurchaseFields({ item, form, shop, inStock = 0 }: Props) {
     <>
       <BoughtEntry form={form} />
       <PriceEntry form={form} />
-      <Row wrap justify="space-between">
-        <Label color="secondary">
+      <Row wrap justify="space-between" style={styles.outcome}>
+        <Label type="meta" color="secondary">
           {lastsUntil ? `Lasts until ${shortDay(lastsUntil, today)}` : " "}
         </Label>
         {cents !== undefined && (
-          <Label type="strong" testID="line-total">
+          <Label type="meta" color="secondary" testID="line-total">
             Total {formatCents(cents, currency)}
           </Label>
         )}
@@ -58,3 +60,6 @@ export function PurchaseFields({ item, form, shop, inStock = 0 }: Props) {
     </>
   );
 }
+
+// It reads as the hint of the fields above it.
+const styles = StyleSheet.create({ outcome: { marginTop: -SPACE.sm, rowGap: 0 } });

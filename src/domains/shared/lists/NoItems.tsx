@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/layout/EmptyState";
 import { Row } from "@/components/layout/Row";
@@ -18,11 +19,13 @@ export const NoItems = () => (
       hint={HOW_ITEMS_WORK}
       action={STARTER_LIST}
     >
-      <Button kind="link" {...ADD_FIRST_ITEM} />
-      <Row wrap justify="center">
+      <Row wrap justify="center" style={styles.links}>
+        <Button kind="link" {...ADD_FIRST_ITEM} />
         <Button kind="link" {...PASTE_ITEMS} />
         <Button kind="link" {...IMPORT_ITEMS} />
       </Row>
     </EmptyState>
   </TabPage>
 );
+
+const styles = StyleSheet.create({ links: { gap: 0, marginHorizontal: -12 } });

@@ -49,8 +49,8 @@ export function ImagePicker({
     <>
       <Row wrap testID="field-imageUri">
         <Thumb large {...subject} name={name} imageUri={uri} />
-        <Chip label="Camera" icon="camera-outline" onPress={() => pick("camera")} />
-        <Chip label="Gallery" icon="images-outline" onPress={() => pick("gallery")} />
+        <Chip label="Camera" onPress={() => pick("camera")} />
+        <Chip label="Gallery" onPress={() => pick("gallery")} />
         {children}
         {recovered !== undefined && (
           <Chip label="Use last photo" onPress={() => onChange(recovered)} />

@@ -54,7 +54,12 @@ export function PickerSheet<T extends Option>({
           keyExtractor={(option) => option.id}
           ListEmptyComponent={
             query ? (
-              <EmptyState icon="search-outline" title="No match" hint="Try fewer letters." />
+              <EmptyState
+                inSheet
+                icon="search-outline"
+                title="No match"
+                hint="Try fewer letters."
+              />
             ) : null
           }
           renderItem={({ item }) => (

@@ -127,6 +127,6 @@ const useStyles = themed((colors) => ({
   column: { width: "14.28%" },
   day: { height: SIZE.touch, alignItems: "center", justifyContent: "center" },
   today: { borderWidth: 1, borderColor: colors.outline, borderRadius: RADIUS.control },
-  inside: { backgroundColor: colors.accentTint },
+  inside: { backgroundColor: colors.tileBlue },
   end: { backgroundColor: colors.accent, borderRadius: RADIUS.control },
 }));

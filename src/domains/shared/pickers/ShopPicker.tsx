@@ -13,12 +13,13 @@ const distanceOf = ({ meters }: { meters: number }) =>
 
 interface Props {
   choice: ShopChoice;
+  label?: string;
   /** An entry's shop that is not among the household's, which it may keep. */
   former?: { value: string; label: string };
 }
 
 /** The nearest few shops are one tap away, and the rest are behind a search. */
-export function ShopPicker({ choice: { ranked, shopId, pick }, former }: Props) {
+export function ShopPicker({ choice: { ranked, shopId, pick }, label = "Shop", former }: Props) {
   const [searching, setSearching] = useState(false);
   if (ranked.length === 0 && !former) {
     return (
@@ -33,7 +34,7 @@ export function ShopPicker({ choice: { ranked, shopId, pick }, former }: Props) 
   return (
     <>
       <Choices<string | undefined>
-        label="Shop"
+        label={label}
         testID="field-shopId"
         options={[...(former ? [former] : []), ...chips, { value: undefined, label: "No shop" }]}
         value={shopId}

@@ -69,6 +69,7 @@ export function CountAllScreen() {
         <CountStep line={line} count={count} tipShown={tipShown} />
       ) : (
         <EmptyState
+          inSheet
           icon="checkmark-done-outline"
           title={total === 0 ? "Everything was counted today" : "That is all of them"}
           hint={

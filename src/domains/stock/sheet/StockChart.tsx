@@ -87,13 +87,13 @@ export function StockChart({ line, course }: { line: StockLine; course: readonly
         )}
       </View>
       <Row justify="space-between">
-        <Label type="meta" color="secondary">
+        <Label type="meta" color="secondary" maxScale={1.3}>
           {start}
         </Label>
-        <Label type="meta" color="soon" center>
+        <Label type="meta" color="soon" center maxScale={1.3}>
           Low from {low}
         </Label>
-        <Label type="meta" color="secondary">
+        <Label type="meta" color="secondary" maxScale={1.3}>
           Out {out}
         </Label>
       </Row>

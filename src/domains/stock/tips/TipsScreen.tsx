@@ -71,6 +71,7 @@ export function TipsScreen() {
         }
         ListEmptyComponent={
           <EmptyState
+            inSheet
             icon="bulb-outline"
             title={complete ? none : "Looking for tips…"}
             hint={hint}

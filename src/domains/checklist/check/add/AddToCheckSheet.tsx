@@ -59,7 +59,12 @@ export function AddToCheckSheet() {
           renderItem={renderOffer}
           ListHeaderComponent={query.trim() === "" && !showsOldSearch ? WholeLists : null}
           ListEmptyComponent={
-            <EmptyState icon="cube-outline" title="No items yet" hint="Type a name to add it." />
+            <EmptyState
+              inSheet
+              icon="cube-outline"
+              title="No items yet"
+              hint="Type a name to add it."
+            />
           }
           ListFooterComponent={
             showsOldSearch ? (

@@ -53,6 +53,7 @@ export function CheckTotal({ ids }: { ids: readonly string[] }) {
       aria-label={[total, ...progress.slice(0, 1)].join(", ")}
       accessibilityHint="Add prices"
       testID="check-prices"
+      disabled={ids.length === 0}
       onPress={enterPrices}
       onLayout={measure}
       style={styles.total}

@@ -10,7 +10,7 @@ export const ConfirmButton = memo(function ConfirmButton({ disabled }: { disable
       <Button
         label="Check confirm"
         testID="check-confirm"
-        maxScale={1.3}
+
         disabled={disabled}
         onPress={confirm}
         style={styles.button}

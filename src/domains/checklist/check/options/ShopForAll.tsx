@@ -21,12 +21,13 @@ export function ShopForAll() {
 
   return (
     <>
-      <ShopPicker choice={shop} />
+      <ShopPicker label="One shop for many lines" choice={shop} />
       {shop.ranked.length > 0 && (
         <Row wrap>
           {isPart(ticked) && (
             <Button
               grow
+              kind="quiet"
               label={`Set on ${ticked.length} ticked`}
               disabled={!shop.decided}
               onPress={() => setShop("ticked")}
@@ -34,12 +35,13 @@ export function ShopForAll() {
           )}
           <Button
             grow
-            kind={isPart(ticked) ? "quiet" : "primary"}
+            kind="quiet"
             label={`Set on all ${all.length}`}
             disabled={!shop.decided}
             onPress={() => setShop("all")}
           />
-          {isPart(blank) && (
+          {/* An unticked line shows its usual shop, so it would not look as if it had none. */}
+          {ticked.length === all.length && isPart(blank) && (
             <Button
               grow
               kind="quiet"
