@@ -18,6 +18,11 @@ export async function tourHistory(app, look) {
   await toTop(id("history-summary"));
   await visit.tap();
   await look("history-visit");
+  await page.getByRole("button", { name: "Change shop" }).tap();
+  await look("history-visit-shop");
+  await id("sheet-close").last().tap();
+  await app.settle();
+  if (!(await id("visit-date").count())) await visit.tap();
   await id("visit-date").tap();
   await page.getByRole("checkbox", { name: "Saturday 2 January 2027" }).tap();
   await look("history-visit-date");

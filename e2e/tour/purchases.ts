@@ -56,6 +56,7 @@ export async function tourPurchases(app, look) {
   await app.id("past-item").first().tap();
   await look("past-shop");
   await app.id("sheet-close").tap();
+  await look("discard");
   await app.id("dialog-confirm").tap();
   await app.noSheet();
   await app.tab("home");

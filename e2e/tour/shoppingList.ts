@@ -8,7 +8,7 @@ export async function tourShoppingList(app, look) {
     weeklyShop({
       checks: weeklyList(14, {
         Bananas: { ...TICKED, unitPrice: 0.23 },
-        Carrots: TICKED,
+        Carrots: { ...TICKED, unitPrice: 1_250_000 },
         Apples: { note: "Small, red" },
         // Booked overnight, which brings up a receipt.
         Onions: { ...TICKED, createdDate: daysAgo(1) },
@@ -42,5 +42,10 @@ export async function tourShoppingList(app, look) {
   await app.id("picker-search").fill("Toma");
   await look("add-something-new");
   await close();
+
+  await app.id("keep-as-list").tap();
+  await app.id("check-confirm").tap();
+  await look("nothing-ticked");
+  await app.id("dialog-cancel").tap();
   await app.noSheet();
 }

@@ -1,6 +1,7 @@
 import { backup, check, daysAgo, item } from "../support/backups";
 import { livedIn } from "../support/household";
 
+const ONE_LONG_WORD = "Geschirrspülmaschinenreinigungstabletten";
 const day = (app, name) => app.page.getByRole("checkbox", { name });
 
 export async function tourStock(app, look) {
@@ -50,8 +51,16 @@ export async function tourStock(app, look) {
   await close();
 
   await app.tab("home");
-  await app.restore(backup({ items: [item("Rice", { since: 40 })] }));
+  await app.restore(backup({ items: [item(ONE_LONG_WORD, { since: 40 })] }));
   await look("home-lapse");
   await app.restore(backup({ settings: { lastRolloverDate: daysAgo(-365) } }));
   await look("home-clock");
+  if (!(await button("The phone's date is right").count())) {
+    await id("clock-notice").tap();
+    await look("notice-in-full");
+  }
+  await button("The phone's date is right").tap();
+  await look("clock-question");
+  await id("dialog-cancel").tap();
+  await app.noSheet();
 }

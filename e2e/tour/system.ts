@@ -21,6 +21,11 @@ export async function tourSystem(app, look) {
   await app.text(/No place yet/).scrollIntoViewIfNeeded();
   await look("shop-form");
   await close();
+  await app.id("shop-row").first().tap();
+  await app.button("Delete shop").tap();
+  await look("shop-delete");
+  await app.id("dialog-confirm").tap();
+  await app.noSheet();
 
   await app.tab("system");
   await look("system");
