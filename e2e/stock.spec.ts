@@ -195,7 +195,9 @@ test("a clock that jumped ahead is fixed, and one that is behind only when told"
   await expect(app.id("clock-notice")).toContainText("The phone's date looks wrong");
   await expect(app.button("Fix")).toHaveCount(0);
   await app.button("The phone's date is right").tap();
-  await expect(app.text(/2 purchases.*from 2 days, will be dated 6 Jan 2020/)).toBeVisible();
+  await expect(
+    app.text(/2 purchases.*recorded on 2 later days, will be dated 6 Jan 2020/)
+  ).toBeVisible();
   await app.id("dialog-confirm").tap();
   await expect(app.id("clock-notice")).toHaveCount(0);
   await app.id("toast-undo").tap();

@@ -22,7 +22,6 @@ export async function tourHistory(app, look) {
   await look("history-visit-shop");
   await id("sheet-close").last().tap();
   await app.settle();
-  if (!(await id("visit-date").count())) await visit.tap();
   await id("visit-date").tap();
   await page.getByRole("checkbox", { name: "Saturday 2 January 2027" }).tap();
   await look("history-visit-date");

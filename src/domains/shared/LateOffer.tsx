@@ -17,7 +17,7 @@ export function LateOffer({ itemIds, style }: { itemIds: readonly string[]; styl
   const when = whenPhrase(first.boughtOn, today);
   const figure = oneDecimal(first.likelier);
   const text = second
-    ? `You bought ${late.length} of these ${when}, and have probably used some since`
+    ? `${late.length} items were bought ${when}, so you have probably used some`
     : `You bought ${first.item.name} ${when}, so you probably have ${figure} left, not ${oneDecimal(first.estimate)}`;
   return (
     <Callout tone="soon" icon="hourglass-outline" text={text} style={style}>

@@ -39,7 +39,7 @@ export const LowSection = memo(function LowSection({
 }: Placement & { list: LowList }) {
   const { ids, wantedIds, hasNote, category, categories } = list;
   const [filtering, setFiltering] = useState(false);
-  const where = wantedIds.length >= placement.rows ? ", on the last pages" : "";
+  const where = wantedIds.length >= placement.rows ? ", at the end" : "";
   const note = `${ids.length - wantedIds.length} not bought lately${where}`;
 
   return (

@@ -3,7 +3,7 @@ import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/layout/EmptyState";
 import { Row } from "@/components/layout/Row";
 import { nextToRunLow } from "@/rules/stock/overview";
-import { whenPhrase } from "@/rules/text/wording";
+import { counted, whenPhrase } from "@/rules/text/wording";
 import { useShopper, useTermDays, useToday } from "@/store";
 import { allLowLines, linesSoonestOut } from "@/store/selectors";
 import { SPACE } from "@/theme";
@@ -24,8 +24,7 @@ export function NothingLow({ rows }: { rows: number }) {
   const noItems = lines.length === 0;
 
   let hint = next && `Next: ${next.item.name} runs low ${whenPhrase(next.day, today)}`;
-  if (onCheck === 1) hint = "The one low item is on the check";
-  if (onCheck > 1) hint = `All ${onCheck} low items are on the check`;
+  if (onCheck > 0) hint = `apart from the ${counted(onCheck, "item")} on the check`;
   if (noItems && rows > 2) hint = HOW_ITEMS_WORK;
   return (
     <EmptyState

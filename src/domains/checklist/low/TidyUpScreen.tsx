@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { Button } from "@/components/controls/Button";
+import { IconButton } from "@/components/controls/IconButton";
 import { EmptyState } from "@/components/layout/EmptyState";
+import { Row } from "@/components/layout/Row";
 import { Pill } from "@/components/Pill";
 import { isNotBoughtLately } from "@/rules/stock/order/lowOrder";
 import { counted } from "@/rules/text/wording";
@@ -10,6 +12,7 @@ import { useStacked } from "@/theme";
 import { SheetScreen } from "../../shared/sheets/SheetScreen";
 import { useLeave } from "../../shared/sheets/useLeave";
 import { TidyQuestion } from "./TidyQuestion";
+import { useUndoSteps } from "./useUndoSteps";
 
 /** The place in the walk is read from the data, so Undo steps back by itself. */
 export function TidyUpScreen() {
@@ -21,10 +24,22 @@ export function TidyUpScreen() {
   const left = doubted.filter(({ item }) => walk.has(item.id) && !skipped.has(item.id));
   const [line] = left;
 
+  const canUndo = useUndoSteps();
+  const stepBack = (
+    <IconButton
+      icon="arrow-undo-outline"
+      label="Undo the last answer"
+      testID="tidy-undo"
+      disabled={!canUndo}
+      onPress={actions.undo}
+    />
+  );
+
   if (!line) {
     return (
       <SheetScreen
         title="Tidy up"
+        badge={walk.size > 0 && stepBack}
         footer={<Button grow label="Done" testID="sheet-save" onPress={leave} />}
       >
         <EmptyState
@@ -53,7 +68,12 @@ export function TidyUpScreen() {
   return (
     <SheetScreen
       title="Tidy up"
-      badge={<Pill label={`${walk.size - left.length + 1} of ${walk.size}`} />}
+      badge={
+        <Row>
+          {stepBack}
+          <Pill label={`${walk.size - left.length + 1} of ${walk.size}`} />
+        </Row>
+      }
       footer={
         <>
           {!stacked && stopTheRest}

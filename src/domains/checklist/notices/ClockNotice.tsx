@@ -56,7 +56,7 @@ export function ClockNotice({ trouble, brief }: { trouble: ClockTrouble; brief: 
           title={`Bring later dates back to ${clock}?`}
           message={[
             records
-              ? `${records}, from ${counted(ahead.days, "day")}, will be dated ${clock}, and stock worked out again.`
+              ? `${records}, recorded on ${counted(ahead.days, "later day")}, will be dated ${clock}, and stock worked out again.`
               : "No purchase or count is dated later, so none will change.",
             cameBack
               ? "You can undo this."

@@ -55,7 +55,7 @@ export function PurchaseFields({ item, form, shop, inStock = 0 }: Props) {
           </Label>
         )}
       </Row>
-      <PurchaseHints item={item} form={form} />
+      <PurchaseHints item={item} form={form} shopId={shop.shopId} />
       <ShopPicker choice={shop} />
     </>
   );

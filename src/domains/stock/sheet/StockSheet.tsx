@@ -28,6 +28,7 @@ const ROOM_TO_EXPLAIN_FIRST = 760;
 const SAVE_LABELS = { count: "Save", replenish: "Add to stock", tip: "Done" };
 
 export function StockSheet({ line }: { line: StockLine }) {
+  "use memo";
   const { item } = line;
   const { leave, leaveOnceSaved } = useLeave();
   const [view, show] = useState<StockTask | "tip">("count");
