@@ -1,7 +1,7 @@
-import backupFile from "./fixtures/backup-v1.json";
-import deviceValues from "./fixtures/device-v1.json";
-import { MemoryStore } from "./support/memoryStore";
-import { aPhone, leftovers, memoryImages } from "./support/phone";
+import backupFile from "../fixtures/backup-v1.json";
+import deviceValues from "../fixtures/device-v1.json";
+import { MemoryStore } from "../support/memoryStore";
+import { aPhone, leftovers, memoryImages } from "../support/phone";
 
 // The fixtures are what version 1 wrote. They are never edited or made again.
 

@@ -1,5 +1,5 @@
-import { openChecks, pantry } from "./support/households";
-import { phoneWith } from "./support/phone";
+import { openChecks, pantry } from "../support/households";
+import { phoneWith } from "../support/phone";
 
 const ITEMS = ["rice", "milk", "tea"];
 

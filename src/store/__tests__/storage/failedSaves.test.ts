@@ -1,7 +1,7 @@
 import { aCheck, aSnapshot, TODAY } from "@/rules/__tests__/support";
-import { dayAfter, openChecks, pantry, pastOf } from "./support/households";
-import { gate } from "./support/memoryStore";
-import { aPhone, leftovers, phoneWith, ROOT } from "./support/phone";
+import { dayAfter, openChecks, pantry, pastOf } from "../support/households";
+import { gate } from "../support/memoryStore";
+import { aPhone, leftovers, phoneWith, ROOT } from "../support/phone";
 
 const TOMORROW = dayAfter(TODAY, 1);
 const NOT_SAVED = { isError: true, message: expect.stringContaining("could not be saved") };

@@ -1,7 +1,7 @@
 import { aCheck, TODAY } from "@/rules/__tests__/support";
 import { datedAhead, describeRedated } from "@/rules/stock/clock";
-import { dayAfter } from "../../__tests__/support/households";
-import { aPhone, phoneWith } from "../../__tests__/support/phone";
+import { dayAfter } from "./support/households";
+import { aPhone, phoneWith } from "./support/phone";
 
 const TOMORROW = dayAfter(TODAY, 1);
 const withSixChecked = (fields) => phoneWith({ checks: [aCheck({ quantity: 6, ...fields })] });

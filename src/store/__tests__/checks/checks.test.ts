@@ -1,8 +1,8 @@
 import { aCheck, anItem, aShop, aStock, TODAY } from "@/rules/__tests__/support";
 import { describeDaysLeft, oneDecimal } from "@/rules/text/wording";
-import { allLowLines } from "../selectors";
-import { openChecks, pantry, pastOf } from "./support/households";
-import { aPhone, phoneWith } from "./support/phone";
+import { allLowLines } from "../../selectors";
+import { openChecks, pantry, pastOf } from "../support/households";
+import { aPhone, phoneWith } from "../support/phone";
 
 it("opens a new install empty, and writes nothing", async () => {
   const phone = await aPhone().open();

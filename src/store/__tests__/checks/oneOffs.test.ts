@@ -1,7 +1,7 @@
 import { TODAY } from "@/rules/__tests__/support";
 import { shiftDay } from "@/rules/text/days";
-import { allLowLines, listedItems } from "../selectors";
-import { phoneWith } from "./support/phone";
+import { allLowLines, listedItems } from "../../selectors";
+import { phoneWith } from "../support/phone";
 
 const candlesIn = ({ household }) =>
   [...household.items.values()].filter(({ name }) => name === "Candles");

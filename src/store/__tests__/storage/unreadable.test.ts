@@ -1,6 +1,6 @@
 import { aCheck, aSnapshot, TODAY } from "@/rules/__tests__/support";
-import { dayAfter, pantry, pastOf } from "./support/households";
-import { aPhone, deviceWith, leftovers, pageKeys, ROOT } from "./support/phone";
+import { dayAfter, pantry, pastOf } from "../support/households";
+import { aPhone, deviceWith, leftovers, pageKeys, ROOT } from "../support/phone";
 
 const root = () => ROOT;
 const index = (device) => `household/${JSON.parse(device.values.get(ROOT)).index}`;

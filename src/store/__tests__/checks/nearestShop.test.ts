@@ -1,8 +1,8 @@
 import { aShop } from "@/rules/__tests__/support";
-import { nextTask } from "../slices";
-import { pantry } from "./support/households";
-import { gate } from "./support/memoryStore";
-import { phoneWith } from "./support/phone";
+import { nextTask } from "../../slices";
+import { pantry } from "../support/households";
+import { gate } from "../support/memoryStore";
+import { phoneWith } from "../support/phone";
 
 const HERE = { lat: 48, lng: 11 };
 const METERS_A_DEGREE = 111_195;

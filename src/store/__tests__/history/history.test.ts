@@ -10,9 +10,9 @@ import {
 import { updateItem } from "@/rules/items";
 import { monthRange } from "@/rules/text/days";
 import { searchByName } from "@/rules/text/search";
-import { startHistoryQuery } from "../historyView";
-import { pastOf } from "./support/households";
-import { phoneWith } from "./support/phone";
+import { startHistoryQuery } from "../../historyView";
+import { pastOf } from "../support/households";
+import { phoneWith } from "../support/phone";
 
 const withHistory = (rows, documents) =>
   phoneWith({

@@ -1,6 +1,6 @@
 import { anItem, aPurchase, aSnapshot } from "@/rules/__tests__/support";
-import { openChecks, pantry, pastOf, times } from "./support/households";
-import { aPhone, deviceWith, leftovers, pageKeys, phoneWith, ROOT } from "./support/phone";
+import { openChecks, pantry, pastOf, times } from "../support/households";
+import { aPhone, deviceWith, leftovers, pageKeys, phoneWith, ROOT } from "../support/phone";
 
 const MEGABYTE = 1_000_000;
 const largestValue = (device) =>

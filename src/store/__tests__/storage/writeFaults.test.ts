@@ -1,7 +1,7 @@
 import { aSnapshot, TODAY } from "@/rules/__tests__/support";
-import { dayAfter, detailsOf, openChecks, pantry, pastOf, times } from "./support/households";
-import { FAULTS, MemoryStore } from "./support/memoryStore";
-import { aPhone, deviceWith, leftovers, ROOT } from "./support/phone";
+import { dayAfter, detailsOf, openChecks, pantry, pastOf, times } from "../support/households";
+import { FAULTS, MemoryStore } from "../support/memoryStore";
+import { aPhone, deviceWith, leftovers, ROOT } from "../support/phone";
 
 const IDS = ["rice", "milk", "tea", "soap"];
 const shopping = () =>

@@ -1,5 +1,5 @@
 import { aCheck, aSnapshot, TODAY } from "@/rules/__tests__/support";
-import { phoneWith } from "./support/phone";
+import { phoneWith } from "../support/phone";
 
 const [YESTERDAY, TOMORROW, NEXT_YEAR] = ["2027-01-05", "2027-01-07", "2028-01-06"];
 const fromYesterday = {

@@ -5,8 +5,8 @@ import { periodName } from "@/rules/history/periods";
 import { sharesOf } from "@/rules/history/spending/shares";
 import { spendingOf } from "@/rules/history/spending/spending";
 import { visitsOf } from "@/rules/history/visits";
-import { HistoryIndex } from "../historyIndex";
-import { dayAfter } from "./support/households";
+import { HistoryIndex } from "../../historyIndex";
+import { dayAfter } from "../support/households";
 
 const NAMES = { rice: ["Rice", "Basmati"], milk: ["Milk", "Milk"], soap: ["Soap", "Soap"] };
 const SHOPS = new Map([["corner", aShop({ name: "Greens" })]]);

@@ -1,7 +1,7 @@
 import { aCheck, aShop, aStock, TODAY } from "@/rules/__tests__/support";
-import { latestReceipt } from "../selectors";
-import { dayAfter, openChecks, pantry } from "./support/households";
-import { phoneWith } from "./support/phone";
+import { latestReceipt } from "../../selectors";
+import { dayAfter, openChecks, pantry } from "../support/households";
+import { phoneWith } from "../support/phone";
 
 const TOMORROW = dayAfter(TODAY, 1);
 const DETAILS = {
