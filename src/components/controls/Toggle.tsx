@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 import { SIZE } from "@/theme";
 import { Captioned } from "../layout/Captioned";
-import { Icon } from "../Icon";
 import { Label } from "../Label";
+import { TickBox } from "./TickBox";
 import { Touchable } from "./Touchable";
 
 interface Props {
@@ -23,11 +23,7 @@ export function Toggle({ label, hint, value, onChange, testID }: Props) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <Icon
-        name={value ? "checkbox" : "square-outline"}
-        color={value ? "accent" : "secondary"}
-        size={26}
-      />
+      <TickBox ticked={value} />
       <Captioned caption={hint}>
         <Label type="strong">{label}</Label>
       </Captioned>

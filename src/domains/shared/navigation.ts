@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ImportKind } from "@/rules/csv/layouts";
 
 const open = (pathname: string, params: Record<string, string | undefined> = {}) =>
   router.navigate({ pathname, params });
@@ -29,10 +30,9 @@ export const goTo = {
   tips: () => open("/tips"),
   starterList: () => open("/starter-list"),
   pasteList: (into: "items" | "check") => open("/paste-list", { into }),
-  importFile: (kind: "items" | "shops" | "history") => open("/import-file", { kind }),
+  importFile: (kind: ImportKind) => open("/import-file", { kind }),
   install: () => open("/install"),
   restore: () => open("/restore"),
-  stock: () => open("/stock"),
   backHome: () => router.dismissTo("/"),
   home: () => open("/"),
 };

@@ -1,6 +1,6 @@
 // Rates as people say them, to and from the days that one unit lasts.
 
-export const PERIOD_DAYS = { day: 1, week: 7, month: 30, year: 365 };
+const PERIOD_DAYS = { day: 1, week: 7, month: 30, year: 365 };
 export type Period = keyof typeof PERIOD_DAYS;
 export const PERIODS = Object.keys(PERIOD_DAYS) as Period[];
 

@@ -3,7 +3,7 @@ import { type GestureResponderEvent, Pressable, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { isStrayTap } from "@/components/controls/doubleTap";
-import { Icon } from "@/components/Icon";
+import { TickBox } from "@/components/controls/TickBox";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
 import { Touchable } from "@/components/controls/Touchable";
@@ -111,13 +111,7 @@ export const EntryRow = memo(function EntryRow({
               pressed && styles.pressed,
             ]}
           >
-            {selecting && (
-              <Icon
-                name={selected ? "checkbox" : "square-outline"}
-                color={selected ? "accent" : "secondary"}
-                size={26}
-              />
-            )}
+            {selecting && <TickBox ticked={selected} />}
             {!selecting && !stacked && !swiped && <Thumb name={entry.itemName} {...item} />}
             <View style={styles.text}>
               <Row wrap justify="space-between" style={styles.head}>

@@ -1,3 +1,4 @@
+import { TickBox } from "@/components/controls/TickBox";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import { Touchable } from "@/components/controls/Touchable";
@@ -26,13 +27,7 @@ export function VisitHeading({ visit, selected, onPress }: Props) {
       onPress={onPress}
       style={styles.heading}
     >
-      {selecting && (
-        <Icon
-          name={selected ? "checkbox" : "square-outline"}
-          color={selected ? "accent" : "secondary"}
-          size={26}
-        />
-      )}
+      {selecting && <TickBox ticked={selected} />}
       <Row wrap justify="space-between" style={styles.text}>
         <Label type="strong" color="secondary">
           {visit.shopName}

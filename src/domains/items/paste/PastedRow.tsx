@@ -1,6 +1,6 @@
 import { View } from "react-native";
+import { TickBox } from "@/components/controls/TickBox";
 import { Touchable } from "@/components/controls/Touchable";
-import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import { Captioned } from "@/components/layout/Captioned";
 import { themed, useStacked } from "@/theme";
@@ -40,11 +40,7 @@ export function PastedRow({ subject, caption, chosen, onPress }: Props) {
       onPress={onPress}
     >
       {text}
-      <Icon
-        name={chosen ? "checkbox" : "square-outline"}
-        color={chosen ? "accent" : "secondary"}
-        size={26}
-      />
+      <TickBox ticked={chosen} />
     </Touchable>
   );
 }
