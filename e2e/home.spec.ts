@@ -10,7 +10,7 @@ test("twenty low items are on the check in one tap, and off it in another", asyn
   await app.open(backup({ items: numbered(20).map((name) => item(name)) }));
   await app.id("add-all").tap();
   await expect(app.id("check-count")).toHaveText(/ 20$/);
-  await expect(app.text("All 20 low items are on the check")).toBeVisible();
+  await expect(app.text("apart from the 20 items on the check")).toBeVisible();
   await app.id("toast-undo").tap();
   await expect(app.id("low-count")).toHaveText(/ 20$/);
 });
