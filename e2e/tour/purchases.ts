@@ -47,6 +47,10 @@ export async function tourPurchases(app, look) {
   }
   await app.id("entry-edit").tap();
   await look("entry-editor");
+  await app.id("pick-day").tap();
+  await look("entry-date");
+  await app.id("sheet-close").last().tap();
+  await app.settle();
   await close();
 
   await app.id("add-past-shop").tap();

@@ -17,6 +17,9 @@ export async function tourShoppingList(app, look) {
     })
   );
   await look("home-mixed");
+  await app.page.getByRole("button", { name: "Filter by category" }).tap();
+  await look("low-category");
+  await close();
 
   const folded = (await app.id("check-row").count()) === 0;
   await (folded ? app.id("check-count") : app.button("Expand Purchase check")).tap();
@@ -38,6 +41,9 @@ export async function tourShoppingList(app, look) {
   await look("add-to-check");
   await app.id("usual-open").tap();
   await look("same-as-usual");
+  await close();
+  await app.button("Paste a list").tap();
+  await look("paste-to-check");
   await close();
   await app.id("picker-search").fill("Toma");
   await look("add-something-new");

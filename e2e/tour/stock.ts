@@ -19,6 +19,9 @@ export async function tourStock(app, look) {
   );
   await app.tab("stock");
   await look("stock");
+  await page.getByRole("button", { name: /^Order:/ }).tap();
+  await look("stock-order");
+  await close();
   await button("Count all").tap();
   await look("count-all");
   await id("count-scope").tap();

@@ -18,12 +18,16 @@ export function RestoreDialog({ backup, onConfirm, onCancel }: RestoreQuestion) 
         )
       : "data that cannot be read"
   );
+  const blank = useShopper(
+    ({ status, household }) =>
+      status === "ready" && household.items.size + household.shops.size === 0
+  );
   const { items, shops, purchases } = backup.snapshot;
   const madeOn = formatDay(dayOf(new Date(backup.exportedAt)), "d MMM yyyy");
   return (
     <DangerDialog
       title="Replace all data?"
-      message={`The backup of ${madeOn} holds ${contents(items.length, shops.length, purchases.length)}. It will replace the ${present} on this device.`}
+      message={`The backup of ${madeOn} holds ${contents(items.length, shops.length, purchases.length)}. It will replace the ${blank ? "settings" : present} on this device.`}
       confirm={{ label: "Restore", onPress: onConfirm }}
       onCancel={onCancel}
     >

@@ -23,7 +23,7 @@ export function RestoreScreen() {
     >
       <Label color="secondary">
         On your other phone or browser, choose Backup in the action menu and send the file here. It
-        brings every item, shop, purchase and picture.
+        brings every item, shop, purchase and image.
       </Label>
       {question && <RestoreDialog {...question} />}
     </SheetScreen>

@@ -1,4 +1,5 @@
 import { memo, useState } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { ChoiceSheet } from "@/components/overlays/ChoiceSheet";
 import { dotted } from "@/rules/text/wording";
@@ -59,6 +60,7 @@ export const LowSection = memo(function LowSection({
               maxScale={1.5}
               testID="add-all"
               onPress={() => addAll(wantedIds)}
+              style={ids.length > placement.rows && styles.besidePager}
             />
           )
         }
@@ -78,3 +80,5 @@ export const LowSection = memo(function LowSection({
     </>
   );
 });
+
+const styles = StyleSheet.create({ besidePager: { paddingRight: 0 } });
