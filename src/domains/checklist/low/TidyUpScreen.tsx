@@ -2,13 +2,11 @@ import { useState } from "react";
 import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
 import { EmptyState } from "@/components/layout/EmptyState";
-import { Row } from "@/components/layout/Row";
 import { Pill } from "@/components/Pill";
 import { isNotBoughtLately } from "@/rules/stock/order/lowOrder";
 import { counted } from "@/rules/text/wording";
 import { actions, useShopper } from "@/store";
 import { lowLinesToCheck } from "@/store/selectors";
-import { useStacked } from "@/theme";
 import { SheetScreen } from "../../shared/sheets/SheetScreen";
 import { useLeave } from "../../shared/sheets/useLeave";
 import { TidyQuestion } from "./TidyQuestion";
@@ -17,7 +15,6 @@ import { useUndoSteps } from "./useUndoSteps";
 /** The place in the walk is read from the data, so Undo steps back by itself. */
 export function TidyUpScreen() {
   const { leave } = useLeave();
-  const stacked = useStacked();
   const doubted = useShopper(lowLinesToCheck).filter(isNotBoughtLately);
   const [walk] = useState(() => new Set(doubted.map(({ item }) => item.id)));
   const [skipped, setSkipped] = useState<ReadonlySet<string>>(new Set());
@@ -39,8 +36,12 @@ export function TidyUpScreen() {
     return (
       <SheetScreen
         title="Tidy up"
-        badge={walk.size > 0 && stepBack}
-        footer={<Button grow label="Done" testID="sheet-save" onPress={leave} />}
+        footer={
+          <>
+            {walk.size > 0 && stepBack}
+            <Button grow label="Done" testID="sheet-save" onPress={leave} />
+          </>
+        }
       >
         <EmptyState
           inSheet
@@ -56,33 +57,27 @@ export function TidyUpScreen() {
     setSkipped(new Set(skipped).add(line.item.id));
     return true;
   };
-  const stopTheRest = left.length > 1 && (
-    <Button
-      grow
-      kind="quietDanger"
-      label={`Stop tracking the rest (${left.length})`}
-      testID="tidy-stop-rest"
-      onPress={() => actions.stopTracking(left.map(({ item }) => item.id))}
-    />
-  );
   return (
     <SheetScreen
       title="Tidy up"
-      badge={
-        <Row>
-          {stepBack}
-          <Pill label={`${walk.size - left.length + 1} of ${walk.size}`} />
-        </Row>
-      }
+      badge={<Pill label={`${walk.size - left.length + 1} of ${walk.size}`} />}
       footer={
         <>
-          {!stacked && stopTheRest}
+          {stepBack}
           <Button grow kind="quiet" label="Skip" onPress={skip} />
         </>
       }
     >
       <TidyQuestion line={line} />
-      {stacked && stopTheRest}
+      {/* It stays for the last item too, or the answers would slide under a finger. */}
+      {walk.size > 1 && (
+        <Button
+          kind="quietDanger"
+          label={`Stop tracking the rest (${left.length})`}
+          testID="tidy-stop-rest"
+          onPress={() => actions.stopTracking(left.map(({ item }) => item.id))}
+        />
+      )}
     </SheetScreen>
   );
 }
