@@ -1,6 +1,16 @@
-import { backup, launch, openTab, press, shown, type } from "./support/app";
+import {
+  backup,
+  launch,
+  offerFile,
+  openTab,
+  press,
+  runAction,
+  shown,
+  type,
+  wait,
+} from "./support/app";
 import { pressBack } from "./support/backButton";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker";
 import { AccessibilityInfo, Keyboard, Linking } from "react-native";
 import { actions, engine } from "@/store";
@@ -139,4 +149,16 @@ describe("a new item", () => {
     expect(fields()).toEqual(["bottle", "2", ""]);
     expect(screen.getByTestId("field-perishable")).not.toBeChecked();
   });
+});
+
+test("a search does not hide what a restore brings", async () => {
+  await pressBack();
+  fireEvent.changeText(screen.getByTestId("search"), "tea");
+  await wait();
+  expect(shown("item-row")).toEqual([]);
+
+  offerFile("backup.json", JSON.stringify(backup()));
+  await runAction("restore");
+  await press("dialog-confirm");
+  expect(shown("item-row")).toEqual([expect.arrayContaining(["Rice"])]);
 });

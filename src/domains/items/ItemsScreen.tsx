@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { SearchField } from "@/components/controls/SearchField";
 import { searchByName } from "@/rules/text/search";
 import { useShopper } from "@/store";
@@ -10,13 +10,13 @@ import { NoMatch } from "../shared/lists/NoMatch";
 import { PageList } from "../shared/lists/PageList";
 import { TabPage } from "../shared/lists/TabPage";
 import { Toolbar } from "../shared/lists/Toolbar";
+import { useSearch } from "../shared/lists/useSearch";
 import { AddSeveral } from "./AddSeveral";
 import { ItemRow } from "./ItemRow";
 
 export function ItemsScreen() {
   const items = useShopper(listedItems);
-  const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed);
+  const { typed, query, setTyped } = useSearch();
   const matches = useMemo(() => searchByName(items, query), [items, query]);
 
   if (items.length === 0) return <NoItems />;
