@@ -17,7 +17,8 @@ export function useReceipt() {
         history.index.loadedOfItem(line.itemId).find(({ id }) => id === line.purchaseId) ?? []
     );
     const asks = bookedBy === "rollover";
-    const date = asks ? purchases[0]?.date : bookedOn;
+    const dates = purchases.map((purchase) => purchase.date).sort();
+    const date = dates.at(-1) ?? (asks ? undefined : bookedOn);
     return {
       lines,
       bookedOn,
