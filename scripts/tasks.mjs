@@ -29,8 +29,8 @@ const TASKS = {
     run("expo", ["export", "-p", "android", "-p", "ios", "--output-dir", ".build/native", ...args]),
 
   async bench() {
-    const named = args.filter((arg) => !/^\d+$/.test(arg));
-    const needsBrowser = named.length === 0 || named.includes("screen");
+    const needsBrowser =
+      args.includes("screen") || !args.some((arg) => /^(store|simulation|replay)$/.test(arg));
     await bundle("bench", ["bench/index.ts", "bench/store/launch.ts"]);
     if (needsBrowser) await buildWeb();
     await run("node", [".build/bench/index.js", ...args], needsBrowser ? await withChromium() : {});
