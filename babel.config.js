@@ -1,10 +1,14 @@
-module.exports = (api) => ({
-  presets: [["babel-preset-expo", { worklets: false, reanimated: false }]],
-  plugins: [
-    [
-      "react-native-worklets/plugin",
-      // A browser has no UI thread, so it needs no second copy of each worklet as text.
-      { omitNativeOnlyData: api.caller((caller) => caller?.platform === "web") },
-    ],
-  ],
-});
+module.exports = (api) => {
+  const web = api.caller((caller) => caller?.platform === "web");
+  const library = api.caller((caller) => caller?.isNodeModule === true);
+  // Only what says "use memo". Elsewhere it would remember reads of ledgers that change in place.
+  const compiler = ["babel-plugin-react-compiler", { compilationMode: "annotation" }];
+  // A browser has no UI thread to copy a worklet to. There the plugin only tells the app's own
+  // hooks what they depend on, so libraries do without it.
+  const worklets = ["react-native-worklets/plugin", { omitNativeOnlyData: web }];
+  const forLibraries = web ? [] : [worklets];
+  return {
+    presets: [["babel-preset-expo", { worklets: false, reanimated: false }]],
+    plugins: library ? forLibraries : [compiler, worklets],
+  };
+};

@@ -1,6 +1,6 @@
 const expo = require("jest-expo/jest-preset");
 
-const ES_MODULES_ONLY = "base32768|country-to-currency";
+const ES_MODULES_ONLY = "country-to-currency";
 
 const shared = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },

@@ -9,8 +9,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
     : context.resolveRequest(context, name, platform);
 
 // Modules run when first used, so the screens and libraries that Home does not need cost nothing.
+// Babel's imports give an export no getter of its own, which makes the script smaller and quicker.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
 module.exports = config;

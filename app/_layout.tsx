@@ -1,8 +1,10 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import { CrashFrame } from "@/domains/shell/CrashFrame";
-import { CrashRecovery } from "@/domains/transfer/CrashRecovery";
+import { laterScreen } from "@/domains/shell/later/laterScreen";
 
 export { AppFrame as default } from "@/domains/shell/AppFrame";
+
+const CrashRecovery = laterScreen("CrashRecovery");
 
 export const ErrorBoundary = ({ error, retry }: ErrorBoundaryProps) => (
   <CrashFrame error={error}>

@@ -1,12 +1,20 @@
+import { backup } from "./support/backups";
 import { expect, test } from "./support/test";
 
 // Bytes, minified and not compressed. Each budget is 5% above what the app loads.
-const BUDGET = { script: 3_000_000, font: 1_130_000 };
+const BUDGET = { script: 2_240_000, font: 1_130_000 };
+const LATER_SCRIPT = "**/screens-*.js";
 
-test("what loads before Home is usable stays within its budget", async ({ app, page }) => {
+test("Home is usable within its budget, and the rest can come late", async ({ app, page }) => {
+  await app.open(backup());
   const responses = [];
   page.on("response", (response) => responses.push(response));
-  await app.open();
+  await page.route(LATER_SCRIPT, (route) => route.abort());
+  await page.reload();
+  await app.row("low", "Rice").waitFor();
+  await app.flickDown(app.row("low", "Rice"));
+  await expect(app.id("check-quantity")).toHaveText("1");
+
   for (const [type, budget] of Object.entries(BUDGET)) {
     const bodies = responses
       .filter((response) => response.request().resourceType() === type)
@@ -15,4 +23,14 @@ test("what loads before Home is usable stays within its budget", async ({ app, p
     expect(bytes).toBeGreaterThan(0);
     expect(bytes).toBeLessThanOrEqual(budget);
   }
+
+  await app.tab("stock");
+  await expect(page.getByRole("dialog", { name: "No connection" })).toBeVisible();
+  await app.id("dialog-cancel").tap();
+  await app.row("check", "Rice").tap();
+  await expect(page.getByRole("dialog", { name: "No connection" })).toBeVisible();
+  await app.atRest();
+  await page.unroute(LATER_SCRIPT);
+  await app.button("Try again").tap();
+  await expect(app.id("field-quantity")).toHaveValue("1");
 });

@@ -1,6 +1,1 @@
-import { TabFrame } from "@/domains/shell/TabFrame";
-import { RecoveryScreen } from "@/domains/transfer/RecoveryScreen";
-
-export default function TabsLayout() {
-  return <TabFrame recovery={<RecoveryScreen />} />;
-}
+export { TabFrame as default } from "@/domains/shell/TabFrame";

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from "@/domains/history/HistoryScreen";
+import { laterScreen } from "@/domains/shell/later/laterScreen";
+
+export default laterScreen("HistoryScreen");

@@ -1,1 +1,3 @@
-export { ItemsScreen as default } from "@/domains/items/ItemsScreen";
+import { laterScreen } from "@/domains/shell/later/laterScreen";
+
+export default laterScreen("ItemsScreen");

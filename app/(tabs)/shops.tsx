@@ -1,1 +1,3 @@
-export { ShopsScreen as default } from "@/domains/shops/ShopsScreen";
+import { laterScreen } from "@/domains/shell/later/laterScreen";
+
+export default laterScreen("ShopsScreen");

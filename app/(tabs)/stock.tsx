@@ -1,1 +1,3 @@
-export { StockScreen as default } from "@/domains/stock/StockScreen";
+import { laterScreen } from "@/domains/shell/later/laterScreen";
+
+export default laterScreen("StockScreen");

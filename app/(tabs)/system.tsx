@@ -1,1 +1,3 @@
-export { SystemScreen as default } from "@/domains/settings/SystemScreen";
+import { laterScreen } from "@/domains/shell/later/laterScreen";
+
+export default laterScreen("SystemScreen");

@@ -17,7 +17,7 @@ const ERROR_TYPES = [
 
 /** A place in the Android, iOS or web bundle, as it ends a line of a stack. */
 const BUNDLE_POSITION =
-  /(index\.android\.bundle|main\.jsbundle|entry-[0-9a-f]{32}\.js):(\d+):(\d+)\)?$/;
+  /(index\.android\.bundle|main\.jsbundle|(?:entry|screens|__common)-[0-9a-f]{32}\.js):(\d+):(\d+)\)?$/;
 
 function framesOf({ stack = "", name, message }: Error): StackFrame[] {
   // A stack opens with the message, whose lines may imitate frames, so reading starts after it.

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { useMemo } from "react";
+import { createContext, useContext, useMemo } from "react";
 import { useStore } from "zustand";
 import type { Rule } from "@/rules/model/draft";
 import { LEDGERS } from "@/rules/model/ledgers";
@@ -11,14 +11,14 @@ import { imageFiles } from "@/services/imageFiles";
 import { localCurrency, localeTag } from "@/services/locale";
 import { deviceLocator } from "@/services/location";
 import { writeLock } from "@/services/storage/otherWriters";
+import { createCore } from "./core";
 import { rememberLast } from "./selectors";
-import { createShopper } from "./shopper";
 import type { ShopperState } from "./state";
 import { useStoreSoon } from "./useStoreSoon";
 
 showMoneyAsIn(localeTag());
 
-export const { engine, actions } = createShopper({
+export const { engine, actions } = createCore({
   keyValues: AsyncStorage,
   lock: writeLock,
   images: imageFiles,
@@ -29,12 +29,15 @@ export const { engine, actions } = createShopper({
   reportFault: (error) => reportCrash(error, "storage"),
 });
 
+/** What the hooks read. Under a `PausableStore` it is a copy. */
+export const StoreContext = createContext(engine.store);
+
 export const useShopper = <T>(select: (state: ShopperState) => T): T =>
-  useStore(engine.store, select);
+  useStore(useContext(StoreContext), select);
 
 /** For what can follow a flick by a frame. */
 export const useShopperSoon = <T>(select: (state: ShopperState) => T): T =>
-  useStoreSoon(engine.store, select);
+  useStoreSoon(useContext(StoreContext), select);
 
 export const useToday = () => useShopper((state) => state.today);
 

@@ -1,9 +1,10 @@
 import type { Household, Ledger } from "@/rules/model";
 import { LedgerIndex, type Ledgers } from "@/rules/model/ledgers";
+import { nextPaint } from "@/services/platform/nextPaint";
 import { OutdatedError } from "@/services/storage/errors";
 import type { Repository } from "@/services/storage/repository";
 import { HistoryIndex } from "./historyIndex";
-import { nextTask, pacer } from "./slices";
+import { pacer } from "./slices";
 import type { ShopperState } from "./state";
 
 export function unloadedLedgers(
@@ -28,19 +29,24 @@ export function loadLedgers(
   ledgers: Ledgers,
   { stillWanted, onGrown, onFault }: Watcher
 ): Record<Ledger, Promise<void>> {
+  const homePainted = nextPaint();
+
   async function load<L extends Ledger>(ledger: L): Promise<void> {
     const pause = pacer();
     let firstPage = true;
     try {
-      await repository.loadLedger(ledger, async (page) => {
-        // The first page waits for Home to paint, and is all that History needs to open.
-        if (firstPage) await nextTask();
-        if (!stillWanted()) throw new OutdatedError();
-        ledgers[ledger].addStoredPage(page);
-        if (firstPage) onGrown(ledger);
-        firstPage = false;
-        await pause();
-      });
+      await repository.loadLedger(
+        ledger,
+        async (page) => {
+          if (!stillWanted()) throw new OutdatedError();
+          ledgers[ledger].addStoredPage(page);
+          // The first page is all that History needs to open.
+          if (firstPage) onGrown(ledger);
+          firstPage = false;
+          await pause();
+        },
+        homePainted
+      );
       if (!stillWanted()) return;
       ledgers[ledger].finishLoading();
       onGrown(ledger);

@@ -6,7 +6,8 @@ import { act, fireEvent, renderRouter, screen } from "expo-router/testing-librar
 import { AccessibilityInfo, AppState, Dimensions } from "react-native";
 import { cachedFile } from "@/services/__tests__/diskFileSystem";
 import { createRepository } from "@/services/storage/repository";
-import { actions, engine } from "@/store";
+import { engine } from "@/store";
+import { fileActions } from "@/store/files";
 import { TODAY } from "../../../e2e/support/backups";
 
 export * from "../../../e2e/support/backups";
@@ -39,7 +40,7 @@ const windDown = () => wait(1000);
 afterEach(windDown);
 
 async function store(data) {
-  const { snapshot } = await actions.readBackup(Buffer.from(JSON.stringify(data)));
+  const { snapshot } = await fileActions.readBackup(Buffer.from(JSON.stringify(data)));
   const unlocked = (work) => work();
   await createRepository(AsyncStorage, unlocked, () => snapshot).save(snapshot);
 }

@@ -14,12 +14,16 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ ...list, height: 60 }),
   };
 });
+// Nothing is drawn ahead of need unless a test gives the app quiet moments.
+jest.mock("@/components/backstage/quiet", () => ({
+  whenQuiet: jest.fn(() => new Promise(() => {})),
+}));
 jest.mock("expo-crypto", () => ({
   getRandomValues: jest.requireActual("node:crypto").randomFillSync,
 }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-file-system", () => jest.requireActual("@/services/__tests__/diskFileSystem"));
-jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock("expo-font", () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
   impactAsync: jest.fn(async () => undefined),

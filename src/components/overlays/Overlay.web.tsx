@@ -1,40 +1,36 @@
-import { useEffect, useId, useRef } from "react";
-import { Modal } from "react-native";
+import { type CSSProperties, useEffect, useEffectEvent, useRef, useState } from "react";
+import { createPortal } from "react-dom";
+import { useShown } from "../backstage/stage";
+import { addLayer } from "./layers";
 import type { OverlayProps } from "./Overlay";
 
-const KEY_EVENTS = ["keydown", "keyup"] as const;
-/** Safari ends the composition first, so only this key code tells. */
-const TAKEN_BY_INPUT_METHOD = 229;
-
+/** Not a Modal, which renders three times before it shows. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
-  const id = useId();
-  // A covered modal loses its dialog role but stays exposed, so it is hidden until this one closes.
-  useEffect(() => {
-    const covered = [...document.querySelectorAll("[aria-modal]:not([aria-hidden])")].filter(
-      (layer) => layer.id !== id
-    );
-    for (const layer of covered) layer.ariaHidden = "true";
-    return () => covered.forEach((layer) => (layer.ariaHidden = null));
-  }, [id]);
+  const shown = useShown();
+  const element = useRef<HTMLDivElement>(null);
+  // Read before a field inside can take the focus.
+  const [opener] = useState(() => document.activeElement);
+  const close = useEffectEvent(onClose);
+  useEffect(
+    () => (element.current ? addLayer(element.current, opener, () => close()) : undefined),
+    [shown, opener]
+  );
 
-  // The modal closes when Escape is let go. By then an input method has dropped what it was composing.
-  const composing = useRef(false);
-  useEffect(() => {
-    function noteKey({ type, isComposing, keyCode }: KeyboardEvent) {
-      if (type === "keydown") composing.current = false;
-      if (isComposing || keyCode === TAKEN_BY_INPUT_METHOD) composing.current = true;
-    }
-    for (const type of KEY_EVENTS) document.addEventListener(type, noteKey, true);
-    return () => KEY_EVENTS.forEach((type) => document.removeEventListener(type, noteKey, true));
-  }, []);
-
-  function onEscape() {
-    if (!composing.current) onClose();
-  }
-
-  return (
-    <Modal transparent id={id} aria-label={label} onRequestClose={onEscape}>
+  // It stays out of the document with its scene.
+  if (!shown) return children;
+  return createPortal(
+    <div ref={element} role="dialog" aria-modal aria-label={label} tabIndex={-1} style={LAYER}>
       {children}
-    </Modal>
+    </div>,
+    document.body
   );
 }
+
+const LAYER: CSSProperties = {
+  position: "fixed",
+  inset: 0,
+  display: "flex",
+  flexDirection: "column",
+  outline: "none",
+  contain: "strict",
+};

@@ -66,6 +66,7 @@ const useStyles = themed((colors) => ({
     width: "100%",
     maxWidth: SIZE.column,
     flexShrink: 1,
+    overflow: "hidden",
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.card,

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useMeasured } from "@/components/layout/useMeasured";
 import { SPACE, useTextScale } from "@/theme";
@@ -21,26 +22,30 @@ const NOTICE_HEIGHT = 190;
  * section cannot spare the height. When even one row does not fit, the strip gives way.
  */
 const STRIP_HEIGHT = 48;
+/** A toast over the note leaves its link free, so that the link never takes the place of Undo. */
+const NOTE_LINK_WIDTH = 120;
 
 /** Never scrolls vertically: that axis belongs to flicks. */
-export function HomeScreen() {
+export const HomeScreen = memo(function HomeScreen() {
   const scale = useTextScale();
-  const [body, measureBody] = useMeasured();
+  const [body, measureBody, bodyRef] = useMeasured();
   const lowList = useLowList();
   const steady = useSteadyChecks();
-  const { measure, metrics, expanded, low, check } = useBoardLayout({
+  const { measure, areaRef, metrics, expanded, low, check } = useBoardLayout({
     low: lowList.ids.length,
     check: steady.state.household.checks.size,
     lowNote: lowList.hasNote,
   });
   const checkList = useCheckList(steady, check);
+  const overNote = !check.noted && checkList.count > 0 && !metrics.stacked;
   const roomy = holdsBoth(body.height - STRIP_HEIGHT - NOTICE_HEIGHT * scale, metrics);
 
   return (
     <>
-      <View style={styles.body} onLayout={measureBody}>
+      <View ref={bodyRef} style={styles.body} onLayout={measureBody}>
         <HomeNotice brief={expanded !== undefined || !roomy} />
         <View
+          ref={areaRef}
           testID="home-sections"
           style={[styles.sections, { flexBasis: leastHeight(metrics) }]}
           onLayout={measure}
@@ -55,13 +60,16 @@ export function HomeScreen() {
         <View style={styles.strip}>
           {check.width > 0 && (check.noted ? <FlickHint /> : <CheckNote list={checkList} />)}
         </View>
-        <NoticeToast style={styles.toast} />
+        <NoticeToast
+          style={overNote ? { ...styles.toast, right: NOTE_LINK_WIDTH * scale } : styles.toast}
+          errorStyle={styles.toast}
+        />
       </View>
       <CheckFooter ids={checkList.ids} narrow={isNarrow(check)} />
       {check.expanded && <StayAwake />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Clips the neighbouring pages at the sides.

@@ -1,7 +1,3 @@
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import Ionicons from "@expo/vector-icons/Ionicons";
-import { useFonts } from "expo-font";
 import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
@@ -11,11 +7,12 @@ import { startCrashReports } from "@/services/crashReports";
 import { webApp } from "@/services/platform/webApp";
 import { useShopper } from "@/store";
 import { MOTION } from "@/theme";
+import { useFontsSettled } from "./fonts";
 import { Ground } from "./Ground";
+import { stackLayout } from "./stackLayout";
 import { StartOnTab } from "./StartOnTab";
 import { useNoticeLifetime } from "./useNoticeLifetime";
 import { useStoreLifecycle } from "./useStoreLifecycle";
-import { warmLibraries } from "./warmLibraries";
 
 void SplashScreen.preventAutoHideAsync();
 startCrashReports();
@@ -28,22 +25,16 @@ const SEE_THROUGH = {
 
 /** Holds the splash until fonts and data are ready. Every route but the tabs is a sheet. */
 export function AppFrame() {
-  const [fontsLoaded, fontError] = useFonts({
-    Inter_400Regular,
-    Inter_600SemiBold,
-    ...Ionicons.font,
-  });
+  const fontsSettled = useFontsSettled();
   const opened = useShopper((state) => state.status !== "opening");
   const hasData = useShopper(({ household }) => household.items.size + household.shops.size > 0);
   const still = useReducedMotion();
   useStoreLifecycle();
   useNoticeLifetime();
 
-  const ready = opened && (fontsLoaded || fontError !== null);
+  const ready = opened && fontsSettled;
   useEffect(() => {
-    if (!ready) return;
-    SplashScreen.hide();
-    void warmLibraries().then(webApp.keepForOffline);
+    if (ready) SplashScreen.hide();
   }, [ready]);
   useEffect(() => {
     if (hasData) webApp.askToKeepData();
@@ -55,6 +46,7 @@ export function AppFrame() {
       {ready && (
         <ThemeProvider value={SEE_THROUGH}>
           <Stack
+            layout={stackLayout}
             screenOptions={{
               headerShown: false,
               presentation: "transparentModal",

@@ -1,10 +1,15 @@
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { TOUCH_WATCH } from "@/components/backstage/quiet";
 import { SystemScheme, themed } from "@/theme";
 import { BackupQuestion } from "../shared/backup/BackupQuestion";
 
 function Page({ children }: { children: ReactNode }) {
-  return <GestureHandlerRootView style={useStyles().page}>{children}</GestureHandlerRootView>;
+  return (
+    <GestureHandlerRootView style={useStyles().page} {...TOUCH_WATCH}>
+      {children}
+    </GestureHandlerRootView>
+  );
 }
 
 /** What every screen stands on: the colour scheme, its page colour and the root of gestures. */

@@ -1,50 +1,34 @@
-import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Tabs } from "expo-router/js-tabs";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
 import { useShopper } from "@/store";
-import { SIZE } from "@/theme";
 import { StoredImage } from "../shared/StoredImage";
-import { TabBar } from "./TabBar";
-import { TabHeader } from "./TabHeader";
+import { laterScreen } from "./later/laterScreen";
+import { TabPages } from "./TabPages";
 import { TABS } from "./tabs";
+import type { TabLayout } from "./TabScenes";
 
-const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+const RecoveryScreen = laterScreen("RecoveryScreen");
 
-/** `recovery` takes the tabs' place when the stored data cannot be read. */
-export function TabFrame({ recovery }: { recovery: ReactNode }) {
+const layout = (props: TabLayout) => <TabPages {...props} />;
+
+export const TabFrame = memo(function TabFrame() {
   const readable = useShopper((state) => state.status === "ready");
   const backgroundUri = useShopper((state) => state.household.settings.backgroundUri);
-  if (!readable) return recovery;
+  if (!readable) return <RecoveryScreen />;
 
   return (
     <>
       {backgroundUri !== undefined && <StoredImage uri={backgroundUri} style={styles.background} />}
-      <Tabs
-        tabBar={renderTabBar}
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ route, navigation, children }) => {
-          const { routes, index } = navigation.getState();
-          // A tab that is out of sight is unmounted, so it costs a flick nothing.
-          if (routes[index]?.key !== route.key) return <View />;
-          return (
-            <>
-              <TabHeader route={route.name} />
-              <View role="main" style={styles.column}>
-                {children}
-              </View>
-            </>
-          );
-        }}
-      >
+      <Tabs layout={layout}>
         {TABS.map(({ route, title }) => (
           <Tabs.Screen key={route} name={route} options={{ title }} />
         ))}
       </Tabs>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  background: { ...StyleSheet.absoluteFill, opacity: 0.7 },
-  column: { flex: 1, width: "100%", maxWidth: SIZE.column, alignSelf: "center" },
+  background: { ...StyleSheet.absoluteFill, opacity: 0.35 },
 });

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/controls/IconButton";
@@ -7,7 +8,7 @@ import { SIZE, SPACE, themed } from "@/theme";
 import { goTo } from "../shared/navigation";
 import { TABS } from "./tabs";
 
-export function TabHeader({ route }: { route: string }) {
+export const TabHeader = memo(function TabHeader({ route }: { route: string | undefined }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const tab = TABS.find((candidate) => candidate.route === route);
@@ -31,7 +32,7 @@ export function TabHeader({ route }: { route: string }) {
       />
     </View>
   );
-}
+});
 
 const useStyles = themed((colors) => ({
   bar: {

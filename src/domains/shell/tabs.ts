@@ -1,10 +1,10 @@
 import { formatDay } from "@/rules/text/days";
 import type { Day } from "@/rules/model";
 import { counted, dotted } from "@/rules/text/wording";
-import { allLowLines, rememberLast } from "@/store/selectors";
+import { allLowLines, listedItems, rememberLast } from "@/store/selectors";
 import type { ShopperState } from "@/store/state";
 
-interface TabInfo {
+export interface TabInfo {
   route: string;
   title: string;
   icon: "home" | "cube" | "storefront" | "layers" | "time" | "settings";
@@ -12,7 +12,7 @@ interface TabInfo {
 }
 
 const dayInFull = rememberLast((day: Day) => formatDay(day, "EEEE d MMMM"));
-const itemCount = ({ household }: ShopperState) => counted(household.items.size, "item");
+const itemCount = (state: ShopperState) => counted(listedItems(state).length, "item");
 
 export const TABS: readonly TabInfo[] = [
   {

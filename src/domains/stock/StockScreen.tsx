@@ -1,5 +1,6 @@
-import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { startTransition, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
+import { useSceneChange } from "@/components/backstage/stage";
 import { SearchField } from "@/components/controls/SearchField";
 import { FootBar } from "@/components/layout/FootBar";
 import { Row } from "@/components/layout/Row";
@@ -17,31 +18,32 @@ import { goTo } from "../shared/navigation";
 import { StockActions } from "./list/StockActions";
 import { StockHeading } from "./list/StockHeading";
 import { StockRow } from "./list/StockRow";
-import { INACTIVE_HEADING, type StockOrder, stockRows, useStockOrder } from "./list/stockView";
+import { INACTIVE_HEADING, type StockOrder, stockRows } from "./list/stockView";
 
 const NONE_OPENED: ReadonlyMap<string, StockLine> = new Map();
 
 export function StockScreen() {
   const stacked = useStacked();
   const lines = useShopper(listedLines);
-  const { order } = useStockOrder();
+  const [order, setOrder] = useState<StockOrder>("soonest");
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed);
   // A row that has been opened keeps its place, or a count would carry it, and the focus, far away.
   const [asOpened, setAsOpened] = useState(NONE_OPENED);
   const sortAfresh = () => setAsOpened(NONE_OPENED);
+  useSceneChange(() => startTransition(sortAfresh));
   const rows = useMemo(
     () => stockRows(lines, asOpened, order, query),
     [lines, asOpened, order, query]
   );
   const open = useCallback((line: StockLine) => {
-    setAsOpened((earlier) => new Map([[line.item.id, line], ...earlier]));
+    startTransition(() => setAsOpened((earlier) => new Map([[line.item.id, line], ...earlier])));
     goTo.stockSheet(line.item.id);
   }, []);
 
   function reorder(next: StockOrder) {
     sortAfresh();
-    useStockOrder.setState({ order: next });
+    setOrder(next);
   }
   function search(text: string) {
     sortAfresh();

@@ -1,6 +1,7 @@
 import { MenuRow } from "@/components/controls/MenuRow";
 import { Refusal } from "@/rules/work";
 import { actions, useShopper } from "@/store";
+import { fileActions } from "@/store/files";
 import { BACKUP_FAILED, shareBackup } from "../shared/backup/backUp";
 import { useTask } from "./useTask";
 import { WaysOut } from "./WaysOut";
@@ -9,7 +10,7 @@ import { WaysOut } from "./WaysOut";
 async function backUpAndCheck(report: (fraction: number) => void) {
   const { chunks } = await actions.writeBackup(report);
   if ((await shareBackup(chunks)) === "dismissed") return;
-  await actions.readBackup(new TextEncoder().encode(chunks.join("")), report).catch((error) => {
+  await fileActions.readBackup(new TextEncoder().encode(chunks.join("")), report).catch((error) => {
     if (!(error instanceof Refusal)) throw error;
     throw new Refusal(`${error.message} Correct that in the file, then restore it.`);
   });

@@ -3,9 +3,10 @@ import { MAX_BACKUP_BYTES } from "@/rules/model/limits";
 import { restoredFrom } from "@/rules/safekeeping";
 import { pickFile } from "@/services/files";
 import { actions, useShopper } from "@/store";
+import { fileActions } from "@/store/files";
 import type { Task } from "./useTask";
 
-type Backup = Awaited<ReturnType<typeof actions.readBackup>>;
+type Backup = Awaited<ReturnType<typeof fileActions.readBackup>>;
 
 /** A backup that has been checked, and waits for the shopper's word. */
 export interface RestoreQuestion {
@@ -23,7 +24,7 @@ export function useRestore(task: Task, onDone?: () => unknown) {
       const file = await pickFile(MAX_BACKUP_BYTES);
       if (!file) return;
       report(0);
-      setBackup(await actions.readBackup(file.bytes, report));
+      setBackup(await fileActions.readBackup(file.bytes, report));
     });
 
   function restore(chosen: Backup) {

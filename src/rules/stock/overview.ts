@@ -4,7 +4,6 @@ import type { Day, Household, Item, Stock } from "../model";
 import type { Draft } from "../model/draft";
 import { oneDecimal } from "../text/wording";
 import { compareNames, nameKey } from "../text/names";
-import { searchByName } from "../text/search";
 import { lastCountDay } from "./stock";
 
 export interface StockLine extends Outlook {
@@ -57,12 +56,6 @@ export function categoriesOf(items: Iterable<Item>): string[] {
   for (const { category } of items) if (category) spellings.add(category);
   const distinct = new Map([...spellings].reverse().map((name) => [nameKey(name), name]));
   return [...distinct.values()].sort(compareNames);
-}
-
-export function searchLines(lines: readonly StockLine[], query: string): readonly StockLine[] {
-  if (query === "") return lines;
-  const lineOf = new Map(lines.map((line) => [line.item, line]));
-  return searchByName([...lineOf.keys()], query).flatMap((item) => lineOf.get(item) ?? []);
 }
 
 export function estimateIn({ items, stocks }: Household, itemId: string, today: Day): number {

@@ -30,7 +30,11 @@ export interface Repository {
   /** Everything but the ledgers. */
   load(): Promise<Household>;
   /** A ledger as it stands at this call, newest page first. Writes go on meanwhile. */
-  loadLedger<L extends Ledger>(ledger: L, onPage: PageReader<L>): Promise<void>;
+  loadLedger<L extends Ledger>(
+    ledger: L,
+    onPage: PageReader<L>,
+    begin?: Promise<void>
+  ): Promise<void>;
   /** Replaces all data, readable or not, wholly or not at all. */
   save(snapshot: Snapshot, onProgress?: OnProgress): Promise<void>;
   /** Applies the edits wholly or not at all. */
@@ -183,13 +187,14 @@ export function createRepository(
         return readHousehold();
       }),
 
-    async loadLedger<L extends Ledger>(ledger: L, onPage: PageReader<L>) {
+    async loadLedger<L extends Ledger>(ledger: L, onPage: PageReader<L>, begin?: Promise<void>) {
       const { pages } = await inTurn(async () => {
         const base = await current();
         ledgerReaders += 1;
         return base;
       });
       try {
+        await begin;
         const list: readonly Page<L>[] = pages[ledger];
         for (const page of [...list].reverse()) {
           const records = await readPage(store, page).catch((error: unknown) =>

@@ -1,6 +1,6 @@
-import { decode, encode } from "base32768";
 import { strFromU8, strToU8, unzlibSync, zlibSync } from "fflate";
 import type { Room } from "./room";
+import { fromWideText, toWideText } from "./wideText";
 
 // A browser counts characters, about five million of them, so each is made to carry 15 bits.
 
@@ -12,10 +12,10 @@ const RESERVE_LENGTH = 300_000;
 export const room: Room = {
   tight: true,
 
-  pack: (text) => PACKED + encode(zlibSync(strToU8(text), { level: 3, mem: 4 })),
+  pack: (text) => PACKED + toWideText(zlibSync(strToU8(text), { level: 3, mem: 4 })),
 
   unpack: (stored) =>
-    stored.startsWith(PACKED) ? strFromU8(unzlibSync(decode(stored.slice(1)))) : stored,
+    stored.startsWith(PACKED) ? strFromU8(unzlibSync(fromWideText(stored.slice(1)))) : stored,
 
   // Even a deletion writes its new pages before the old ones go.
   async share(store, frees, save) {

@@ -1,3 +1,4 @@
+import { readBackup } from "@/rules/backup/read";
 import { writeHistoryCsv } from "@/rules/csv/export";
 import { planHistoryImport } from "@/rules/csv/history/plan";
 import type { Customs } from "@/rules/csv/history/row";
@@ -48,6 +49,9 @@ export function importActions(engine: Engine) {
       await inSlices(warmFigures(engine.store.getState));
       return knownTips(engine.store.getState()).filter(({ item }) => !item.active).length;
     },
+
+    readBackup: (bytes: Uint8Array, onProgress?: OnProgress) =>
+      inSlices(readBackup(bytes), onProgress),
 
     exportHistory: (purchases: readonly Purchase[]) => inSlices(writeHistoryCsv(purchases)),
   };

@@ -1,5 +1,4 @@
 import { imageOwners, keepEmbeddedImages, withImages } from "@/rules/backup/images";
-import { readBackup } from "@/rules/backup/read";
 import { writeBackup } from "@/rules/backup/write";
 import type { Snapshot } from "@/rules/model";
 import type { ImageFiles } from "@/services/imageFiles";
@@ -49,9 +48,6 @@ export function transferActions(
 
     markInstallSuggested: () =>
       engine.changeUnannounced((draft) => draft.configure({ installSuggested: true })),
-
-    readBackup: (bytes: Uint8Array, onProgress?: OnProgress) =>
-      inSlices(readBackup(bytes), onProgress),
 
     restore: (snapshot: Snapshot, onProgress?: OnProgress) =>
       replaceAll(snapshot, "Backup restored", onProgress),

@@ -34,7 +34,7 @@ export function useBoardLayout(needs: Needs) {
     () => metricsFor(scale, stacked, windowHeight),
     [scale, stacked, windowHeight]
   );
-  const [{ width, height }, measure] = useMeasured();
+  const [{ width, height }, measure, areaRef] = useMeasured();
   const [expanded, onExpand] = useExpanded(needs);
 
   const roomForBoth = holdsBoth(height, metrics);
@@ -57,6 +57,7 @@ export function useBoardLayout(needs: Needs) {
 
   return {
     measure,
+    areaRef,
     metrics,
     expanded,
     low: !only || keepsOtherBar(height, metrics, only) ? place("low") : undefined,

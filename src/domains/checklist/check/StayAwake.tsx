@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { useShown } from "@/components/backstage/stage";
 import { keepScreenAwake } from "@/services/keepAwake";
 import { useShopperSoon } from "@/store";
 import { countTicked } from "@/store/checkFigures";
@@ -9,6 +10,7 @@ export function StayAwake() {
     const ticked = countTicked(state);
     return ticked > 0 && ticked < state.household.checks.size;
   });
-  useEffect(() => (shopping ? keepScreenAwake() : undefined), [shopping]);
+  const wanted = useShown() && shopping;
+  useEffect(() => (wanted ? keepScreenAwake() : undefined), [wanted]);
   return null;
 }

@@ -17,6 +17,7 @@ import { Vanished } from "../../shared/sheets/Vanished";
 
 /** `line` is the open check, or its purchase once midnight has booked it. */
 export function CheckEditor({ item, line }: { item: Item; line: Line }) {
+  "use memo";
   const { leaveOnceSaved } = useLeave();
   const booked = isBooked(line);
   const shop = useShopChoice(booked ? { shopId: line.shopId, shopChosen: true } : line);

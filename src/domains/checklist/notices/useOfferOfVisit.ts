@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useShown } from "@/components/backstage/stage";
 import { useShopper, useToday } from "@/store";
 import type { HomeOffer } from "../../shared/homeOffer";
 
@@ -9,8 +10,9 @@ import type { HomeOffer } from "../../shared/homeOffer";
 export function useOfferOfVisit(offers: readonly (HomeOffer | undefined)[]): HomeOffer | undefined {
   const today = useToday();
   const ledgers = useShopper((state) => state.ledgers);
-  const fresh = { today, ledgers, testID: offers.find(Boolean)?.testID };
+  const shown = useShown();
+  const fresh = { today, ledgers, shown, testID: offers.find(Boolean)?.testID };
   const [visit, setVisit] = useState(fresh);
-  if (visit.today !== today || visit.ledgers !== ledgers) setVisit(fresh);
+  if (visit.today !== today || visit.ledgers !== ledgers || visit.shown !== shown) setVisit(fresh);
   return offers.find((offer) => offer && offer.testID === visit.testID);
 }

@@ -8,7 +8,8 @@ import { Row } from "@/components/layout/Row";
 import type { HistoryFilter } from "@/rules/history/filter";
 import { counted } from "@/rules/text/wording";
 import { shareFile } from "@/services/files";
-import { actions, useToday } from "@/store";
+import { useToday } from "@/store";
+import { fileActions } from "@/store/files";
 import { SPACE } from "@/theme";
 import { attempt } from "../../shared/attempt";
 import { narrowFilter, useHistoryFilter } from "../filter";
@@ -34,7 +35,7 @@ export function HistoryOverview({ filter, view, onSelect }: Props) {
 
   const exportCsv = () =>
     attempt("The history could not be exported.", async () => {
-      const chunks = await actions.exportHistory(view.days.flatMap((day) => day.entries));
+      const chunks = await fileActions.exportHistory(view.days.flatMap((day) => day.entries));
       await shareFile(`purchases-${today}.csv`, "text/csv", chunks);
       // So that the button ignores the second half of a double tap.
       return true;

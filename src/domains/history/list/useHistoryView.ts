@@ -1,9 +1,13 @@
 import { useMemo } from "react";
+import { useSceneChange } from "@/components/backstage/stage";
 import type { HistoryFilter } from "@/rules/history/filter";
-import { useShopper } from "@/store";
+import { engine, useShopper } from "@/store";
 import { startHistoryQuery } from "@/store/historyView";
 import { useCatalogue } from "../useCatalogue";
 import { useFinished } from "../useWork";
+
+/** Queries that history outgrew while the tab was hidden. They stand in for no newer one. */
+const leftBehind = new WeakSet<object>();
 
 /**
  * The entries that pass the filter. The newest are there at once; the rest, and the totals, are
@@ -17,9 +21,13 @@ export function useHistoryView(filter: HistoryFilter) {
     [history, catalogue, filter]
   );
   const finished = useFinished(query)?.started;
+  useSceneChange(() => {
+    if (finished && history !== engine.store.getState().history) leftBehind.add(finished);
+  });
 
   // After a deletion the old view stays for a moment, so that the list keeps its length and place.
-  const shown = !query.atOnce && finished?.filter === filter ? finished : query;
+  const standsIn = !query.atOnce && finished?.filter === filter && !leftBehind.has(finished);
+  const shown = standsIn ? finished : query;
   const done = shown.atOnce !== undefined || shown === finished;
   return useMemo(() => ({ ...shown.view, complete: done && shown.ofWholeHistory }), [shown, done]);
 }

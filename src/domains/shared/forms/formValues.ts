@@ -9,21 +9,22 @@ import { rememberLast } from "@/store/selectors";
 // A form holds what was typed, as text. These turn it into numbers and back.
 
 const coinageOf = rememberLast(localCoinage);
+const decimalMark = rememberLast(localDecimalMark);
 
-const readTyped = (text: string): Reading => readNumber(text, localDecimalMark());
+const readTyped = (text: string): Reading => readNumber(text, decimalMark());
 
 function readTypedPrice(text: string): Reading {
   const { currency } = engine.store.getState().household.settings;
-  return readPrice(text, coinageOf(currency), localDecimalMark());
+  return readPrice(text, coinageOf(currency), decimalMark());
 }
 
 const readerFor = (rule: FieldRule) => (rule === FIELD.typedPrice ? readTypedPrice : readTyped);
 
 export const asTyped = (value: number | undefined): string =>
-  value === undefined ? "" : writeNumber(value, localDecimalMark());
+  value === undefined ? "" : writeNumber(value, decimalMark());
 
 export const priceAsTyped = (price: number | undefined): string =>
-  price?.toFixed(2).replace(".", localDecimalMark()) ?? "";
+  price?.toFixed(2).replace(".", decimalMark()) ?? "";
 
 export function numberProblem(
   text: string,

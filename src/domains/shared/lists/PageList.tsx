@@ -1,9 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import { Platform } from "react-native";
+import { ListScroller } from "@/components/backstage/ListScroller";
+import { useRowsAhead } from "@/components/backstage/useRowsAhead";
 import { PAGE_PADDING } from "./TabPage";
 
 const NO_ANCHORING = { disabled: true };
+/** The default on a phone. A browser would draw twice as far, and lay it all out on each return. */
+const DRAW_DISTANCE = 250;
 
 interface Props<T> extends FlashListProps<T> {
   /** The list goes back to its top when this changes, as it should for a new search or order. */
@@ -13,6 +17,7 @@ interface Props<T> extends FlashListProps<T> {
 /** A long list, set up as every list here needs. */
 export function PageList<T>({ topKey, ...rest }: Props<T>) {
   const list = useRef<FlashListRef<T>>(null);
+  const limit = useRowsAhead();
   useEffect(() => list.current?.scrollToTop(), [topKey]);
   return (
     <FlashList
@@ -23,7 +28,10 @@ export function PageList<T>({ topKey, ...rest }: Props<T>) {
       keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       // Rows arrive at the top, where they should be seen and not scrolled past.
       maintainVisibleContentPosition={NO_ANCHORING}
+      drawDistance={DRAW_DISTANCE}
+      renderScrollComponent={ListScroller}
       {...rest}
+      {...(limit && { data: rest.data?.slice(0, limit), onEndReached: undefined })}
     />
   );
 }

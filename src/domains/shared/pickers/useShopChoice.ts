@@ -10,6 +10,7 @@ interface ShopSoFar {
 
 /** The shop for a purchase: the one picked, else the one it has, else the nearest if it is nearby. */
 export function useShopChoice(current?: ShopSoFar, locating = true) {
+  "use memo";
   const shops = useShopper((state) => state.household.shops);
   const nearbyMeters = useShopper((state) => state.household.settings.nearbyMeters);
   const [here, setHere] = useState<Fix>();

@@ -1,12 +1,14 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { type LatLng, Marker } from "react-native-maps";
+import { useShown } from "@/components/backstage/stage";
 import { centralPlace, spanOf, WHOLE_WORLD } from "@/domains/shops/map/mercator";
 import { MOTION, useColors } from "@/theme";
 import type { GroundProps } from "./mapProps";
 
 export function StreetMap({ pins, focus, extent, onPressPin, onMovePin }: GroundProps) {
   const colors = useColors();
+  const shown = useShown();
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
   const region = useMemo(() => {
@@ -27,6 +29,8 @@ export function StreetMap({ pins, focus, extent, onPressPin, onMovePin }: Ground
     if (ready) map.current?.animateToRegion(region, MOTION.quick);
   }, [ready, region]);
 
+  // Tiles come from the network, so they are asked for only while the shopper is looking.
+  if (!shown) return null;
   return (
     <MapView
       ref={map}

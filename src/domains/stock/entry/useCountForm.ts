@@ -7,6 +7,7 @@ import { fill } from "../../shared/forms/StepperEntry";
 
 /** A count that starts from the estimate. Until something is entered, it only agrees with that. */
 export function useCountForm(estimate: number) {
+  "use memo";
   // The last of something that lasts a year must not read as none.
   const shown = asTyped(roundTo(estimate, 1) || Number(estimate.toPrecision(1)));
   const form = useForm({ mode: "onTouched", defaultValues: { quantity: shown } });

@@ -13,6 +13,7 @@ export type Ask = (question: Question) => Promise<boolean | undefined>;
 
 /** Lets a save stop for one question after another. Render `dialog`. */
 export function useQuestion() {
+  "use memo";
   const [open, setOpen] = useState<Question & { resolve: (answer?: boolean) => void }>();
   const ask: Ask = (question) => new Promise((resolve) => setOpen({ ...question, resolve }));
   const answer = (given?: boolean) => () => {

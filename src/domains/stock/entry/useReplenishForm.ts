@@ -5,6 +5,7 @@ import { useShopChoice } from "../../shared/pickers/useShopChoice";
 
 /** Starts from the item's open check. The nearest shop is looked for only once it is `shown`. */
 export function useReplenishForm(check: PurchaseCheck | undefined, shown: boolean) {
+  "use memo";
   const form = usePurchaseForm(check);
   const shop = useShopChoice(check, shown);
   return {

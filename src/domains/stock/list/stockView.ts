@@ -1,10 +1,5 @@
-import { create } from "zustand";
-import {
-  oldestCountFirst,
-  searchLines,
-  soonestOutFirst,
-  type StockLine,
-} from "@/rules/stock/overview";
+import { oldestCountFirst, soonestOutFirst, type StockLine } from "@/rules/stock/overview";
+import { searchLines } from "@/rules/stock/searchLines";
 
 export const ORDERS = [
   { value: "soonest", label: "Soonest out" },
@@ -14,10 +9,7 @@ export const ORDERS = [
 
 export type StockOrder = (typeof ORDERS)[number]["value"];
 
-/** Outside the screen, so that the order outlasts a visit to another tab. */
-export const useStockOrder = create<{ order: StockOrder }>(() => ({ order: "soonest" }));
-
-export const INACTIVE_HEADING = "Inactive";
+export const INACTIVE_HEADING = "Not tracked";
 
 /**
  * `byName` in the chosen order, with inactive items under a heading of their own. An item in

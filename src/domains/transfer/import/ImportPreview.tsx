@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { ProgressLine } from "@/components/ProgressLine";
 import { effectOf, type ImportPlan } from "@/rules/csv/plan";
-import { actions } from "@/store";
+import { fileActions } from "@/store/files";
 import { PageList } from "../../shared/lists/PageList";
 import { SheetScreen } from "../../shared/sheets/SheetScreen";
 import { useLeave } from "../../shared/sheets/useLeave";
@@ -37,8 +37,8 @@ export function ImportPreview({ planned, task, pick, answer }: Props) {
 
   async function apply() {
     setSaving(true);
-    if (!(await actions.applyImport(plan, keepCounts))) return setSaving(false);
-    const count = kind === "history" && plan.added > 0 ? await actions.countOffersToTrack() : 0;
+    if (!(await fileActions.applyImport(plan, keepCounts))) return setSaving(false);
+    const count = kind === "history" && plan.added > 0 ? await fileActions.countOffersToTrack() : 0;
     if (count > 0) setOffers(count);
     else leave();
   }

@@ -5,7 +5,8 @@ import { MAX_CSV_BYTES } from "@/rules/model/limits";
 import type { DateOrder } from "@/rules/text/writtenDates";
 import { pickFile } from "@/services/files";
 import { localCoinage, localeTag } from "@/services/locale";
-import { actions, useCurrency } from "@/store";
+import { useCurrency } from "@/store";
+import { fileActions } from "@/store/files";
 import type { OnProgress } from "@/store/slices";
 import type { Task } from "../useTask";
 
@@ -25,7 +26,7 @@ export function useImport(task: Task) {
   async function planFrom({ kind, file, dateOrder }: Source, report: OnProgress) {
     const customs = { locale: localeTag(), currencyNames: localCoinage(currency).names, dateOrder };
     report(0);
-    const plan = await actions.planImport(kind, file.bytes, report, customs);
+    const plan = await fileActions.planImport(kind, file.bytes, report, customs);
     setPlanned({ kind, file, dateOrder, plan });
   }
 

@@ -1,0 +1,3 @@
+import { laterScreen } from "@/domains/shell/later/laterScreen";
+
+export default laterScreen("PasteScreen");

@@ -1,1 +1,0 @@
-export { ActionMenu as default } from "@/domains/transfer/ActionMenu";

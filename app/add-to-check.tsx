@@ -1,1 +1,0 @@
-export { AddToCheckSheet as default } from "@/domains/checklist/check/add/AddToCheckSheet";

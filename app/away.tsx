@@ -1,1 +1,0 @@
-export { AwayScreen as default } from "@/domains/stock/away/AwayScreen";

@@ -1,1 +1,0 @@
-export { CategoryOrderSheet as default } from "@/domains/checklist/check/options/CategoryOrderSheet";

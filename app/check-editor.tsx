@@ -1,1 +1,0 @@
-export { CheckEditorScreen as default } from "@/domains/checklist/editor/CheckEditorScreen";

@@ -1,1 +1,0 @@
-export { CheckOptionsSheet as default } from "@/domains/checklist/check/options/CheckOptionsSheet";

@@ -1,1 +1,0 @@
-export { CountAllScreen as default } from "@/domains/stock/count/CountAllScreen";

@@ -1,1 +1,0 @@
-export { EntrySheet as default } from "@/domains/history/entry/EntrySheet";

@@ -1,1 +1,0 @@
-export { ImportScreen as default } from "@/domains/transfer/import/ImportScreen";

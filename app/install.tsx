@@ -1,1 +1,0 @@
-export { InstallScreen as default } from "@/domains/transfer/InstallScreen";

@@ -1,1 +1,0 @@
-export { ItemFormScreen as default } from "@/domains/items/form/ItemFormScreen";

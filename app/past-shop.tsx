@@ -1,1 +1,0 @@
-export { PastShopSheet as default } from "@/domains/history/pastShop/PastShopSheet";

@@ -1,1 +1,0 @@
-export { PasteScreen as default } from "@/domains/items/paste/PasteScreen";

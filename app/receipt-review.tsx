@@ -1,1 +1,0 @@
-export { ReceiptSheet as default } from "@/domains/checklist/receipt/ReceiptSheet";

@@ -1,1 +1,0 @@
-export { RestoreScreen as default } from "@/domains/transfer/RestoreScreen";

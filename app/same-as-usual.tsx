@@ -1,1 +1,0 @@
-export { SameAsUsualSheet as default } from "@/domains/checklist/check/add/SameAsUsualSheet";

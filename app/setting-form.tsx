@@ -1,1 +1,0 @@
-export { SettingFormScreen as default } from "@/domains/settings/SettingFormScreen";

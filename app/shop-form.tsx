@@ -1,1 +1,0 @@
-export { ShopFormScreen as default } from "@/domains/shops/ShopFormScreen";

@@ -1,1 +1,0 @@
-export { StarterScreen as default } from "@/domains/items/starter/StarterScreen";

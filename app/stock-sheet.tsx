@@ -1,1 +1,0 @@
-export { StockSheetScreen as default } from "@/domains/stock/sheet/StockSheetScreen";

@@ -1,1 +1,0 @@
-export { TidyUpScreen as default } from "@/domains/checklist/low/TidyUpScreen";

@@ -1,1 +1,0 @@
-export { TipsScreen as default } from "@/domains/stock/tips/TipsScreen";
