@@ -70,6 +70,7 @@ test("a tab shows no old figure when it returns", async ({ app, page }) => {
   await app.tab("history");
   await expect(app.id("history-summary")).toContainText("6,001");
   expect((await totals()).join()).not.toContain("6,000");
+  await expect(app.id("history-row").first()).toContainText("6 Jan");
 });
 
 test("a hidden tab leaves nothing in the document, not even its open sheet", async ({

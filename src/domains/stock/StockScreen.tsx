@@ -1,4 +1,4 @@
-import { startTransition, useCallback, useDeferredValue, useMemo, useState } from "react";
+import { startTransition, useCallback, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSceneChange } from "@/components/backstage/stage";
 import { SearchField } from "@/components/controls/SearchField";
@@ -14,6 +14,7 @@ import { NoMatch } from "../shared/lists/NoMatch";
 import { PageList } from "../shared/lists/PageList";
 import { TabPage } from "../shared/lists/TabPage";
 import { Toolbar } from "../shared/lists/Toolbar";
+import { useSearch } from "../shared/lists/useSearch";
 import { goTo } from "../shared/navigation";
 import { StockActions } from "./list/StockActions";
 import { StockHeading } from "./list/StockHeading";
@@ -26,8 +27,7 @@ export function StockScreen() {
   const stacked = useStacked();
   const lines = useShopper(listedLines);
   const [order, setOrder] = useState<StockOrder>("soonest");
-  const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed);
+  const { typed, query, setTyped } = useSearch();
   // A row that has been opened keeps its place, or a count would carry it, and the focus, far away.
   const [asOpened, setAsOpened] = useState(NONE_OPENED);
   const sortAfresh = () => setAsOpened(NONE_OPENED);

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { useEffect, useRef } from "react";
 import { Platform } from "react-native";
 import { ListScroller } from "@/components/backstage/ListScroller";
+import { useRowOrder } from "@/components/backstage/useRowOrder";
 import { useRowsAhead } from "@/components/backstage/useRowsAhead";
 import { PAGE_PADDING } from "./TabPage";
 
@@ -18,6 +19,7 @@ interface Props<T> extends FlashListProps<T> {
 export function PageList<T>({ topKey, ...rest }: Props<T>) {
   const list = useRef<FlashListRef<T>>(null);
   const limit = useRowsAhead();
+  const rowOrder = useRowOrder(list, rest.data);
   useEffect(() => list.current?.scrollToTop(), [topKey]);
   return (
     <FlashList
@@ -30,6 +32,7 @@ export function PageList<T>({ topKey, ...rest }: Props<T>) {
       maintainVisibleContentPosition={NO_ANCHORING}
       drawDistance={DRAW_DISTANCE}
       renderScrollComponent={ListScroller}
+      {...rowOrder}
       {...rest}
       {...(limit && { data: rest.data?.slice(0, limit), onEndReached: undefined })}
     />
