@@ -43,19 +43,20 @@ const TASKS = {
   },
 
   async test() {
-    async function checkSource() {
+    async function firstLane() {
+      await buildWeb();
+      await run("jest", ["--selectProjects", "logic"]);
+      return { ...(await withChromium()), HEADLESS_SHELL_PATH: await ensureHeadlessShell() };
+    }
+    async function secondLane() {
       await run("prettier", ["--check", "."]);
       await run("tsc");
       await run("eslint", [".", "--max-warnings", "0"]);
       await run("knip");
+      await run("jest", ["--ignoreProjects", "logic"]);
     }
-    async function prepareBrowser() {
-      await buildWeb();
-      return { ...(await withChromium()), HEADLESS_SHELL_PATH: await ensureHeadlessShell() };
-    }
-    // Each of these two keeps one core busy. Jest and Playwright share out their own work.
-    const [browsers] = await Promise.all([prepareBrowser(), checkSource()]);
-    await run("jest");
+    // From a cold start the lanes take about as long as each other, and each fills one core.
+    const [browsers] = await Promise.all([firstLane(), secondLane()]);
     await run("playwright", ["test"], browsers);
   },
 };
