@@ -19,7 +19,7 @@ export function FigureStrip({ figures }: { figures: readonly Figure[] }) {
           <Label type="title" color={color} center>
             {value || " "}
           </Label>
-          <Label type="meta" color="secondary" center>
+          <Label type="meta" color="secondary" center style={!stacked && styles.name}>
             {label}
           </Label>
         </View>
@@ -32,6 +32,8 @@ const useStyles = themed((colors) => ({
   strip: { paddingVertical: SPACE.sm, borderRadius: RADIUS.tile, backgroundColor: colors.page },
   across: { flexDirection: "row" },
   cell: { flex: 1, justifyContent: "flex-end" },
+  // The longest name just fills its third of a small phone.
+  name: { marginHorizontal: -SPACE.xs },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.line },
   line: {
     flexDirection: "row-reverse",

@@ -39,7 +39,7 @@ export function BriefReceipt({ receipt }: { receipt: ReceiptView }) {
       >
         <Row style={styles.line}>
           <Label type="strong" maxScale={1.3} numberOfLines={1}>
-            {counted(lines.length, "item")} added
+            {inWords || stacked ? counted(lines.length, "item") : lines.length} added
           </Label>
           <Icon name="chevron-forward" size={14} />
         </Row>
