@@ -1,6 +1,6 @@
 import { router, useSegments } from "expo-router";
 import { useEffect, useState } from "react";
-import { reopenKeptForm } from "../shared/forms/useKeptDraft";
+import { reopenKeptForm } from "../shared/forms/useKeptForm";
 
 /**
  * Closes a sheet that the start address names, as it still can just after the sheet was closed.

@@ -10,7 +10,7 @@ import { submit } from "../shared/forms/formValues";
 import { ImageEntry } from "../shared/forms/ImageEntry";
 import { SheetScreen } from "../shared/sheets/SheetScreen";
 import { TextEntry } from "../shared/forms/TextEntry";
-import { useKeptDraft } from "../shared/forms/useKeptDraft";
+import { useKeptForm } from "../shared/forms/useKeptForm";
 import { useLeave } from "../shared/sheets/useLeave";
 import { PlaceFields } from "./PlaceFields";
 import { changesBetween, toValues } from "./shopValues";
@@ -20,7 +20,7 @@ export function ShopForm({ shop }: { shop: Shop | undefined }) {
   const { leaveOnceSaved } = useLeave();
   const [opened] = useState(() => toValues(shop));
   const form = useForm({ defaultValues: opened });
-  useKeptDraft(form);
+  useKeptForm(form);
   const { control } = form;
   const search = usePlaceSearch(form);
   const [awaitingPlace, setAwaitingPlace] = useState(false);

@@ -1,20 +1,15 @@
-import { createItem, deleteItem, type ItemDetails, STARTER_DETAILS } from "../items";
+import { createItem, deleteItem } from "../items";
 import type { Item } from "../model";
 import type { Draft } from "../model/draft";
-import { guessedDetails } from "../starter/guess";
+import { detailsFromName } from "../starter/guess";
 import { indexByName, nameKey } from "../text/names";
 
 /** An item, or a valid name that may be new. `unitLabel` serves only a new one. */
 export type ItemOrName = { itemId: string } | { name: string; unitLabel?: string };
 
-/** An item of which only the name is known. */
-export const detailsFromName = (name: string): ItemDetails => ({
-  ...(guessedDetails(name) ?? STARTER_DETAILS),
-  name: name.trim(),
-});
-
 function createOneOff(draft: Draft, name: string, unitLabel?: string): Item {
-  const details = { ...detailsFromName(name), active: false, oneOff: true };
+  const guess = detailsFromName(name, draft.household.settings.people);
+  const details = { ...guess, active: false, oneOff: true };
   return createItem(draft, { ...details, unitLabel: unitLabel ?? details.unitLabel }, 0);
 }
 

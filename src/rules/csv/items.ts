@@ -1,7 +1,7 @@
 import { createItem, type ItemDetails, updateItem } from "../items";
 import type { Item } from "../model";
 import { CONSUMPTION_MODES, FIELD } from "../model/fields";
-import { outlookOn } from "../stock/estimate";
+import { estimateIn } from "../stock/overview";
 import { countStock } from "../stock/stock";
 import { nameKey } from "../text/names";
 import { describeAmount, describeFullRate, dotted, oneDecimal } from "../text/wording";
@@ -89,7 +89,7 @@ function revision(entry: ItemEntry, item: Item, { household, today }: Holdings):
       dotted(
         recounts &&
           !keepCounts &&
-          `Stock from ${oneDecimal(stock ? outlookOn(item, stock, today).estimate : 0)} ` +
+          `Stock from ${oneDecimal(estimateIn(household, item.id, today))} ` +
             `to ${describeAmount(quantity, revised.unitLabel)}`,
         describeFullRate(revised) !== describeFullRate(item) &&
           `${describeFullRate(revised)}, was ${describeFullRate(item)}`,

@@ -1,5 +1,5 @@
-import { type ItemDetails, STARTER_DETAILS } from "../items";
-import { guessedDetails } from "../starter/guess";
+import { type ItemDetails } from "../items";
+import { detailsFromName, inAnotherUnit } from "../starter/guess";
 import { looseKey } from "../text/similarNames";
 import { changesTo } from "./plan";
 
@@ -9,13 +9,9 @@ export function newItemDetails(
   given: Partial<ItemDetails>,
   people: number | undefined
 ): ItemDetails {
-  const guess = guessedDetails(name, people) ?? { ...STARTER_DETAILS, name };
-  // A rate and its unit go together: an egg lasts a day, and a box of them does not.
+  const guess = detailsFromName(name, people);
   const unitLabel = given.unitLabel ?? (given.consumptionValue ? "" : guess.unitLabel);
-  const consumptionValue =
-    looseKey(unitLabel) === looseKey(guess.unitLabel)
-      ? guess.consumptionValue
-      : Math.max(guess.consumptionValue, STARTER_DETAILS.consumptionValue);
-  const guessed = { ...guess, unitLabel, consumptionValue };
+  const sameUnit = looseKey(unitLabel) === looseKey(guess.unitLabel);
+  const guessed = sameUnit ? { ...guess, unitLabel } : inAnotherUnit(guess, unitLabel);
   return { ...guessed, ...changesTo(guessed, given) };
 }

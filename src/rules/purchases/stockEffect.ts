@@ -1,8 +1,8 @@
 import { groupedBy } from "../groups";
-import type { Day, Household } from "../model";
+import type { Day } from "../model";
 import type { Draft } from "../model/draft";
-import { outlookOn } from "../stock/estimate";
 import { journalOf } from "../stock/journal/write";
+import { estimateIn } from "../stock/overview";
 import {
   editPurchase,
   type HistoryOnly,
@@ -23,13 +23,9 @@ export const whyOutOfReach = (draft: Draft, { id, itemId }: PurchaseKey) =>
 
 /** The item's estimate before and after all that this draft has done. */
 export function estimatesAcross(draft: Draft, itemId: string): StockEffect {
-  const estimateIn = ({ items, stocks }: Household) => {
-    const [item, stock] = [items.get(itemId), stocks.get(itemId)];
-    return item && stock ? outlookOn(item, stock, draft.today).estimate : 0;
-  };
   return {
-    before: estimateIn(draft.original),
-    after: estimateIn(draft.household),
+    before: estimateIn(draft.original, itemId, draft.today),
+    after: estimateIn(draft.household, itemId, draft.today),
     unitLabel: draft.household.items.get(itemId)?.unitLabel ?? "",
   };
 }

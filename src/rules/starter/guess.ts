@@ -34,3 +34,16 @@ export function guessedDetails(name: string, people?: number): ItemDetails | und
   const thing = knownThing(name);
   return thing && { ...detailsOf(thing, people), name };
 }
+
+/** An item of which only the name is known. */
+export const detailsFromName = (name: string, people: number | undefined): ItemDetails => ({
+  ...(guessedDetails(name, people) ?? STARTER_DETAILS),
+  name: name.trim(),
+});
+
+/** A guessed rate goes with its unit: an egg lasts a day, and a box of them lasts longer. */
+export const inAnotherUnit = (guess: ItemDetails, unitLabel: string): ItemDetails => ({
+  ...guess,
+  unitLabel,
+  consumptionValue: Math.max(guess.consumptionValue, STARTER_DETAILS.consumptionValue),
+});

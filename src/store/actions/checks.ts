@@ -8,16 +8,17 @@ import {
 } from "@/rules/checks/checks";
 import { confirmAll } from "@/rules/checks/confirm";
 import { type ListedLine, listLines } from "@/rules/checks/listing";
-import { detailsFromName, withItemIds } from "@/rules/checks/oneOffs";
+import { withItemIds } from "@/rules/checks/oneOffs";
 import { tickedLines, tickLines, untickLines } from "@/rules/checks/ticks";
 import { createItem } from "@/rules/items";
 import type { CheckOrder, PurchaseCheck } from "@/rules/model";
 import type { Draft } from "@/rules/model/draft";
+import { detailsFromName } from "@/rules/starter/guess";
 import { findByName } from "@/rules/text/names";
 import { counted } from "@/rules/text/wording";
 import type { Locator } from "@/services/location";
 import type { Engine } from "../engine";
-import { nameOf } from "./nameOf";
+import { nameOf, nameOrCount } from "./nameOf";
 import { shopFinder } from "./shopFinder";
 import { undoableLines } from "./undoableLines";
 
@@ -26,10 +27,6 @@ const SHOP_TARGETS = {
   ticked: (check: PurchaseCheck) => !check.planned,
   blank: (check: PurchaseCheck) => check.shopId === undefined,
 };
-
-/** "Rice", "3 items" */
-const nameAll = (draft: Draft, [first, ...others]: readonly { itemId: string }[]) =>
-  first && others.length === 0 ? nameOf(draft, first.itemId) : counted(others.length + 1, "item");
 
 export function checkActions(engine: Engine, locator: Locator) {
   const { getState } = engine.store;
@@ -58,7 +55,7 @@ export function checkActions(engine: Engine, locator: Locator) {
   function addEach(draft: Draft, itemIds: readonly string[], earlier: PurchaseCheck[] = []) {
     const details = { ...ONE_UNIT, planned: isListing(draft.household) };
     const lines = itemIds.flatMap((itemId) => addCheck(draft, itemId, details) ?? []);
-    return { lines, message: `${nameAll(draft, [...earlier, ...lines])} added` };
+    return { lines, message: `${nameOrCount(draft, [...earlier, ...lines])} added` };
   }
 
   function tickHere(draft: Draft, itemIds: Iterable<string>, shownShopId?: string) {
@@ -101,7 +98,7 @@ export function checkActions(engine: Engine, locator: Locator) {
     addNewItemToCheck: (name: string, { track = false } = {}) =>
       changeAndLocate((draft) => {
         if (track && !findByName(draft.household.items.values(), name)) {
-          createItem(draft, detailsFromName(name), 0);
+          createItem(draft, detailsFromName(name, draft.household.settings.people), 0);
         }
         const itemIds = withItemIds(draft, [{ name }]).map((line) => line.itemId);
         return addEach(draft, itemIds);
@@ -110,7 +107,7 @@ export function checkActions(engine: Engine, locator: Locator) {
     listOnCheck: (listed: readonly ListedLine[]) =>
       changeAndLocate((draft) => {
         const lines = listLines(draft, listed);
-        const message = lines.length > 0 ? `${nameAll(draft, lines)} added` : "List updated";
+        const message = lines.length > 0 ? `${nameOrCount(draft, lines)} added` : "List updated";
         return { lines, message };
       }),
 
@@ -126,7 +123,7 @@ export function checkActions(engine: Engine, locator: Locator) {
           const check = draft.household.checks.get(itemId);
           return check
             ? `${nameOf(draft, itemId)}: ${check.quantity}`
-            : `${nameAll(draft, [...earlier, { itemId }])} removed`;
+            : `${nameOrCount(draft, [...earlier, { itemId }])} removed`;
         },
         { extendUndo }
       );
@@ -137,7 +134,7 @@ export function checkActions(engine: Engine, locator: Locator) {
       changeAndLocate(
         (draft) => {
           const lines = tickHere(draft, itemIds, shopId);
-          return { lines, message: `${nameAll(draft, lines)} ticked` };
+          return { lines, message: `${nameOrCount(draft, lines)} ticked` };
         },
         { shopId }
       ),

@@ -19,7 +19,7 @@ import {
 import type { PurchaseChanges, PurchaseKey } from "@/rules/stock/purchases";
 import { counted } from "@/rules/text/wording";
 import type { Engine } from "../engine";
-import { nameOf } from "./nameOf";
+import { nameOf, nameOrCount } from "./nameOf";
 
 /** "3 purchases added, 1 in history only" */
 function describeAll(effects: readonly (StockEffect | undefined)[], done: string): string {
@@ -45,8 +45,7 @@ export const purchaseActions = (engine: Engine) => ({
   priceLines: (prices: readonly LinePrice[]) =>
     engine.changeWithUndo((draft) => {
       priceLines(draft, prices);
-      const [first, second] = prices;
-      return `${first && !second ? nameOf(draft, first.itemId) : counted(prices.length, "line")} priced`;
+      return `${nameOrCount(draft, prices, "line")} priced`;
     }),
 
   editPurchase: (key: PurchaseKey, changes: PurchaseChanges) =>

@@ -5,7 +5,7 @@ import type { RateSuggestion } from "@/rules/stock/tips/suggestion";
 import { counted } from "@/rules/text/wording";
 import type { Engine } from "../engine";
 import type { Tip } from "../figures";
-import { nameOf } from "./nameOf";
+import { nameOf, nameOrCount } from "./nameOf";
 
 /** The answers to tips and to Tidy up. */
 export const tipActions = (engine: Engine) => ({
@@ -39,8 +39,7 @@ export const tipActions = (engine: Engine) => ({
   stopTracking: (itemIds: readonly string[]) =>
     engine.changeWithUndo((draft) => {
       for (const itemId of itemIds) updateItem(draft, itemId, { active: false });
-      const [only, second] = itemIds;
-      const what = only && !second ? nameOf(draft, only) : counted(itemIds.length, "item");
-      return `Stopped tracking ${what}`;
+      const stopped = itemIds.map((itemId) => ({ itemId }));
+      return `Stopped tracking ${nameOrCount(draft, stopped)}`;
     }),
 });

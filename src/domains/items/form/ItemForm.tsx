@@ -10,7 +10,7 @@ import { describeEstimate } from "@/rules/text/wording";
 import { actions } from "@/store";
 import { attempt } from "../../shared/attempt";
 import { submit, typedNumber } from "../../shared/forms/formValues";
-import { useKeptDraft } from "../../shared/forms/useKeptDraft";
+import { useKeptForm } from "../../shared/forms/useKeptForm";
 import { goTo } from "../../shared/navigation";
 import { SheetScreen } from "../../shared/sheets/SheetScreen";
 import { useLeave } from "../../shared/sheets/useLeave";
@@ -32,7 +32,7 @@ export function ItemForm({ line }: { line: StockLine | undefined }) {
   const [opened] = useState(line?.item);
   const { leave, leaveOnceSaved } = useLeave();
   const form = useForm({ defaultValues: toValues(opened) });
-  useKeptDraft(form);
+  useKeptForm(form);
   const startAfresh = useGuesses(form, !opened);
   const [asking, setAsking] = useState<"delete" | "count">();
 

@@ -1,11 +1,12 @@
 import type { ListedLine } from "../../checks/listing";
-import { type ItemDetails, STARTER_DETAILS } from "../../items";
+import { isSameUnit } from "../../history/units";
+import { type ItemDetails } from "../../items";
 import type { Household } from "../../model";
 import { FIELD, type FieldRule, problemWith } from "../../model/fields";
 import { formatPrice } from "../../text/money";
 import { findByName } from "../../text/names";
-import { describeAmount, describePace, dotted, unitFor } from "../../text/wording";
-import { guessedDetails } from "../guess";
+import { describeAmount, describePace, dotted } from "../../text/wording";
+import { detailsFromName, inAnotherUnit } from "../guess";
 import type { NewItem } from "../newItems";
 import type { Pasted } from "./read";
 
@@ -21,15 +22,12 @@ function fault(subject: string, rule: FieldRule, value: unknown): string | undef
 }
 
 const namesOtherUnit = ({ unitLabel }: Pasted, usual: string) =>
-  unitLabel !== undefined && unitFor(1, unitLabel) !== unitFor(1, usual);
+  unitLabel !== undefined && !isSameUnit(unitLabel, usual);
 
 function detailsFor(thing: Pasted, people: number | undefined): ItemDetails {
   const { name, unitLabel = "" } = thing;
-  const details = guessedDetails(name, people) ?? { ...STARTER_DETAILS, name };
-  if (!namesOtherUnit(thing, details.unitLabel)) return details;
-  // The guess was for another unit, and a box of eggs outlasts an egg.
-  const consumptionValue = Math.max(details.consumptionValue, STARTER_DETAILS.consumptionValue);
-  return { ...details, unitLabel, consumptionValue };
+  const guess = detailsFromName(name, people);
+  return namesOtherUnit(thing, guess.unitLabel) ? inAnotherUnit(guess, unitLabel) : guess;
 }
 
 /** On Items, a quantity is what the household has now. */

@@ -74,3 +74,10 @@ it("is an ordinary item when the shopper chooses to track it", async () => {
   await phone.actions.removeLine(phone.check(id));
   expect(allLowLines(phone.state).map(({ item }) => item.name)).toContain("Candles");
 });
+
+it("guesses the rate of a newly tracked name for the people at home", async () => {
+  const phone = await phoneWith({ settings: { people: 4 } });
+  await phone.actions.addNewItemToCheck("Milk", { track: true });
+  const milk = [...phone.household.items.values()].find(({ name }) => name === "Milk");
+  expect(milk.consumptionValue).toBe(7 / 4);
+});

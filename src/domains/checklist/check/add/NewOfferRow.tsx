@@ -1,6 +1,7 @@
-import { detailsFromName } from "@/rules/checks/oneOffs";
 import { FIELD, problemWith } from "@/rules/model/fields";
+import { detailsFromName } from "@/rules/starter/guess";
 import { describeLifetime } from "@/rules/text/wording";
+import { useShopper } from "@/store";
 import { OptionRow } from "../../../shared/lists/OptionRow";
 import type { NewOffer } from "./offers";
 
@@ -12,6 +13,7 @@ interface Props {
 }
 
 export function NewOfferRow({ offer: { name, track }, spent, onPress }: Props) {
+  const people = useShopper((state) => state.household.settings.people);
   const problem = problemWith(FIELD.name, name);
   const row = { disabled: spent || problem !== undefined, onPress };
   if (!track) {
@@ -30,7 +32,7 @@ export function NewOfferRow({ offer: { name, track }, spent, onPress }: Props) {
       <OptionRow
         testID="track-item"
         name="Add it and track it"
-        meta={`${describeLifetime(detailsFromName(name))}, until you change it in Items`}
+        meta={`${describeLifetime(detailsFromName(name, people))}, until you change it in Items`}
         icon="repeat"
         {...row}
       />

@@ -25,7 +25,7 @@ export const reopenKeptForm = () =>
   });
 
 /** Keeps a sheet's form while the app is behind the camera or another app, where it may be ended. */
-export function useKeptDraft<Values extends FieldValues>({
+export function useKeptForm<Values extends FieldValues>({
   getValues,
   reset,
 }: UseFormReturn<Values>): void {

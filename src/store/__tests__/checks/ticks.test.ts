@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { aCheck, anItem, aPurchase, TODAY } from "@/rules/__tests__/support";
 import { shiftDay } from "@/rules/text/days";
-import { lowLinesToCheck } from "../selectors";
-import { pantry } from "./support/households";
-import { phoneWith } from "./support/phone";
+import { lowLinesToCheck } from "../../selectors";
+import { pantry } from "../support/households";
+import { phoneWith } from "../support/phone";
 
 const [THURSDAY, SATURDAY, MONDAY, TUESDAY] = [1, 3, 5, 6].map((days) => shiftDay(TODAY, days));
 const ITEMS = ["rice", "milk", "tea"];
