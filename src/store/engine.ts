@@ -95,16 +95,15 @@ export function createEngine({ repository, blank, now, newId, reportFault }: Eng
     notify: (notice: Notice | undefined) => setState({ notice }),
 
     /** A change that the shopper can undo. The rule says what it did. */
-    changeWithUndo(rule: Rule<string | Notice>, { extendUndo = false } = {}): Promise<boolean> {
+    changeWithUndo(rule: Rule<string>, { extendUndo = false } = {}): Promise<boolean> {
       keepUpIfNewDay();
-      return run("shopper", rule, (draft, said) => {
-        const notice = typeof said === "string" ? { message: said } : said;
+      return run("shopper", rule, (draft, message) => {
         const { undo } = getState();
         const step =
           extendUndo && undo ? undo : { changes: [], earlier: keepsUndoSteps ? undo : undefined };
         return {
-          undo: { ...step, message: notice.message, changes: [...step.changes, changeOf(draft)] },
-          notice: { ...notice, undoable: true },
+          undo: { ...step, message, changes: [...step.changes, changeOf(draft)] },
+          notice: { message, undoable: true },
         };
       });
     },

@@ -38,7 +38,7 @@ it("deletes an item's stock, check and history with it, and nothing else", async
 
 it("blanks a deleted shop on open checks, and keeps its name in history", async () => {
   const phone = await phoneWith({ shops: [aShop()], checks: [aCheck({ shopId: "corner" })] });
-  await phone.actions.replenish("rice", { quantity: 1, shopId: "corner" });
+  await phone.replenish("rice", { quantity: 1, shopId: "corner" });
   await phone.actions.deleteShop("corner");
   expect(phone.shown().checks).toEqual([aCheck()]);
   expect(phone.history[0].shopName).toBe("Corner Market");
@@ -48,7 +48,7 @@ it("orders history by date, then by recording, under the name it was bought with
   const purchases = [aPurchase({ sequence: 1 }), aPurchase({ sequence: 2, date: "2027-01-01" })];
   const phone = await phoneWith({ purchases });
   await phone.actions.editItem("rice", detailsOf("Basmati"));
-  await phone.actions.replenish("rice", { quantity: 1 });
+  await phone.replenish("rice", { quantity: 1 });
   for (const { state } of [phone, await phone.restarted()]) {
     expect(state.history.index.ofItem("rice").map((p) => [p.date, p.itemName])).toEqual([
       [TODAY, "Basmati"],

@@ -22,7 +22,7 @@ it("sets a counted stock, dated today, with no purchase", async () => {
 
 it("adds a replenishment to the estimate, with one history entry", async () => {
   const phone = await phoneWith({ shops: [aShop()] });
-  await phone.actions.replenish("rice", { quantity: 3, unitPrice: 2, shopId: "corner" });
+  await phone.replenish("rice", { quantity: 3, unitPrice: 2, shopId: "corner" });
   expect(phone.shown()).toMatchObject({
     stocks: [{ baseQuantity: expect.closeTo(3.2, 9), baseDate: TODAY, lastPurchaseDate: TODAY }],
     purchases: [{ date: TODAY, quantity: 3, total: 6, shopName: "Corner Market" }],
@@ -30,13 +30,13 @@ it("adds a replenishment to the estimate, with one history entry", async () => {
 });
 
 it.each([
-  ["count of 8 that includes it", (a) => a.countStock("rice", 8, true), 7.9, [6]],
-  ["count of 8 that does not", (a) => a.countStock("rice", 8, false), 13.9, [6]],
-  ["replenishment of 5 in its place", (a) => a.replenish("rice", { quantity: 5 }, true), 5.1, [5]],
-  ["replenishment of 5 beside it", (a) => a.replenish("rice", { quantity: 5 }), 11.1, [6, 5]],
+  ["count of 8 that includes it", (p) => p.actions.countStock("rice", 8, true), 7.9, [6]],
+  ["count of 8 that does not", (p) => p.actions.countStock("rice", 8, false), 13.9, [6]],
+  ["replenishment of 5 in its place", (p) => p.replenish("rice", { quantity: 5 }, true), 5.1, [5]],
+  ["replenishment of 5 beside it", (p) => p.replenish("rice", { quantity: 5 }), 11.1, [6, 5]],
 ])("counts a check of 6 rightly tomorrow after a %s", async (_, act, expected, bought) => {
   const phone = await phoneWith({ checks: [aCheck({ quantity: 6 })] });
-  await act(phone.actions);
+  await act(phone);
   await phone.foregroundOn(TOMORROW);
   expect(estimate(phone)).toBeCloseTo(expected, 9);
   expect(phone.history.map(({ quantity }) => quantity)).toEqual(bought);

@@ -32,7 +32,7 @@ it("books an unticked line today when a count includes it", async () => {
 it("replaces a check that midnight booked while the shopper was being asked", async () => {
   const phone = await withSixChecked();
   phone.setDay(TOMORROW);
-  await phone.actions.replenish("rice", { quantity: 5 }, true);
+  await phone.replenish("rice", { quantity: 5 }, true);
   expect([phone.estimate(), bought(phone)]).toEqual([expect.closeTo(5.1, 9), [5]]);
 });
 
@@ -85,7 +85,7 @@ it("says what a clock's jump dated ahead, and brings Home's answers back with it
   const phone = await (await withSixChecked()).foregroundOn("2032-01-06");
   await phone.actions.answerLapse();
   await phone.actions.countStock("rice", 1);
-  for (const quantity of [1, 2]) await phone.actions.replenish("rice", { quantity });
+  for (const quantity of [1, 2]) await phone.replenish("rice", { quantity });
   await phone.actions.addToCheck(["rice"]);
   await phone.foregroundOn(TODAY);
   expect(describeRedated(phone.engine.preview(datedAhead).result)).toBe(

@@ -1,4 +1,4 @@
-import type { PurchaseDetails, Trip } from "@/rules/model";
+import type { Trip } from "@/rules/model";
 import { bringDatesBack } from "@/rules/stock/clock";
 import { enterStock, type StockEntry } from "@/rules/stock/entries";
 import { foldJournals } from "@/rules/stock/journal/write";
@@ -21,9 +21,6 @@ export const stockActions = (engine: Engine) => ({
 
   countStock: (itemId: string, quantity: number, includesCheck = false) =>
     enterAll(engine, itemId, [{ kind: "count", quantity, includesCheck }]),
-
-  replenish: (itemId: string, details: PurchaseDetails, replacesCheck = false) =>
-    enterAll(engine, itemId, [{ kind: "purchase", details, replacesCheck }]),
 
   /** Waits for the ledgers if it must: a purchase is likeliest to be repeated just after a launch. */
   async findJustBooked(itemId: string) {

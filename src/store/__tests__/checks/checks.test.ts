@@ -77,7 +77,7 @@ it("records no price that was not given, and a price of 0 as free", async () => 
   const phone = await phoneWith({ ...pastOf(1), purchases });
   await phone.actions.addToCheck(["rice"]);
   await phone.actions.confirmChecks();
-  await phone.actions.replenish("rice", { quantity: 1, unitPrice: 0 });
+  await phone.replenish("rice", { quantity: 1, unitPrice: 0 });
   expect(phone.history.map(({ unitPrice, total }) => [unitPrice, total])).toEqual([
     [0, 0],
     [undefined, undefined],

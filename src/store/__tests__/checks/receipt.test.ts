@@ -130,7 +130,7 @@ describe('"Not bought yet"', () => {
 
   it("corrects the stock even after a replenishment", async () => {
     const phone = await rolledOver();
-    await phone.actions.replenish("rice", { quantity: 1 });
+    await phone.replenish("rice", { quantity: 1 });
     await notBought(phone);
     expect(phone.estimate()).toBeCloseTo(1.1);
     expect(phone.state.notice.message).toBe("1 item back on the check");

@@ -51,7 +51,7 @@ describe("the low list", () => {
     await phone.foregroundOn(ago(-1));
     expect(Object.entries(groups(phone))[0]).toEqual(["Yeast", "neededNow"]);
     for (const days of [7, 14, 21, 28]) {
-      await (await phone.foregroundOn(ago(-days))).actions.replenish("Milk", { quantity: 1 });
+      await (await phone.foregroundOn(ago(-days))).replenish("Milk", { quantity: 1 });
     }
     expect(groups(phone).Yeast).toBe("neededNow");
   });
@@ -119,12 +119,12 @@ describe("not bought lately", () => {
   });
 
   test.each([
-    ["a count", (actions) => actions.countStock("Tea", 0.2), "neededNow"],
-    ["a purchase", (actions) => actions.replenish("Tea", { quantity: 1 }), "boughtToday"],
-    ["a line on the check", (actions) => actions.addToCheck(["Tea"]), undefined],
+    ["a count", ({ actions }) => actions.countStock("Tea", 0.2), "neededNow"],
+    ["a purchase", (phone) => phone.replenish("Tea", { quantity: 1 }), "boughtToday"],
+    ["a line on the check", ({ actions }) => actions.addToCheck(["Tea"]), undefined],
   ])("ends with %s", async (_, act, group) => {
     const phone = await phoneKeeping({ Milk: MILK, Tea: DROPPED });
-    await act(phone.actions);
+    await act(phone);
     expect(groups(phone).Tea).toBe(group);
   });
 
@@ -138,7 +138,7 @@ describe("not bought lately", () => {
     expect(groups(phone)).toEqual(before);
     await phone.foregroundOn(ago(-60));
     expect(groups(phone)).toEqual(before);
-    await phone.actions.replenish("Milk", { quantity: 1 });
+    await phone.replenish("Milk", { quantity: 1 });
     expect(groups(phone)).toEqual({ ...before, Milk: "boughtToday" });
   });
 });

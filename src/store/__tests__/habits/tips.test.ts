@@ -21,7 +21,7 @@ test("deleting history neither makes a tip nor changes one", async () => {
     await phone.foregroundOn(ago(-7 * week));
     for (const id of ["Rolls", "Tea"]) {
       await phone.actions.countStock(id, 20 - week / 2);
-      if (week < 4) await phone.actions.replenish(id, { quantity: 3 });
+      if (week < 4) await phone.replenish(id, { quantity: 3 });
     }
   }
   expect(listed(phone)).toEqual([["Tea", 2]]);
@@ -55,8 +55,8 @@ test("a household that records nothing for two months is never told that it uses
   expect(listed(phone)).toEqual([]);
   for (let day = 60; day < 150; day++) {
     await phone.foregroundOn(ago(-day));
-    if (day % 3 === 0) await phone.actions.replenish("Milk", { quantity: 1 });
-    if (day % 7 === 4) await phone.actions.replenish("Tea", { quantity: 1 });
+    if (day % 3 === 0) await phone.replenish("Milk", { quantity: 1 });
+    if (day % 7 === 4) await phone.replenish("Tea", { quantity: 1 });
     expect(listed(phone)).toEqual([]);
   }
 });

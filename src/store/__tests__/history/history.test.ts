@@ -141,8 +141,8 @@ it("undoes a deletion after midnight", async () => {
 describe("a day's entries from one shop", () => {
   it("move to another date with their stock, and back in one undo", async () => {
     const phone = await phoneWith({ stocks: [aStock({ baseQuantity: 0 })] });
-    await phone.actions.replenish("rice", { quantity: 1 });
-    await phone.actions.replenish("rice", { quantity: 2 });
+    await phone.replenish("rice", { quantity: 1 });
+    await phone.replenish("rice", { quantity: 2 });
     const before = phone.shown();
     await phone.actions.editVisit([...phone.history], { date: "2027-01-01" });
     expect(phone.state.notice.message).toBe("2 entries moved to 1 Jan");

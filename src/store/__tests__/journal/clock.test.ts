@@ -30,7 +30,7 @@ describe("a clock that jumped ahead and came back", () => {
   it("leaves no date ahead, and rolls over again", async () => {
     const phone = await (await fourAndTwoChecked()).foregroundOn(FUTURE);
     await phone.actions.countStock("rice", 1);
-    await phone.actions.replenish("rice", { quantity: 2 });
+    await phone.replenish("rice", { quantity: 2 });
     await phone.actions.addToCheck(["rice"]);
     await phone.foregroundOn(TODAY);
     expect(toRedate(phone)).toMatchObject({ purchases: 1, counts: 1, lines: 1, days: 1 });
@@ -103,7 +103,7 @@ describe("a flight west", () => {
   it("takes one day back, and follows the specification's steps on it", async () => {
     const phone = await (await fourAndTwoChecked()).foregroundOn(YESTERDAY);
     expect([troubleOf(phone), phone.estimate()]).toEqual([undefined, 4]);
-    await phone.actions.replenish("rice", { quantity: 1 });
+    await phone.replenish("rice", { quantity: 1 });
     expect(phone.stock()).toMatchObject({ baseQuantity: 5, baseDate: YESTERDAY });
   });
 
@@ -111,7 +111,7 @@ describe("a flight west", () => {
     const phone = await phoneWith();
     await phone.actions.countStock("rice", 5);
     await phone.actions.addPastShop(YESTERDAY, [{ itemId: "rice", quantity: 3 }]);
-    await (await phone.foregroundOn(YESTERDAY)).actions.replenish("rice", { quantity: 1 });
+    await (await phone.foregroundOn(YESTERDAY)).replenish("rice", { quantity: 1 });
     expect(phone.estimate()).toBe(6);
   });
 

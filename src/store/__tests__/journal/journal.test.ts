@@ -62,7 +62,7 @@ describe("a purchase entered late", () => {
 
   it("is used at the rate that was in force then", async () => {
     const phone = await (await having(4, 1)).foregroundOn(day(10));
-    await phone.actions.replenish("rice", { quantity: 1 });
+    await phone.replenish("rice", { quantity: 1 });
     await edit(phone, { consumptionValue: 100 });
     await boughtOn(phone, 8, 3);
     expect(phone.estimate()).toBe(2);
@@ -92,7 +92,7 @@ describe("putting a purchase right", () => {
     async (count, left) => {
       const phone = await having(1, 10, checked(6));
       await phone.actions.confirmChecks();
-      await phone.actions.replenish("rice", { quantity: 1 });
+      await phone.replenish("rice", { quantity: 1 });
       if (count) await phone.actions.countStock("rice", count);
       await phone.actions.takeBackPurchases([phone.history[1]]);
       expect([phone.estimate(), phone.history.map(({ quantity }) => quantity)]).toEqual([
@@ -153,7 +153,7 @@ describe("days away", () => {
     "are given back after shopping: %d at %d days a unit ends as %d",
     async (have, lasts, left) => {
       const phone = await (await having(have, lasts)).foregroundOn(day(14));
-      await phone.actions.replenish("rice", { quantity: 1 });
+      await phone.replenish("rice", { quantity: 1 });
       await away(phone, 4, 13);
       expect(phone.estimate()).toBeCloseTo(left, 9);
     }
@@ -204,7 +204,7 @@ describe("a rate from a tip", () => {
     const phone = await having(0, 5);
     await phone.actions.countStock("rice", 1.9);
     await phone.foregroundOn(day(7));
-    await phone.actions.replenish("rice", { quantity: 1 });
+    await phone.replenish("rice", { quantity: 1 });
     await edit(phone, { consumptionValue: 10 }, backdateRate);
     expect(phone.estimate()).toBeCloseTo(2.2, 9);
   });
@@ -212,7 +212,7 @@ describe("a rate from a tip", () => {
   it("goes no further back than the purchase before last", async () => {
     const phone = await having(0, 5);
     for (let week = 0; week < 20; week += 1) {
-      await (await phone.foregroundOn(day(7 * week))).actions.replenish("rice", { quantity: 1 });
+      await (await phone.foregroundOn(day(7 * week))).replenish("rice", { quantity: 1 });
     }
     await phone.foregroundOn(day(7 * 27));
     await edit(phone, { consumptionValue: 28 }, backdateRate);
@@ -227,10 +227,10 @@ describe.each([
   /** 10 at one a day, 1 bought on day 8 and 1 more after it, and from then on ten days each. */
   async function slowedOnDay8() {
     const phone = await (await having(10, 1)).foregroundOn(day(8));
-    await phone.actions.replenish("rice", { quantity: 1 });
-    if (then) await (await phone.foregroundOn(day(9))).actions.replenish("rice", { quantity: 1 });
+    await phone.replenish("rice", { quantity: 1 });
+    if (then) await (await phone.foregroundOn(day(9))).replenish("rice", { quantity: 1 });
     await edit(phone, { consumptionValue: 10 }, then);
-    if (!then) await phone.actions.replenish("rice", { quantity: 1 });
+    if (!then) await phone.replenish("rice", { quantity: 1 });
     return phone.foregroundOn(day(10));
   }
 
@@ -287,7 +287,7 @@ describe("folding", () => {
     const phone = await having(0, 8);
     for (let week = 0; week < weeks; week += 1) {
       phone.setDay(day(7 * week));
-      void phone.actions.replenish("rice", { quantity: 1 });
+      void phone.replenish("rice", { quantity: 1 });
     }
     return phone.idle();
   }

@@ -28,7 +28,7 @@ describe("a failed save", () => {
     await slow.reached;
     const later = [
       phone.actions.deletePurchases(phone.history.slice(0, 2)),
-      phone.actions.replenish("rice", { quantity: 4 }),
+      phone.replenish("rice", { quantity: 4 }),
     ];
     slow.open();
     expect(await Promise.all([first, ...later])).toEqual([false, false, false]);

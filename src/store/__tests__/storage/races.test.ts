@@ -99,7 +99,7 @@ describe("while a save is under way", () => {
     const confirmed = phone.actions.confirmChecks();
     await slow.reached;
     const restored = phone.actions.restore(aSnapshot(pantry(["oats"])));
-    const meanwhile = phone.actions.replenish("rice", { quantity: 2 });
+    const meanwhile = phone.replenish("rice", { quantity: 2 });
     slow.open();
     expect(await Promise.all([confirmed, restored, meanwhile])).toEqual([true, undefined, false]);
     expect(phone.state.undo).toBeUndefined();

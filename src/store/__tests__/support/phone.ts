@@ -82,6 +82,9 @@ export function aPhone({
     check: (itemId = "rice") => phone.household.checks.get(itemId),
     receiptIds: () => [...phone.household.receipt.keys()],
 
+    replenish: (itemId, details, replacesCheck) =>
+      actions.enterStock(itemId, [{ kind: "purchase", details, replacesCheck }]),
+
     async idle() {
       await engine.whenSaved();
       await engine.whenIndexed();

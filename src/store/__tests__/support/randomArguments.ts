@@ -37,13 +37,18 @@ function importPlan(phone, n) {
 }
 
 function stockEntries(phone, n) {
-  const { id: purchaseId, itemId } = nth(phone.history, n) ?? GONE;
+  if (n % 3 === 0)
+    return [
+      itemId(phone, n >> 2),
+      [{ kind: "purchase", details: details(phone, n), replacesCheck: yes(n) }],
+    ];
+  const { id: purchaseId, itemId: bought } = nth(phone.history, n) ?? GONE;
   const entries = [
     { kind: "correction", details: details(phone, n), purchaseId },
     { kind: "purchase", details: details(phone, n + 1) },
     { kind: "count" },
   ];
-  return [itemId, someOf(entries, n >> 4)];
+  return [bought, someOf(entries, n >> 4)];
 }
 
 export const UNDOABLE = {
@@ -78,7 +83,6 @@ export const UNDOABLE = {
 
   enterStock: stockEntries,
   countStock: (p, n) => [itemId(p, n), n / 70, yes(n)],
-  replenish: (p, n) => [itemId(p, n), details(p, n), yes(n)],
   addTrip: (p, n) => {
     const from = dayAfter(daysAgo(p, n), 2);
     return [{ from, to: dayAfter(from, n % 7), stillUsed: yes(n) ? [itemId(p, n)] : undefined }];

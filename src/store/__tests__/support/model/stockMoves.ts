@@ -60,7 +60,8 @@ export const STOCK_MOVES = {
   replenish: {
     weight: 4,
     when: exists,
-    app: (actions, { id, details, line, yes }) => actions.replenish(id, details, line && yes),
+    app: (actions, { id, details, line, yes }) =>
+      actions.enterStock(id, [{ kind: "purchase", details, replacesCheck: line && yes }]),
     oracle(world, { name, today, quantity, cents, shop, yes }) {
       if (yes) delete world.lines[name];
       buy(world, { name, date: today, quantity, cents, shop });

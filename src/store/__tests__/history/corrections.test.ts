@@ -1,9 +1,9 @@
 import { aCheck, anItem, aPurchase, aShop, aStock, TODAY } from "@/rules/__tests__/support";
 import { addPastShop } from "@/rules/purchases/pastShop";
 import { correctPurchase, explainEffect, withdrawPurchases } from "@/rules/purchases/stockEffect";
-import { lineToPrice } from "../lines";
-import { dayAfter, openChecks, pantry } from "./support/households";
-import { phoneWith } from "./support/phone";
+import { lineToPrice } from "../../lines";
+import { dayAfter, openChecks, pantry } from "../support/households";
+import { phoneWith } from "../support/phone";
 
 const day = (offset) => dayAfter(TODAY, offset);
 const said = (phone, rule) =>
