@@ -50,8 +50,12 @@ const TYPE_STYLES = StyleSheet.create(styleForEach(TYPE, (name) => typeAt(name, 
 export const typeStyle = (name: TypeName, maxScale = Infinity): TextStyle =>
   maxScale < STYLE_SCALE ? typeAt(name, maxScale) : TYPE_STYLES[name];
 
-/** True when text is so large for the screen that things side by side must stack. */
-export function useStacked(): boolean {
-  const { width } = useWindowDimensions();
-  return width / useTextScale() < 290;
+/** The size of a window that would hold as much at the nominal text size. */
+export function useTextRoom() {
+  const { width, height } = useWindowDimensions();
+  const scale = useTextScale();
+  return { width: width / scale, height: height / scale };
 }
+
+/** True when text is so large for the screen that things side by side must stack. */
+export const useStacked = (): boolean => useTextRoom().width < 290;

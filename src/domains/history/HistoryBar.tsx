@@ -1,11 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Choices } from "@/components/controls/Choices";
 import { IconButton } from "@/components/controls/IconButton";
 import { Pinned } from "@/components/controls/pinned";
 import { useCardStyles } from "@/components/layout/Card";
 import { Row } from "@/components/layout/Row";
-import { SPACE, useTextScale } from "@/theme";
+import { SPACE, useTextRoom } from "@/theme";
 import { Toolbar } from "../shared/lists/Toolbar";
 import { goTo } from "../shared/navigation";
 import { useHistoryPart } from "./filter";
@@ -20,7 +20,7 @@ const WIDTH_FOR_WORDS = 370;
 export function HistoryBar() {
   const { ground } = useCardStyles();
   const { part } = useHistoryPart();
-  const roomy = useWindowDimensions().width / useTextScale() >= WIDTH_FOR_WORDS;
+  const roomy = useTextRoom().width >= WIDTH_FOR_WORDS;
   const add = {
     label: "Add a past shop",
     testID: "add-past-shop",

@@ -8,8 +8,7 @@ import { Label } from "@/components/Label";
 import { Captioned } from "@/components/layout/Captioned";
 import { useCardStyles } from "@/components/layout/Card";
 import { Row } from "@/components/layout/Row";
-import { Overlay } from "@/components/overlays/Overlay";
-import { Sheet } from "@/components/overlays/Sheet";
+import { OverlaySheet } from "@/components/overlays/OverlaySheet";
 import { SIZE, SPACE, useStacked } from "@/theme";
 import type { HomeOffer } from "../../shared/homeOffer";
 import { NoticeAnswers } from "./NoticeAnswers";
@@ -59,12 +58,10 @@ export function NoticeCard({ offer, brief }: { offer: HomeOffer; brief: boolean 
         </View>
       )}
       {reading && (
-        <Overlay label={title} onClose={stopReading}>
-          <Sheet title={title} onClose={stopReading}>
-            <Label color="secondary">{detail}</Label>
-            <NoticeAnswers offer={offer} onAnswer={stopReading} />
-          </Sheet>
-        </Overlay>
+        <OverlaySheet title={title} onClose={stopReading}>
+          <Label color="secondary">{detail}</Label>
+          <NoticeAnswers offer={offer} onAnswer={stopReading} />
+        </OverlaySheet>
       )}
     </View>
   );

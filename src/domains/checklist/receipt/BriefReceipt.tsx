@@ -1,5 +1,5 @@
 import { useCallback } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Touchable } from "@/components/controls/Touchable";
 import { Icon } from "@/components/Icon";
@@ -9,7 +9,7 @@ import type { Draft } from "@/rules/model/draft";
 import { likelierStocks } from "@/rules/stock/lateBooking";
 import { counted } from "@/rules/text/wording";
 import { usePreview } from "@/store";
-import { SIZE, SPACE, useStacked, useTextScale } from "@/theme";
+import { SIZE, SPACE, useStacked, useTextRoom } from "@/theme";
 import { goTo } from "../../shared/navigation";
 import { AllBought } from "./AllBought";
 import type { ReceiptView } from "./useReceipt";
@@ -21,7 +21,7 @@ const ROOM_FOR_WORDS = 370;
 export function BriefReceipt({ receipt }: { receipt: ReceiptView }) {
   const { lines, asks, when, itemIds, markAllNotBought } = receipt;
   const stacked = useStacked();
-  const inWords = useWindowDimensions().width / useTextScale() >= ROOM_FOR_WORDS;
+  const inWords = useTextRoom().width >= ROOM_FOR_WORDS;
   const hasOffer = usePreview(
     useCallback(
       (draft: Draft) => asks && likelierStocks(draft, itemIds).length > 0,

@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { Chip } from "@/components/controls/Chip";
 import { Choices } from "@/components/controls/Choices";
-import { Overlay } from "@/components/overlays/Overlay";
-import { Sheet } from "@/components/overlays/Sheet";
+import { OverlaySheet } from "@/components/overlays/OverlaySheet";
 import type { Day } from "@/rules/model";
 import { formatDay, shiftDay } from "@/rules/text/days";
 import { shortDay } from "@/rules/text/wording";
@@ -33,18 +32,16 @@ export function DayPicker({ day, onChange }: { day: Day; onChange: (day: Day) =>
         />
       </Choices>
       {browsing && (
-        <Overlay label="Date" onClose={close}>
-          <Sheet title="Date" onClose={close}>
-            <RangeCalendar
-              single
-              range={{ from: day, to: day }}
-              onChange={({ from }) => {
-                onChange(from);
-                close();
-              }}
-            />
-          </Sheet>
-        </Overlay>
+        <OverlaySheet title="Date" onClose={close}>
+          <RangeCalendar
+            single
+            range={{ from: day, to: day }}
+            onChange={({ from }) => {
+              onChange(from);
+              close();
+            }}
+          />
+        </OverlaySheet>
       )}
     </>
   );

@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { Button } from "@/components/controls/Button";
 import { Chip } from "@/components/controls/Chip";
-import { Overlay } from "@/components/overlays/Overlay";
 import { Row } from "@/components/layout/Row";
-import { Sheet } from "@/components/overlays/Sheet";
+import { OverlaySheet } from "@/components/overlays/OverlaySheet";
 import { shiftDay } from "@/rules/text/days";
 import type { Day, DayRange } from "@/rules/model";
 import { periodName } from "@/rules/history/periods";
@@ -29,27 +28,25 @@ export function DateFilterSheet({ onClose }: { onClose: () => void }) {
     onClose();
   }
   return (
-    <Overlay label="Dates" onClose={onClose}>
-      <Sheet
-        title="Dates"
-        onClose={onClose}
-        footer={
-          <Button
-            grow
-            label={picked ? `Show ${periodName(picked)}` : "Tap a first and last day"}
-            testID="sheet-save"
-            disabled={!picked}
-            onPress={() => show(picked)}
-          />
-        }
-      >
-        <Row wrap>
-          {Object.entries(presets(today)).map(([label, range]) => (
-            <Chip key={label} label={label} onPress={() => show(range)} />
-          ))}
-        </Row>
-        <RangeCalendar range={picked} onChange={setPicked} />
-      </Sheet>
-    </Overlay>
+    <OverlaySheet
+      title="Dates"
+      onClose={onClose}
+      footer={
+        <Button
+          grow
+          label={picked ? `Show ${periodName(picked)}` : "Tap a first and last day"}
+          testID="sheet-save"
+          disabled={!picked}
+          onPress={() => show(picked)}
+        />
+      }
+    >
+      <Row wrap>
+        {Object.entries(presets(today)).map(([label, range]) => (
+          <Chip key={label} label={label} onPress={() => show(range)} />
+        ))}
+      </Row>
+      <RangeCalendar range={picked} onChange={setPicked} />
+    </OverlaySheet>
   );
 }

@@ -2,8 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { MenuRow } from "@/components/controls/MenuRow";
 import { Label } from "@/components/Label";
-import { Overlay } from "@/components/overlays/Overlay";
-import { Sheet } from "@/components/overlays/Sheet";
+import { OverlaySheet } from "@/components/overlays/OverlaySheet";
 import type { Visit, VisitChange } from "@/rules/history/visits";
 import type { Purchase } from "@/rules/model";
 import { describeTally } from "@/rules/text/money";
@@ -39,43 +38,41 @@ export function VisitSheet({ visit, onDelete, onClose }: Props) {
   if (changing === "date") return <VisitDateSheet {...editing} />;
 
   return (
-    <Overlay label={visit.shopName} onClose={onClose}>
-      <Sheet title={visit.shopName} onClose={onClose}>
-        <Label color="secondary">
-          {dotted(longDay(visit.date, today), entries, describeTally(visit, currency))}
-        </Label>
-        <View>
-          {visit.unpriced > 0 && (
-            <MenuRow
-              icon="pricetag-outline"
-              label="Add prices"
-              testID="visit-prices"
-              onPress={() => closeAnd(addPrices)}
-            />
-          )}
+    <OverlaySheet title={visit.shopName} onClose={onClose}>
+      <Label color="secondary">
+        {dotted(longDay(visit.date, today), entries, describeTally(visit, currency))}
+      </Label>
+      <View>
+        {visit.unpriced > 0 && (
           <MenuRow
-            icon="storefront-outline"
-            label="Change shop"
-            hint="Stock will not change"
-            testID="visit-shop"
-            onPress={() => setChanging("shop")}
+            icon="pricetag-outline"
+            label="Add prices"
+            testID="visit-prices"
+            onPress={() => closeAnd(addPrices)}
           />
-          <MenuRow
-            icon="calendar-outline"
-            label="Change date"
-            hint="You will see what it does to stock first"
-            testID="visit-date"
-            onPress={() => setChanging("date")}
-          />
-          <MenuRow
-            danger
-            icon="trash-outline"
-            label={`Delete ${entries}`}
-            testID="visit-delete"
-            onPress={() => closeAnd(onDelete)}
-          />
-        </View>
-      </Sheet>
-    </Overlay>
+        )}
+        <MenuRow
+          icon="storefront-outline"
+          label="Change shop"
+          hint="Stock will not change"
+          testID="visit-shop"
+          onPress={() => setChanging("shop")}
+        />
+        <MenuRow
+          icon="calendar-outline"
+          label="Change date"
+          hint="You will see what it does to stock first"
+          testID="visit-date"
+          onPress={() => setChanging("date")}
+        />
+        <MenuRow
+          danger
+          icon="trash-outline"
+          label={`Delete ${entries}`}
+          testID="visit-delete"
+          onPress={() => closeAnd(onDelete)}
+        />
+      </View>
+    </OverlaySheet>
   );
 }

@@ -4,8 +4,7 @@ import { Field } from "@/components/controls/Field";
 import { Touchable } from "@/components/controls/Touchable";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
-import { Overlay } from "@/components/overlays/Overlay";
-import { Sheet } from "@/components/overlays/Sheet";
+import { OverlaySheet } from "@/components/overlays/OverlaySheet";
 import { FIELD, problemWith } from "@/rules/model/fields";
 import { leadingEmoji } from "@/rules/starter/glyphs";
 import { THINGS } from "@/rules/starter/known";
@@ -36,33 +35,31 @@ export function EmojiSheet({ value, onChange, onClose }: Props) {
   }
 
   return (
-    <Overlay label="Choose an emoji" onClose={onClose}>
-      <Sheet title="Choose an emoji" onClose={onClose}>
-        <Field
-          label="Type any emoji, or tap one"
-          testID="field-emoji"
-          value={typed}
-          error={typed === "" ? undefined : "That is not an emoji"}
-          onChangeText={type}
-        />
-        {value !== "" && <Button kind="quiet" label="Go by the name" onPress={() => choose("")} />}
-        <Row wrap justify="center" role="radiogroup" aria-label="Emoji" style={styles.grid}>
-          {EMOJI.map((emoji) => (
-            <Touchable
-              key={emoji}
-              role="radio"
-              aria-checked={emoji === value}
-              style={[styles.cell, emoji === value && styles.chosen]}
-              onPress={() => choose(emoji)}
-            >
-              <Label type="figure" maxScale={1.2}>
-                {emoji}
-              </Label>
-            </Touchable>
-          ))}
-        </Row>
-      </Sheet>
-    </Overlay>
+    <OverlaySheet title="Choose an emoji" onClose={onClose}>
+      <Field
+        label="Type any emoji, or tap one"
+        testID="field-emoji"
+        value={typed}
+        error={typed === "" ? undefined : "That is not an emoji"}
+        onChangeText={type}
+      />
+      {value !== "" && <Button kind="quiet" label="Go by the name" onPress={() => choose("")} />}
+      <Row wrap justify="center" role="radiogroup" aria-label="Emoji" style={styles.grid}>
+        {EMOJI.map((emoji) => (
+          <Touchable
+            key={emoji}
+            role="radio"
+            aria-checked={emoji === value}
+            style={[styles.cell, emoji === value && styles.chosen]}
+            onPress={() => choose(emoji)}
+          >
+            <Label type="figure" maxScale={1.2}>
+              {emoji}
+            </Label>
+          </Touchable>
+        ))}
+      </Row>
+    </OverlaySheet>
   );
 }
 

@@ -1,8 +1,7 @@
 import { useMemo, useState } from "react";
 import { EmptyState } from "@/components/layout/EmptyState";
-import { Overlay } from "@/components/overlays/Overlay";
 import { SearchField } from "@/components/controls/SearchField";
-import { Sheet } from "@/components/overlays/Sheet";
+import { OverlaySheet } from "@/components/overlays/OverlaySheet";
 import { searchByName } from "@/rules/text/search";
 import { OptionRow } from "../lists/OptionRow";
 import { PageList } from "../lists/PageList";
@@ -38,35 +37,23 @@ export function PickerSheet<T extends Option>({
     onClose();
   }
   return (
-    <Overlay label={title} onClose={onClose}>
-      <Sheet tall title={title} onClose={onClose}>
-        <Toolbar>
-          <SearchField
-            label="Search"
-            testID="picker-search"
-            value={query}
-            onChangeText={setQuery}
-          />
-        </Toolbar>
-        <PageList
-          topKey={query}
-          data={matches}
-          keyExtractor={(option) => option.id}
-          ListEmptyComponent={
-            query ? (
-              <EmptyState
-                inSheet
-                icon="search-outline"
-                title="No match"
-                hint="Try fewer letters."
-              />
-            ) : null
-          }
-          renderItem={({ item }) => (
-            <OptionRow name={item.name} meta={metaOf?.(item)} onPress={() => pick(item.id)} />
-          )}
-        />
-      </Sheet>
-    </Overlay>
+    <OverlaySheet tall title={title} onClose={onClose}>
+      <Toolbar>
+        <SearchField label="Search" testID="picker-search" value={query} onChangeText={setQuery} />
+      </Toolbar>
+      <PageList
+        topKey={query}
+        data={matches}
+        keyExtractor={(option) => option.id}
+        ListEmptyComponent={
+          query ? (
+            <EmptyState inSheet icon="search-outline" title="No match" hint="Try fewer letters." />
+          ) : null
+        }
+        renderItem={({ item }) => (
+          <OptionRow name={item.name} meta={metaOf?.(item)} onPress={() => pick(item.id)} />
+        )}
+      />
+    </OverlaySheet>
   );
 }

@@ -1,11 +1,10 @@
 import { useEffect, useState } from "react";
-import { useWindowDimensions } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { Chip } from "@/components/controls/Chip";
 import { Pill } from "@/components/Pill";
 import type { StockLine } from "@/rules/stock/overview";
 import { actions, useOpenCheck } from "@/store";
-import { useTextScale } from "@/theme";
+import { useTextRoom } from "@/theme";
 import { PurchaseFields } from "../../shared/forms/PurchaseFields";
 import { SheetScreen } from "../../shared/sheets/SheetScreen";
 import { useLeave } from "../../shared/sheets/useLeave";
@@ -32,7 +31,7 @@ export function StockSheet({ line }: { line: StockLine }) {
   const { item } = line;
   const { leave, leaveOnceSaved } = useLeave();
   const [view, show] = useState<StockTask | "tip">("count");
-  const explainFirst = useWindowDimensions().height / useTextScale() >= ROOM_TO_EXPLAIN_FIRST;
+  const explainFirst = useTextRoom().height >= ROOM_TO_EXPLAIN_FIRST;
   const check = useOpenCheck(item.id);
   const count = useCountForm(line.estimate);
   const purchase = useReplenishForm(check, view === "replenish");
