@@ -18,8 +18,9 @@ import {
 import { pressBack } from "./support/backButton";
 import { drag, flickDown, flickUp, tap, tick } from "./support/gestures";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync, notificationAsync } from "expo-haptics";
+import { actions, engine } from "@/store";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { AccessibilityInfo } from "react-native";
 import * as flickRow from "@/domains/checklist/board/FlickRow";
@@ -165,6 +166,16 @@ describe("ticks", () => {
     expect(screen).toHavePathname("/");
     expect([names("check-row"), shown("receipt").length]).toEqual([[], 1]);
   });
+});
+
+test("a receipt follows its purchases to another date", async () => {
+  await launch(backup({ checks: [check("Rice")] }));
+  await press("check-confirm");
+  expect(screen.getByTestId("receipt")).toHaveTextContent(/Bought today/);
+  const [purchase] = engine.store.getState().history.index.entries;
+  act(() => void actions.editPurchase(purchase, { date: daysAgo(1) }));
+  await wait();
+  expect(screen.getByTestId("receipt")).toHaveTextContent(/Bought yesterday/);
 });
 
 test("Android's Back closes an untouched editor, and asks before it drops a typed price", async () => {
