@@ -60,7 +60,7 @@ test("7. a check from yesterday is confirmed on opening, dated yesterday", async
   await page.goto("about:blank");
   await page.clock.setSystemTime("2027-01-07T09:00:00-08:00");
   await app.open();
-  await expect(app.id("receipt")).toContainText("Ticked yesterday");
+  await expect(app.id("receipt")).toContainText("Checked yesterday");
   await expect(app.id("check-row")).toHaveCount(0);
   await app.tab("history");
   await expect(app.id("history-row")).toContainText("6 Jan");

@@ -257,7 +257,7 @@ test("figures typed at 23:59 reach the purchase, and its receipt asks about it",
   await app.save();
   expect(entries(await app.backUp())).toContainEqual(["Rice", TODAY, 3, 7.5, undefined]);
 
-  await expect(app.id("receipt")).toContainText("Ticked yesterday · Did you buy them?");
+  await expect(app.id("receipt")).toContainText("Checked yesterday · Did you buy them?");
   await app.id("receipt-review").tap();
   const spot = await app.button("Not bought yet: Rice").boundingBox();
   for (let taps = 0; taps < 2; taps += 1) {

@@ -38,7 +38,7 @@ test("1. a fresh install has nothing running low and an empty check list", async
   await launch();
   expect(screen.getByText("Nothing is running low")).toBeOnTheScreen();
   expect(screen.getByText("Add your first item")).toBeOnTheScreen();
-  expect(screen.getByText("Nothing is on the check")).toBeOnTheScreen();
+  expect(screen.getByText("Nothing checked")).toBeOnTheScreen();
   expect(shown("check-row")).toEqual([]);
 });
 

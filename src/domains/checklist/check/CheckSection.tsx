@@ -60,7 +60,7 @@ export const CheckSection = memo(function CheckSection({
       empty={
         <EmptyState
           icon={placement.rows > 1 && !placement.metrics.stacked ? "basket-outline" : undefined}
-          title="Nothing is on the check"
+          title="Nothing checked"
           hint="Flick a low item down to add it here"
         />
       }

@@ -25,7 +25,7 @@ export function useReceipt() {
       purchases,
       /** The app booked it by itself, so the shopper has yet to say whether it was bought. */
       asks,
-      when: date && `${asks ? "Ticked" : "Bought"} ${whenPhrase(date, today)}`,
+      when: date && `${asks ? "Checked" : "Bought"} ${whenPhrase(date, today)}`,
       tally: tallyOf(purchases),
       itemIds: lines.map((line) => line.itemId),
       markAllNotBought: () => actions.markNotBought(lines.map((line) => line.purchaseId)),
