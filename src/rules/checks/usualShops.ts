@@ -24,7 +24,7 @@ export function shopOfLine(line: Line, purchases: readonly Purchase[], shops: Ho
 }
 
 /** What was bought in one shop on one day. */
-export interface PastShop {
+export interface RecentShop {
   key: string;
   date: Day;
   shopName: string;
@@ -35,10 +35,10 @@ export interface PastShop {
 export function recentShops(
   purchases: readonly Purchase[],
   { items, shops }: Pick<Household, "items" | "shops">
-): PastShop[] {
+): RecentShop[] {
   const { keyOf, nameOf } = shopDirectory(shops);
   const since = purchases[0] ? shiftDay(purchases[0].date, -RECENT_DAYS) : "";
-  const found = new Map<string, Omit<PastShop, "lines"> & { bought: Map<string, number> }>();
+  const found = new Map<string, Omit<RecentShop, "lines"> & { bought: Map<string, number> }>();
   for (const purchase of purchases) {
     const { date, itemId, quantity } = purchase;
     if (date < since) break;

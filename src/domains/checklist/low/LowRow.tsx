@@ -4,7 +4,7 @@ import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
 import { Pill } from "@/components/Pill";
-import { describeStanding } from "@/rules/stock/order/reason";
+import { describeReason } from "@/rules/stock/order/reason";
 import { describeDaysLeft, describeEstimate, dotted, oneDecimal } from "@/rules/text/wording";
 import { useShopper, useTermDays, useToday } from "@/store";
 import { notBoughtLatelyIds } from "@/store/selectors";
@@ -24,7 +24,7 @@ export const LowRow = memo(function LowRow({ itemId, narrow, metrics }: RowProps
   const tone = doubted ? undefined : urgencyTone(line, termDays);
   const status = describeDaysLeft(line);
   const amount = describeEstimate(line.estimate, unitLabel);
-  const reason = doubted ? "not bought lately" : describeStanding(line.stock, today);
+  const reason = doubted ? "not bought lately" : describeReason(line.stock, today);
   const label = [name, amount, status, reason].filter(Boolean).join(", ");
 
   return (

@@ -14,14 +14,14 @@ import { useLeave } from "../../shared/sheets/useLeave";
 import { describeEffect } from "./describeTrip";
 import { TripRow } from "./TripRow";
 import { TripSummary } from "./TripSummary";
-import { useTripDraft } from "./useTripDraft";
+import { useNewTrip } from "./useNewTrip";
 
 const TRIPS_HEADING = "Your trips";
 
 export function AwayScreen() {
   const { leaveOnceSaved } = useLeave();
-  const draft = useTripDraft();
-  const { trip, effects, leftOut, givenBack } = draft;
+  const newTrip = useNewTrip();
+  const { trip, effects, leftOut, givenBack } = newTrip;
   const trips = useShopper((state) => state.household.trips);
   const rows = useMemo(() => {
     const latestFirst = [...trips.values()].sort((a, b) => daysBetween(a.from, b.from));
@@ -54,8 +54,8 @@ export function AwayScreen() {
             <Label color="secondary">
               Tap the first and the last day with nobody home, past or still to come.
             </Label>
-            <RangeCalendar future range={draft.range} onChange={draft.setRange} />
-            <TripSummary draft={draft} />
+            <RangeCalendar future range={newTrip.range} onChange={newTrip.setRange} />
+            <TripSummary newTrip={newTrip} />
           </>
         }
         renderItem={({ item: row }) => {
@@ -73,7 +73,7 @@ export function AwayScreen() {
               label={row.item.name}
               hint={describeEffect(row, ticked)}
               value={ticked}
-              onChange={() => draft.toggle(row.item.id)}
+              onChange={() => newTrip.toggle(row.item.id)}
             />
           );
         }}

@@ -7,7 +7,7 @@ import type { Day, DayRange } from "@/rules/model";
 import { useToday } from "@/store";
 import { SIZE, SPACE } from "@/theme";
 import { describeTrip } from "./describeTrip";
-import type { TripDraft } from "./useTripDraft";
+import type { NewTrip } from "./useNewTrip";
 
 function whatItDoes({ from, to }: DayRange, listed: number, today: Day): string {
   return [
@@ -19,7 +19,7 @@ function whatItDoes({ from, to }: DayRange, listed: number, today: Day): string 
     .join(" ");
 }
 
-export function TripSummary({ draft: { trip, effects, toggleAll } }: { draft: TripDraft }) {
+export function TripSummary({ newTrip: { trip, effects, toggleAll } }: { newTrip: NewTrip }) {
   const today = useToday();
   if (!trip) return null;
   return (

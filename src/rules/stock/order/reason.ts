@@ -18,7 +18,7 @@ function describeGap(days: number): string {
 }
 
 /** What an item's place rests on: "counted on Monday", "bought weekly" or "bought 23 Dec". */
-export function describeStanding(stock: Stock, today: Day): string | undefined {
+export function describeReason(stock: Stock, today: Day): string | undefined {
   const [counted, bought] = [freshCountDay(stock, today), lastBoughtDay(stock)];
   if (counted) return `counted ${whenPhrase(counted, today)}`;
   if (!bought) return stock.lastCountDate && `counted ${shortDay(stock.lastCountDate, today)}`;

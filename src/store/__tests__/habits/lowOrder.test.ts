@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { aHousehold, TODAY } from "@/rules/__tests__/support";
-import { describeStanding } from "@/rules/stock/order/reason";
+import { describeReason } from "@/rules/stock/order/reason";
 import { householdRhythm, linesByName, lowLinesToCheck, usualLines } from "../../selectors";
 import { ago, documentsOf, every, phoneKeeping } from "../support/habits";
 import { aPhone } from "../support/phone";
@@ -176,9 +176,9 @@ test.each([
   [[], undefined],
 ])("purchases %j days ago read as %j", async (bought, words) => {
   const phone = await phoneKeeping({ Tea: { bought } });
-  expect(describeStanding(phone.stock("Tea"), TODAY)).toBe(words);
+  expect(describeReason(phone.stock("Tea"), TODAY)).toBe(words);
   await phone.actions.countStock("Tea", 1);
-  expect(describeStanding(phone.stock("Tea"), ago(-2))).toBe("counted on Wednesday");
+  expect(describeReason(phone.stock("Tea"), ago(-2))).toBe("counted on Wednesday");
 });
 
 test("the usual items are the likeliest that are neither low nor on the check", async () => {

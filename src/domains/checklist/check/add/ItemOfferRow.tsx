@@ -1,4 +1,4 @@
-import { describeStanding } from "@/rules/stock/order/reason";
+import { describeReason } from "@/rules/stock/order/reason";
 import { describeDaysLeft, dotted } from "@/rules/text/wording";
 import { useOpenCheck, useToday } from "@/store";
 import { OptionRow } from "../../../shared/lists/OptionRow";
@@ -14,7 +14,7 @@ export function ItemOfferRow({ itemId, onPress }: { itemId: string; onPress: () 
   const untracked = item.oneOff ? "Just this once" : "Not tracked";
   const standing = dotted(
     item.active ? describeDaysLeft(line) : untracked,
-    describeStanding(stock, today) ?? item.category
+    describeReason(stock, today) ?? item.category
   );
   return (
     <OptionRow

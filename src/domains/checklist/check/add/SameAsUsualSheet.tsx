@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { View } from "react-native";
 import { Label } from "@/components/Label";
-import { type PastShop, recentShops } from "@/rules/checks/usualShops";
+import { type RecentShop, recentShops } from "@/rules/checks/usualShops";
 import { isolated } from "@/rules/text/direction";
 import { counted, dotted, longDay } from "@/rules/text/wording";
 import { actions, useShopper, useToday } from "@/store";
@@ -11,13 +11,13 @@ import { SheetScreen } from "../../../shared/sheets/SheetScreen";
 
 const NAMES_SHOWN = 4;
 
-function describeShop({ shopName, lines }: PastShop): string {
+function describeShop({ shopName, lines }: RecentShop): string {
   const names = lines.slice(0, NAMES_SHOWN).map((line) => isolated(line.name));
   const more = lines.length > NAMES_SHOWN ? "…" : "";
   return `${dotted(isolated(shopName), counted(lines.length, "item"))}\n${names.join(", ")}${more}`;
 }
 
-async function listAgain({ lines }: PastShop) {
+async function listAgain({ lines }: RecentShop) {
   const saved = await actions.listOnCheck(lines);
   if (saved) goTo.backHome();
   return saved;

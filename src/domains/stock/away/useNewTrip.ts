@@ -5,7 +5,7 @@ import { previewTrip } from "@/rules/stock/tripPreview";
 import { usePreview } from "@/store";
 
 /** A trip that is being entered: its days, the estimates that it changes and the items left out. */
-export function useTripDraft() {
+export function useNewTrip() {
   const [range, setRange] = useState<DayRange>();
   const [leftOut, setLeftOut] = useState<ReadonlySet<string>>(new Set());
   // The tapped day is painted first, as the preview replays every item.
@@ -33,4 +33,4 @@ export function useTripDraft() {
   };
 }
 
-export type TripDraft = ReturnType<typeof useTripDraft>;
+export type NewTrip = ReturnType<typeof useNewTrip>;
