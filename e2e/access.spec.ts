@@ -49,6 +49,13 @@ function layoutFaults() {
   ];
 }
 
+/** The builder loads axe each time, which costs nearly as much as the audit. Once a page will do. */
+async function runAxe(page) {
+  const options = { resultTypes: ["violations"] };
+  const results = await page.evaluate((given) => window.axe?.run(given), options);
+  return results ?? new AxeBuilder({ page }).setLegacyMode().options(options).analyze();
+}
+
 const SETTINGS = [
   { name: "light", width: 390, height: 844, colorScheme: "light", text: 1, audit: true },
   {
@@ -79,12 +86,7 @@ for (const { subject, tour, name, width, height, colorScheme, text, audit } of V
         });
       }
       const found = await page.evaluate(layoutFaults);
-      const { violations = [] } = audit
-        ? await new AxeBuilder({ page })
-            .setLegacyMode()
-            .options({ resultTypes: ["violations"] })
-            .analyze()
-        : {};
+      const { violations = [] } = audit ? await runAxe(page) : {};
       for (const { id, impact, nodes } of violations) {
         if (/serious|critical/.test(impact)) found.push(`${id}: ${nodes[0].html.slice(0, 200)}`);
       }
