@@ -1,12 +1,12 @@
 import { backup, launch, openTab, purchase, shown, wait } from "./support/app";
 import { act, screen } from "@testing-library/react-native";
-import { whenQuiet } from "@/components/backstage/quiet";
+import { whenQuiet } from "@/domains/shared/backstage/quiet";
 import { actions } from "@/store";
 
 const drawn = (testID) => screen.queryAllByTestId(testID, { includeHiddenElements: true });
 
 test("a tab drawn ahead of need is out of reach and at rest, and up to date once shown", async () => {
-  whenQuiet.mockImplementation(jest.requireActual("@/components/backstage/quiet").whenQuiet);
+  whenQuiet.mockImplementation(jest.requireActual("@/domains/shared/backstage/quiet").whenQuiet);
   await launch(backup({ purchases: [purchase("Rice", 8)] }));
   for (let turn = 0; turn < 40 && drawn("history-row").length === 0; turn++) await wait(100);
   for (const testID of ["item-row", "stock-row", "history-row"]) {

@@ -2,6 +2,6 @@ import { getRandomValues } from "expo-crypto";
 
 /** 64 random bits as 16 hex characters, shorter than a UUID because every record holds several. */
 export function newId(): string {
-  const bytes = getRandomValues(new Uint8Array(8));
-  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0")).join("");
+  const halves = getRandomValues(new Uint32Array(2));
+  return halves.reduce((id, half) => id + half.toString(16).padStart(8, "0"), "");
 }

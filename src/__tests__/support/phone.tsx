@@ -15,7 +15,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 // Nothing is drawn ahead of need unless a test gives the app quiet moments.
-jest.mock("@/components/backstage/quiet", () => ({
+jest.mock("@/domains/shared/backstage/quiet", () => ({
   whenQuiet: jest.fn(() => new Promise(() => {})),
 }));
 jest.mock("expo-crypto", () => ({

@@ -1,6 +1,6 @@
 import { type CSSProperties, useEffect, useEffectEvent, useRef, useState } from "react";
 import { createPortal } from "react-dom";
-import { useShown } from "../backstage/stage";
+import { useShown } from "../layout/stage";
 import { addLayer } from "./layers";
 import type { OverlayProps } from "./Overlay";
 

@@ -66,7 +66,6 @@ const useStyles = themed((colors) => ({
     width: "100%",
     maxWidth: SIZE.column,
     flexShrink: 1,
-    overflow: "hidden",
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.card,

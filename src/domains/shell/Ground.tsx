@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { TOUCH_WATCH } from "@/components/backstage/quiet";
+import { TOUCH_WATCH } from "@/services/platform/touches";
 import { SystemScheme, themed } from "@/theme";
 import { BackupQuestion } from "../shared/backup/BackupQuestion";
 

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { Scene, type SceneProps } from "@/components/backstage/Scene";
+import { Scene, type SceneProps } from "../shared/backstage/Scene";
 import { PausableStore } from "@/store/PausableStore";
 
 /** A scene that hears nothing from the store while it is hidden, so it costs a flick nothing. */

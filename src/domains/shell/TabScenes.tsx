@@ -1,6 +1,6 @@
 import type { Tabs } from "expo-router/js-tabs";
 import { type ComponentProps, useMemo, useState } from "react";
-import { useQuietSteps } from "@/components/backstage/useQuietSteps";
+import { useQuietSteps } from "../shared/backstage/useQuietSteps";
 import { useShopper } from "@/store";
 import { KeptScene } from "./KeptScene";
 import { laterScreen } from "./later/laterScreen";

@@ -1,6 +1,6 @@
 import { startTransition, useCallback, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
-import { useSceneChange } from "@/components/backstage/stage";
+import { useSceneChange } from "@/components/layout/stage";
 import { SearchField } from "@/components/controls/SearchField";
 import { FootBar } from "@/components/layout/FootBar";
 import { Row } from "@/components/layout/Row";

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { useShown } from "@/components/backstage/stage";
+import { useShown } from "@/components/layout/stage";
 import { keepScreenAwake } from "@/services/keepAwake";
 import { useShopperSoon } from "@/store";
 import { countTicked } from "@/store/checkFigures";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useShown } from "@/components/backstage/stage";
+import { useShown } from "@/components/layout/stage";
 import { useShopper, useToday } from "@/store";
 import type { HomeOffer } from "../../shared/homeOffer";
 

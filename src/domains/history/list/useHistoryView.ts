@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { useSceneChange } from "@/components/backstage/stage";
+import { useSceneChange } from "@/components/layout/stage";
 import type { HistoryFilter } from "@/rules/history/filter";
 import { engine, useShopper } from "@/store";
 import { startHistoryQuery } from "@/store/historyView";

@@ -24,6 +24,7 @@ interface Props {
 
 /** Quantity, price and shop, for a check or a replenishment. */
 export function PurchaseFields({ item, form, shop, inStock = 0 }: Props) {
+  "use memo";
   const today = useToday();
   const currency = useCurrency();
   const stock = useShopper((state) => state.household.stocks.get(item.id));

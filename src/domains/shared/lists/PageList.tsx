@@ -1,9 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import { Platform } from "react-native";
-import { ListScroller } from "@/components/backstage/ListScroller";
-import { useRowOrder } from "@/components/backstage/useRowOrder";
-import { useRowsAhead } from "@/components/backstage/useRowsAhead";
+import { ListScroller } from "../backstage/ListScroller";
+import { useRowOrder } from "../backstage/useRowOrder";
+import { useRowsAhead } from "../backstage/useRowsAhead";
 import { PAGE_PADDING } from "./TabPage";
 
 const NO_ANCHORING = { disabled: true };

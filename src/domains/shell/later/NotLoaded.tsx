@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
 import { useStore } from "zustand";
-import { useShown } from "@/components/backstage/stage";
+import { useShown } from "@/components/layout/stage";
 import { Dialog } from "@/components/overlays/Dialog";
 import { goTo } from "../../shared/navigation";
 import { laterCode, loadLaterCode } from "./code";

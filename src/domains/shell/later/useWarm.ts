@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { whenQuiet } from "@/components/backstage/quiet";
+import { whenQuiet } from "../../shared/backstage/quiet";
 import { newId } from "@/services/ids";
 import { webApp } from "@/services/platform/webApp";
 import { loadLaterCode } from "./code";

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { type LatLng, Marker } from "react-native-maps";
-import { useShown } from "@/components/backstage/stage";
+import { useShown } from "@/components/layout/stage";
 import { centralPlace, spanOf, WHOLE_WORLD } from "@/domains/shops/map/mercator";
 import { MOTION, useColors } from "@/theme";
 import type { GroundProps } from "./mapProps";

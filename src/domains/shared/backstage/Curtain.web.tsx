@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { createPortal } from "react-dom";
 import type { SceneProps } from "./Scene";
-import { LayOutContext } from "./stage";
+import { LayOutContext } from "@/components/layout/stage";
 
 function createPage() {
   const element = document.createElement("div");

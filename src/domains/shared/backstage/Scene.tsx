@@ -1,7 +1,7 @@
 import { type ReactNode, useLayoutEffect, useState } from "react";
 import { Curtain } from "./Curtain";
 import { HeldFault } from "./HeldFault";
-import { createStage, StageContext } from "./stage";
+import { createStage, StageContext } from "@/components/layout/stage";
 
 export interface SceneProps {
   shown: boolean;

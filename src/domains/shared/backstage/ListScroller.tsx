@@ -1,6 +1,6 @@
 import { type Ref, useContext, useLayoutEffect } from "react";
 import { ScrollView, type ScrollViewProps } from "react-native";
-import { LayOutContext, StageContext } from "./stage";
+import { LayOutContext, StageContext } from "@/components/layout/stage";
 
 /** For a list that measures itself after each render, even in a hidden scene. */
 export function ListScroller({ onScroll, ...rest }: ScrollViewProps & { ref?: Ref<ScrollView> }) {

@@ -1,6 +1,6 @@
 import { useContext, useState } from "react";
 import { useStore } from "zustand";
-import { StageContext } from "./stage";
+import { StageContext } from "@/components/layout/stage";
 import { useQuietSteps } from "./useQuietSteps";
 
 const ROWS_A_STEP = 3;

@@ -1,0 +1,14 @@
+import { nextPaint } from "@/services/platform/nextPaint";
+import { untouchedFor } from "@/services/platform/touches";
+
+/** Longer than the wait between two flicks of a run. */
+const QUIET_MS = 300;
+
+let lastTurn = Promise.resolve();
+
+/**
+ * A turn for one short piece of work that nobody waits for. A paint comes between two turns, and
+ * with it any touch that the last one held up.
+ */
+export const whenQuiet = (): Promise<void> =>
+  (lastTurn = lastTurn.then(nextPaint).then(() => untouchedFor(QUIET_MS)));
