@@ -21,15 +21,8 @@ export class HistoryIndex extends LedgerIndex<"purchases"> {
     return super.apply(edits);
   }
 
-  protected override add(purchase: Purchase): void {
-    super.add(purchase);
-    this.sums.add(purchase, this.categoryOf(purchase.itemId), 1);
-  }
-
-  protected override drop(purchase: Purchase): boolean {
-    if (!super.drop(purchase)) return false;
-    this.sums.add(purchase, this.categoryOf(purchase.itemId), -1);
-    return true;
+  protected override count(purchase: Purchase, change: 1 | -1): void {
+    this.sums.add(purchase, this.categoryOf(purchase.itemId), change);
   }
 
   private categoryOf(itemId: string): string {

@@ -1,6 +1,8 @@
+import { groupedBy } from "../groups";
 import { countLeading } from "../lists";
 import type { Day, Ledger, Records } from ".";
-import type { Edit } from "./draft";
+import type { Edit, EditOf } from "./draft";
+import { patchSorted } from "./patchSorted";
 
 export const LEDGER_DATE: { [L in Ledger]: (record: Records[L]) => Day } = {
   events: (event) => event.date,
@@ -30,6 +32,7 @@ export class LedgerIndex<L extends Ledger> {
   /** The sequences of records edited since loading began, whose stored form is out of date. */
   private editedWhileLoading: Set<number> | undefined = new Set();
   private readonly compare: (a: Records[L], b: Records[L]) => number;
+  private readonly newestFirst = (a: Records[L], b: Records[L]) => this.compare(b, a);
 
   constructor(private readonly ledger: L) {
     this.compare = oldestFirst(ledger);
@@ -53,7 +56,7 @@ export class LedgerIndex<L extends Ledger> {
   addStoredPage(page: readonly Records[L][]): void {
     for (let at = page.length - 1; at >= 0; at -= 1) {
       const record = page[at];
-      if (record && !this.editedWhileLoading?.has(record.sequence)) this.add(record);
+      if (record && !this.editedWhileLoading?.has(record.sequence)) this.addStored(record);
     }
   }
 
@@ -64,50 +67,55 @@ export class LedgerIndex<L extends Ledger> {
 
   /** Says whether any edit was to this ledger. */
   apply(edits: readonly Edit[]): boolean {
-    const touchedItems = new Set<string>();
-    for (const edit of edits) {
-      if (edit.collection !== this.ledger) continue;
-      const { before, after } = edit as { before?: Records[L]; after?: Records[L] };
+    const gone = new Map<number, Records[L]>();
+    const added = new Map<number, Records[L]>();
+    const own = edits.filter((edit) => edit.collection === this.ledger) as EditOf<L>[];
+    for (const { before, after } of own) {
       const subject = before ?? after;
-      if (!subject) continue;
-      this.editedWhileLoading?.add(subject.sequence);
-      if (!touchedItems.has(subject.itemId)) {
-        touchedItems.add(subject.itemId);
-        this.byItem.set(subject.itemId, this.loadedOfItem(subject.itemId).slice());
-      }
-      if (before) this.drop(before);
-      if (after) this.add(after);
+      if (subject) this.editedWhileLoading?.add(subject.sequence);
+      if (before && !added.delete(before.sequence) && this.holds(before))
+        gone.set(before.sequence, before);
+      if (after) added.set(after.sequence, after);
     }
-    return touchedItems.size > 0;
+    if (own.length > 0) this.patch([...gone.values()], [...added.values()]);
+    return own.length > 0;
   }
 
-  protected add(record: Records[L]): void {
+  /** Told of each record that comes or goes. */
+  protected count(_record: Records[L], _change: 1 | -1): void {}
+
+  private patch(gone: Records[L][], added: Records[L][]): void {
+    patchSorted(this.entries, { gone, added }, this.newestFirst);
+    const goneOf = groupedBy(gone, (record) => record.itemId);
+    const addedOf = groupedBy(added, (record) => record.itemId);
+    for (const itemId of new Set([...goneOf.keys(), ...addedOf.keys()])) {
+      const own = this.loadedOfItem(itemId).slice();
+      const changes = { gone: goneOf.get(itemId) ?? NONE, added: addedOf.get(itemId) ?? NONE };
+      patchSorted(own, changes, this.newestFirst);
+      this.byItem.set(itemId, own);
+    }
+    for (const record of gone) this.count(record, -1);
+    for (const record of added) this.count(record, 1);
+  }
+
+  private addStored(record: Records[L]): void {
     this.insert(this.entries, record);
     const own = this.byItem.get(record.itemId);
     if (own) this.insert(own, record);
     else this.byItem.set(record.itemId, [record]);
-  }
-
-  /** Says whether it was there. */
-  protected drop(record: Records[L]): boolean {
-    this.remove(this.byItem.get(record.itemId) ?? [], record);
-    return this.remove(this.entries, record);
-  }
-
-  /** Where this record is, or belongs. */
-  private placeOf(list: readonly Records[L][], record: Records[L]): number {
-    return countLeading(list, (other) => this.compare(other, record) > 0);
+    this.count(record, 1);
   }
 
   private insert(list: Records[L][], record: Records[L]): void {
     const last = list[list.length - 1];
     if (!last || this.compare(last, record) > 0) list.push(record);
-    else list.splice(this.placeOf(list, record), 0, record);
+    else patchSorted(list, { gone: NONE, added: [record] }, this.newestFirst);
   }
 
-  private remove(list: Records[L][], record: Records[L]): boolean {
-    const at = this.placeOf(list, record);
-    return list[at]?.sequence === record.sequence && list.splice(at, 1).length > 0;
+  private holds(record: Records[L]): boolean {
+    const own = this.loadedOfItem(record.itemId);
+    const at = countLeading(own, (other) => this.compare(other, record) > 0);
+    return own[at]?.sequence === record.sequence;
   }
 }
 

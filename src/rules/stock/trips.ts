@@ -6,24 +6,29 @@ import { daysAwayOf } from "./journal/daysAway";
 import { pastDaysAway } from "./journal/replay";
 import { rewriteJournal } from "./journal/write";
 
-function replayReached(draft: Draft, trip: Trip): void {
+function forEachReached(draft: Draft, trip: Trip, update: (item: Item) => void): void {
   if (trip.from > draft.household.settings.lastRolloverDate && trip.from > draft.today) return;
   for (const item of draft.household.items.values()) {
-    if (daysAwayOf(item, [trip]).length > 0) rewriteJournal(draft, item.id);
+    if (daysAwayOf(item, [trip]).length > 0) update(item);
   }
 }
 
 export function addTrip(draft: Draft, details: Omit<Trip, "id">): void {
   const trip = { id: draft.moment.newId(), ...details };
   draft.put("trips", trip);
-  replayReached(draft, trip);
+  forEachReached(draft, trip, (item) => {
+    // A trip that follows all of an item's events changes none of them.
+    const follows = (draft.household.stocks.get(item.id)?.baseDate ?? "") < trip.from;
+    if (follows) catchUpWithTrips(draft, item);
+    else rewriteJournal(draft, item.id);
+  });
 }
 
 export function removeTrip(draft: Draft, id: string): void {
   const trip = draft.household.trips.get(id);
   if (!trip) return;
   draft.remove("trips", id);
-  replayReached(draft, trip);
+  forEachReached(draft, trip, (item) => rewriteJournal(draft, item.id));
 }
 
 export function catchUpWithTrips(draft: Draft, item: Item): void {

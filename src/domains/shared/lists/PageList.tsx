@@ -7,8 +7,6 @@ import { useRowsAhead } from "../backstage/useRowsAhead";
 import { PAGE_PADDING } from "./TabPage";
 
 const NO_ANCHORING = { disabled: true };
-/** The default on a phone. A browser would draw twice as far, and lay it all out on each return. */
-const DRAW_DISTANCE = 250;
 
 interface Props<T> extends FlashListProps<T> {
   /** The list goes back to its top when this changes, as it should for a new search or order. */
@@ -30,7 +28,6 @@ export function PageList<T>({ topKey, ...rest }: Props<T>) {
       keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       // Rows arrive at the top, where they should be seen and not scrolled past.
       maintainVisibleContentPosition={NO_ANCHORING}
-      drawDistance={DRAW_DISTANCE}
       renderScrollComponent={ListScroller}
       {...rowOrder}
       {...rest}

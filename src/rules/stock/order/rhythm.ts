@@ -25,14 +25,16 @@ const LAPSE = { days: 14, shops: 3 };
  * Stocks hold only each item's latest purchase, which hides a shop where the same things were bought
  * as at the next. The gap of the item bought most often covers that case.
  */
-function shopGapOf(stocks: readonly Stock[], today: Day): number {
-  const days = [...new Set(stocks.flatMap((stock) => lastBoughtDay(stock) ?? []))];
-  const recent = days.sort().slice(-SHOPS_READ);
+function shopGapOf(stocks: Iterable<Stock>, shopDays: ReadonlySet<Day>, today: Day): number {
+  const recent = [...shopDays].sort().slice(-SHOPS_READ);
   const gaps = recent.slice(1).map((day, at) => daysBetween(recent[at] ?? day, day));
   let staple = { frequency: 0, gap: Infinity };
   for (const stock of stocks) {
-    const [frequency, gap] = [frequencyOn(stock, today), stock.habit?.gap];
-    if (gap && frequency > staple.frequency) staple = { frequency, gap };
+    const { habit } = stock;
+    // A weight only fades, so most items are out of the running before any date is read.
+    if (!habit?.gap || habit.weight <= staple.frequency) continue;
+    const frequency = frequencyOn(stock, today);
+    if (frequency > staple.frequency) staple = { frequency, gap: habit.gap };
   }
   const gap = Math.min(median(gaps) ?? Infinity, staple.gap);
   return gap === Infinity ? GUESSED_SHOP_GAP : gap;
@@ -45,16 +47,19 @@ export function rhythmOf(
   unseen: Settings["clockJumps"] = [],
   today: Day
 ): Rhythm {
-  const shopGap = shopGapOf([...stocks.values()], today);
+  const shopDays = new Set<Day>();
   const reopened = new Set(unseen.map((gap) => gap.to));
   let lastRecorded = "";
   for (const stock of stocks.values()) {
-    const stated = laterDay(lastBoughtDay(stock) ?? "", stock.lastCountDate ?? "");
+    const bought = lastBoughtDay(stock);
+    if (bought) shopDays.add(bought);
+    const stated = laterDay(bought ?? "", stock.lastCountDate ?? "");
     // A late rollover dates a stock by the day on which the app was opened again.
     const based = stated && reopened.has(stock.baseDate) ? "" : stock.baseDate;
     lastRecorded = laterDay(lastRecorded, laterDay(stated, based));
   }
 
+  const shopGap = shopGapOf(stocks.values(), shopDays, today);
   const away = inStartOrder(trips.values());
   const longestSilence = Math.max(LAPSE.days, Math.round(LAPSE.shops * shopGap));
   const isLapse = ({ from, to }: DayRange) => daysAtHome(from, to, away) > longestSilence;
