@@ -1,16 +1,17 @@
 let touchedAt = -Infinity;
+let movedAt = -Infinity;
 
 const noteTouch = () => void (touchedAt = performance.now());
 
 /** Props for the view that holds the whole app. */
 export const TOUCH_WATCH: object = {
   onTouchStartCapture: noteTouch,
-  onTouchMoveCapture: noteTouch,
+  onTouchMoveCapture: () => void (movedAt = performance.now()),
   onTouchEndCapture: noteTouch,
 };
 
-/** Resolves once no finger has moved for this long, which may be at once. */
-export async function untouchedFor(milliseconds: number): Promise<void> {
-  const left = () => touchedAt + milliseconds - performance.now();
+/** Resolves, perhaps at once, when the last touch and the last swipe are this long ago. */
+export async function untouchedFor(touchMs: number, swipeMs = touchMs): Promise<void> {
+  const left = () => Math.max(touchedAt + touchMs, movedAt + swipeMs) - performance.now();
   while (left() > 0) await new Promise((resolve) => setTimeout(resolve, left()));
 }

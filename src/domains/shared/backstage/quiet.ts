@@ -1,8 +1,9 @@
 import { nextPaint } from "@/services/platform/nextPaint";
 import { untouchedFor } from "@/services/platform/touches";
 
+const AFTER_TAP_MS = 300;
 /** Longer than the wait between two flicks of a run. */
-const QUIET_MS = 300;
+const AFTER_SWIPE_MS = 1200;
 
 let lastTurn = Promise.resolve();
 
@@ -11,4 +12,4 @@ let lastTurn = Promise.resolve();
  * with it any touch that the last one held up.
  */
 export const whenQuiet = (): Promise<void> =>
-  (lastTurn = lastTurn.then(nextPaint).then(() => untouchedFor(QUIET_MS)));
+  (lastTurn = lastTurn.then(nextPaint).then(() => untouchedFor(AFTER_TAP_MS, AFTER_SWIPE_MS)));
