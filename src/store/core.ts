@@ -1,6 +1,6 @@
 import { dayOf } from "@/rules/text/days";
 import { defaultSettings, emptySnapshot } from "@/rules/model/household";
-import type { ImageFiles } from "@/services/imageFiles";
+import type { ImageFiles } from "@/services/images/imageFiles";
 import type { Locator } from "@/services/location";
 import type { KeyValueStore, WriteLock } from "@/services/storage/keyValue";
 import { createRepository } from "@/services/storage/repository";

@@ -7,7 +7,7 @@ import type { Journal } from "@/rules/stock/journal/replay";
 import { showMoneyAsIn } from "@/rules/text/money";
 import { reportCrash } from "@/services/crashReports";
 import { newId } from "@/services/ids";
-import { imageFiles } from "@/services/imageFiles";
+import { imageFiles } from "@/services/images/imageFiles";
 import { localCurrency, localeTag } from "@/services/locale";
 import { deviceLocator } from "@/services/location";
 import { writeLock } from "@/services/storage/otherWriters";

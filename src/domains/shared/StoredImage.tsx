@@ -1,7 +1,7 @@
 import { Image, type ImageStyle } from "expo-image";
 import { useEffect, useState } from "react";
 import { type StyleProp, StyleSheet } from "react-native";
-import { imageFiles } from "@/services/imageFiles";
+import { imageFiles } from "@/services/images/imageFiles";
 
 const JPEG = /^(data:image\/|images\/\w+\.)jpeg/;
 

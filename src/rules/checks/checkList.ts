@@ -2,10 +2,10 @@ import { groupedBy } from "../groups";
 import { shopDirectory } from "../history/shopDirectory";
 import type { CheckOrder, Household, PurchaseCheck, Settings } from "../model";
 import { compareNames, nameKey } from "../text/names";
-import { inOrderAdded, type Line, lineOrNext } from "./checks";
+import { inOrderAdded, type CheckLine, lineOrNext } from "./checks";
 
 /** The shop that a line counts under. */
-export type ShopOf = (line: Line) => string | undefined;
+export type ShopOf = (line: CheckLine) => string | undefined;
 
 interface Group<L> {
   name: string;
@@ -35,13 +35,13 @@ export function inWalkingOrder<T extends { name: string }>(
 }
 
 /** Lines in the order given, gathered under their headings. */
-export function inGroups<L extends Line>(
+export function inGroups<L extends CheckLine>(
   { items, shops, settings }: Household,
   lines: readonly L[],
   shopOf = ownShop,
   order = checkOrderOf(settings, "alone")
 ): Group<L>[] {
-  function nameOf(line: Line): string {
+  function nameOf(line: CheckLine): string {
     if (order === "category") return items.get(line.itemId)?.category ?? "";
     const shopId = order === "shop" ? shopOf(line) : undefined;
     return shopId === undefined ? "" : shopDirectory(shops).nameOf({ shopId });

@@ -6,7 +6,7 @@ import type { Household, PurchaseCheck, PurchaseDetails } from "../model";
 export type LineDetails = PurchaseDetails & Pick<PurchaseCheck, "note">;
 
 /** An open check, or the one that an item is about to get. */
-export type Line = LineDetails & Pick<PurchaseCheck, "itemId" | "planned" | "shopChosen">;
+export type CheckLine = LineDetails & Pick<PurchaseCheck, "itemId" | "planned" | "shopChosen">;
 
 export const ONE_UNIT: LineDetails = { quantity: 1 };
 
@@ -18,14 +18,14 @@ export function isListing({ checks, settings }: Pick<Household, "checks" | "sett
 }
 
 /** The item's line, or else the one that a flick would make. */
-export const lineOrNext = (household: Household, itemId: string): Line =>
+export const lineOrNext = (household: Household, itemId: string): CheckLine =>
   household.checks.get(itemId) ?? { ...ONE_UNIT, itemId, planned: isListing(household) };
 
 /** Does nothing when the item is already on the check. */
 export function addCheck(
   draft: Draft,
   itemId: string,
-  details: Omit<Line, "itemId"> = ONE_UNIT
+  details: Omit<CheckLine, "itemId"> = ONE_UNIT
 ): PurchaseCheck | undefined {
   if (draft.household.checks.has(itemId) || !draft.household.items.has(itemId)) return undefined;
   const { planned = isListing(draft.household), ...rest } = details;

@@ -1,13 +1,16 @@
 import { addToTally, emptyTally, formatCents, lineCents, type Tally } from "../text/money";
 import { dotted } from "../text/wording";
-import type { Line } from "./checks";
+import type { CheckLine } from "./checks";
 
 interface Cost extends Tally {
   /** A last price stands in for one that was not typed. */
   about: boolean;
 }
 
-function costOf(lines: readonly Line[], lastPriceOf: (itemId: string) => number | undefined): Cost {
+function costOf(
+  lines: readonly CheckLine[],
+  lastPriceOf: (itemId: string) => number | undefined
+): Cost {
   const cost = { ...emptyTally(), about: false };
   for (const { itemId, quantity, unitPrice: typed } of lines) {
     const unitPrice = typed ?? lastPriceOf(itemId);
@@ -28,7 +31,7 @@ function describeWhole({ cents, about, unpriced }: Cost, currency: string): stri
 
 /** What the ticked lines come to, and ways to say how far the shop has got, fullest first. */
 export function describeTrolley(
-  lines: readonly Line[],
+  lines: readonly CheckLine[],
   lastPriceOf: (itemId: string) => number | undefined,
   currency: string
 ) {

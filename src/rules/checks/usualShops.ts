@@ -4,7 +4,7 @@ import { isInUnitOf } from "../history/units";
 import { commonest } from "../lists";
 import type { Day, Household, Purchase } from "../model";
 import { shiftDay } from "../text/days";
-import type { Line } from "./checks";
+import type { CheckLine } from "./checks";
 
 // Purchases are given newest first.
 
@@ -18,7 +18,11 @@ function usualShopId(purchases: readonly Purchase[], shops: Household["shops"]) 
 }
 
 /** Until a line is ticked, the location says only where it was listed, so habit outranks it. */
-export function shopOfLine(line: Line, purchases: readonly Purchase[], shops: Household["shops"]) {
+export function shopOfLine(
+  line: CheckLine,
+  purchases: readonly Purchase[],
+  shops: Household["shops"]
+) {
   if (!line.planned || line.shopChosen) return line.shopId;
   return usualShopId(purchases, shops) ?? line.shopId;
 }

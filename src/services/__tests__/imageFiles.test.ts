@@ -1,5 +1,5 @@
 import { Refusal } from "@/rules/work";
-import { imageFiles } from "../imageFiles";
+import { imageFiles } from "../images/imageFiles";
 import { File, moveDocumentFolder, Paths } from "./diskFileSystem";
 
 jest.mock("expo-file-system", () => jest.requireActual("./diskFileSystem"));

@@ -5,7 +5,7 @@ import { deleteShop, saveShop, type ShopDetails } from "@/rules/shops";
 import { type Level, setLevel } from "@/rules/starter/levels";
 import { type NewItem, trackItems } from "@/rules/starter/newItems";
 import { counted } from "@/rules/text/wording";
-import type { ImageFiles } from "@/services/imageFiles";
+import type { ImageFiles } from "@/services/images/imageFiles";
 import type { Engine } from "../engine";
 import { imagesInUse } from "../imagesInUse";
 import { nameOf } from "./nameOf";

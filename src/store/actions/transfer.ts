@@ -1,7 +1,7 @@
 import { imageOwners, keepEmbeddedImages, withImages } from "@/rules/backup/images";
 import { writeBackup } from "@/rules/backup/write";
 import type { Snapshot } from "@/rules/model";
-import type { ImageFiles } from "@/services/imageFiles";
+import type { ImageFiles } from "@/services/images/imageFiles";
 import { UncertainError } from "@/services/storage/errors";
 import type { Engine, EngineServices } from "../engine";
 import { inSlices, type OnProgress } from "../slices";

@@ -1,5 +1,5 @@
 import { Refusal } from "@/rules/work";
-import { newId } from "./ids";
+import { newId } from "../ids";
 
 export const IMAGE_FOLDER = "images";
 
