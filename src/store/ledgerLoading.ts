@@ -1,11 +1,10 @@
 import type { Household, Ledger } from "@/rules/model";
 import { LedgerIndex, type Ledgers } from "@/rules/model/ledgers";
 import { nextPaint } from "@/services/platform/nextPaint";
-import { untouchedFor } from "@/services/platform/touches";
 import { OutdatedError } from "@/services/storage/errors";
 import type { Repository } from "@/services/storage/repository";
 import { HistoryIndex } from "./historyIndex";
-import { pacer } from "./slices";
+import { backgroundPacer } from "./slices";
 import type { ShopperState } from "./state";
 
 export function unloadedLedgers(
@@ -16,9 +15,6 @@ export function unloadedLedgers(
   const confirmedChecks = new LedgerIndex("confirmedChecks");
   return { ledgers: { events, purchases: index, confirmedChecks }, history: { index } };
 }
-
-/** A page is read in one go, so none is begun under a moving finger or for this long after. */
-const FLICK_PAINTED_MS = 100;
 
 interface Watcher {
   stillWanted: () => boolean;
@@ -36,7 +32,7 @@ export function loadLedgers(
   const homePainted = nextPaint();
 
   async function load<L extends Ledger>(ledger: L): Promise<void> {
-    const pause = pacer();
+    const pause = backgroundPacer();
     let firstPage = true;
     try {
       await repository.loadLedger(
@@ -48,7 +44,6 @@ export function loadLedgers(
           if (firstPage) onGrown(ledger);
           firstPage = false;
           await pause();
-          await untouchedFor(FLICK_PAINTED_MS);
         },
         homePainted
       );

@@ -14,7 +14,7 @@ import type { Repository } from "@/services/storage/repository";
 import { createTurns } from "@/services/turns";
 import { warmFigures } from "./figures";
 import { loadLedgers, unloadedLedgers } from "./ledgerLoading";
-import { inSlices, type OnProgress, pacer } from "./slices";
+import { inBackground, type OnProgress, pacer } from "./slices";
 import { type ShopperState, showing, snapshotOf, standingError } from "./state";
 
 const NOT_SAVED =
@@ -77,7 +77,7 @@ export function createPersistence(
       onFault: onReadFault,
     });
     await Promise.all(Object.values(loading));
-    await inSlices(warmFigures(getState)).catch(reportFault);
+    await inBackground(warmFigures(getState)).catch(reportFault);
   }
 
   function adopt(household: Household, whyDropped = CHANGED_ELSEWHERE): void {

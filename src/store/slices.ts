@@ -1,7 +1,9 @@
 import type { Work } from "@/rules/work";
 import { nextTask } from "@/services/platform/nextTask";
+import { untouchedFor } from "@/services/platform/touches";
 
 const SLICE_MS = 8;
+const FLICK_PAINTED_MS = 100;
 
 export { nextTask };
 
@@ -15,11 +17,16 @@ export function pacer(): () => Promise<void> {
   };
 }
 
+/** For work that nobody asked for: it also waits under a finger, and until a flick is painted. */
+export function backgroundPacer(): () => Promise<void> {
+  const pause = pacer();
+  return () => pause().then(() => untouchedFor(FLICK_PAINTED_MS));
+}
+
 export type OnProgress = (fraction: number) => void;
 
 /** Runs long work without holding up the screen. */
-export async function inSlices<T>(work: Work<T>, onProgress?: OnProgress) {
-  const pause = pacer();
+export async function inSlices<T>(work: Work<T>, onProgress?: OnProgress, pause = pacer()) {
   for (;;) {
     const step = work.next();
     if (step.done) return step.value;
@@ -27,3 +34,5 @@ export async function inSlices<T>(work: Work<T>, onProgress?: OnProgress) {
     await pause();
   }
 }
+
+export const inBackground = <T>(work: Work<T>) => inSlices(work, undefined, backgroundPacer());

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { engine, useShopper } from "@/store";
 import { knownTips, warmFigures } from "@/store/figures";
-import { inSlices } from "@/store/slices";
+import { inBackground } from "@/store/slices";
 
 const { getState } = engine.store;
 
@@ -13,7 +13,7 @@ export function useTips() {
 
   useEffect(() => {
     let wanted = true;
-    void inSlices(warmFigures(getState)).then(
+    void inBackground(warmFigures(getState)).then(
       () => wanted && setFound({ tips: knownTips(getState()), complete: loaded })
     );
     return () => {
