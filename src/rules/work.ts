@@ -12,6 +12,19 @@ export function finish<Result>(work: Work<Result>): Result {
   }
 }
 
+/** The same work, given up with no result once it is not wanted. */
+export function* whileWanted<Result>(
+  work: Work<Result>,
+  wanted: () => boolean
+): Work<Result | undefined> {
+  while (wanted()) {
+    const step = work.next();
+    if (step.done) return step.value;
+    yield step.value;
+  }
+  return undefined;
+}
+
 /** A file or value that the app will not take. The message is for the shopper. */
 export class Refusal extends Error {
   override name = "Refusal";

@@ -17,6 +17,7 @@ export interface Tip {
   suggestion: RateSuggestion;
 }
 
+type Held = { item: Item; stock: Stock };
 type Recorded = Pick<ShopperState, "household" | "ledgers" | "today">;
 
 const NO_FIGURES: ItemFigures = {};
@@ -40,24 +41,47 @@ export function pastIn(state: Recorded, item: Item): Past {
   return pastOf(item, events, state.household.trips, householdLapses(state), state.today);
 }
 
-/** What the ledgers say about an item. Empty until they have loaded. */
-export function figuresOf(state: ShopperState, itemId: string): ItemFigures {
-  const { household, ledgers, today } = state;
-  const item = household.items.get(itemId);
-  const stock = household.stocks.get(itemId);
-  if (!item || !stock || !ledgers.purchases.complete || !ledgers.events.complete) return NO_FIGURES;
-  const purchases = ledgers.purchases.ofItem(itemId);
-  const events = ledgers.events.ofItem(itemId);
-  const sources = [item, purchases, events, household.trips, householdLapses(state), today];
+function sourcesOf(state: Recorded, item: Item): unknown[] {
+  const { purchases, events } = state.ledgers;
+  const ofItem = [item, purchases.ofItem(item.id), events.ofItem(item.id)];
+  return [...ofItem, state.household.trips, householdLapses(state), state.today];
+}
+
+/** Nothing if they were last worked out from other data, as a hidden screen's older state is. */
+function knownFigures(state: Recorded, { item, stock }: Held): ItemFigures | undefined {
+  const { purchases, events } = state.ledgers;
+  if (!purchases.complete || !events.complete) return NO_FIGURES;
   const cached = figureCache.get(stock);
-  if (cached?.sources.every((source, at) => source === sources[at])) return cached.figures;
+  const holds = cached && sourcesOf(state, item).every((one, at) => one === cached.sources[at]);
+  return holds ? cached.figures : undefined;
+}
+
+function workOutFigures(state: Recorded, { item, stock }: Held): ItemFigures {
   const figures = {
-    cycle: purchaseCycle(purchases),
+    cycle: purchaseCycle(state.ledgers.purchases.ofItem(item.id)),
     suggestion: suggestRate(item, stock, pastIn(state, item)),
   };
-  figureCache.set(stock, { sources, figures });
+  figureCache.set(stock, { sources: sourcesOf(state, item), figures });
   return figures;
 }
+
+/** What the ledgers say about an item. Empty until they have loaded. */
+export function figuresOf(state: ShopperState, itemId: string): ItemFigures {
+  const item = state.household.items.get(itemId);
+  const stock = state.household.stocks.get(itemId);
+  if (!item || !stock) return NO_FIGURES;
+  return knownFigures(state, { item, stock }) ?? workOutFigures(state, { item, stock });
+}
+
+const tipsAmong = (state: ShopperState, figures: (line: Held) => ItemFigures | undefined): Tip[] =>
+  linesMostOftenBought(state).flatMap((line) => {
+    const suggestion = figures(line)?.suggestion;
+    return suggestion ? { item: line.item, suggestion } : [];
+  });
+
+/** The tips that have been worked out so far, most often bought first. */
+export const knownTips = (state: ShopperState) =>
+  tipsAmong(state, (line) => knownFigures(state, line));
 
 /** Works out every item's figures ahead of need, so that no Stock row waits for its own. */
 export function* warmFigures(getState: () => ShopperState): Work<void> {
@@ -68,9 +92,9 @@ export function* warmFigures(getState: () => ShopperState): Work<void> {
   }
 }
 
-/** The tips that have been worked out so far, most often bought first. */
-export const knownTips = (state: ShopperState): Tip[] =>
-  linesMostOftenBought(state).flatMap(({ item, stock }) => {
-    const suggestion = figureCache.get(stock)?.figures.suggestion;
-    return suggestion ? { item, suggestion } : [];
-  });
+/** Every tip for the data as it stands when the work ends, most often bought first. */
+export function* findTips(getState: () => ShopperState): Work<Tip[]> {
+  yield* warmFigures(getState);
+  const state = getState();
+  return tipsAmong(state, ({ item }) => figuresOf(state, item.id));
+}

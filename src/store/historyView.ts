@@ -1,7 +1,7 @@
 import type { Catalogue, HistoryFilter } from "@/rules/history/filter";
 import { emptyView, queryHistory } from "@/rules/history/historyQuery";
-import type { Work } from "@/rules/work";
-import { nextTask, pacer } from "./slices";
+import { whileWanted, type Work } from "@/rules/work";
+import { inSlices, nextTask } from "./slices";
 import type { ShopperState } from "./state";
 
 export interface Started<T> {
@@ -13,18 +13,14 @@ export interface Started<T> {
 
 /** Does the first slice of some work now, and the rest between frames on `finish`. */
 export function startWork<T>(work: Work<T>): Started<T> {
-  let step = work.next();
-  const result = () => (step.done ? step.value : undefined);
+  const first = work.next();
+  let result = first.done ? first.value : undefined;
   async function finish(stillWanted: () => boolean) {
     await nextTask();
-    const pause = pacer();
-    while (stillWanted() && !step.done) {
-      step = work.next();
-      await pause();
-    }
-    return result();
+    const reached = await inSlices(whileWanted(work, stillWanted));
+    return (result ??= reached);
   }
-  return { atOnce: result(), finish };
+  return { atOnce: result, finish };
 }
 
 /** `view` fills as the work goes on, and its first slice is enough for a screen. */

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
+import { whileWanted } from "@/rules/work";
 import { engine, useShopper } from "@/store";
-import { knownTips, warmFigures } from "@/store/figures";
+import { findTips, knownTips } from "@/store/figures";
 import { inBackground } from "@/store/slices";
 
 const { getState } = engine.store;
@@ -13,8 +14,8 @@ export function useTips() {
 
   useEffect(() => {
     let wanted = true;
-    void inBackground(warmFigures(getState)).then(
-      () => wanted && setFound({ tips: knownTips(getState()), complete: loaded })
+    void inBackground(whileWanted(findTips(getState), () => wanted)).then(
+      (tips) => tips && wanted && setFound({ tips, complete: loaded })
     );
     return () => {
       wanted = false;

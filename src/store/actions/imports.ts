@@ -9,7 +9,7 @@ import { planShopImport } from "@/rules/csv/shops";
 import type { Purchase } from "@/rules/model";
 import { Refusal } from "@/rules/work";
 import type { Engine } from "../engine";
-import { knownTips, warmFigures } from "../figures";
+import { findTips } from "../figures";
 import { inSlices, type OnProgress } from "../slices";
 
 const PLANNERS = { items: planItemImport, shops: planShopImport, history: planHistoryImport };
@@ -46,8 +46,8 @@ export function importActions(engine: Engine) {
 
     /** Untracked items that history shows to be bought regularly. */
     async countOffersToTrack(): Promise<number> {
-      await inSlices(warmFigures(engine.store.getState));
-      return knownTips(engine.store.getState()).filter(({ item }) => !item.active).length;
+      const tips = await inSlices(findTips(engine.store.getState));
+      return tips.filter(({ item }) => !item.active).length;
     },
 
     readBackup: (bytes: Uint8Array, onProgress?: OnProgress) =>

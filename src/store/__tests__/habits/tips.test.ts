@@ -1,6 +1,6 @@
 import { finish } from "@/rules/work";
 import { slowerRateOf, someOf } from "@/rules/stock/order/tidy";
-import { figuresOf, knownTips, pastIn, warmFigures } from "../../figures";
+import { figuresOf, findTips, knownTips, pastIn } from "../../figures";
 import { notBoughtLatelyIds } from "../../selectors";
 import { ago, every, phoneKeeping } from "../support/habits";
 
@@ -8,10 +8,7 @@ const MILK = { lasts: 3, bought: every(3, 20, 1) };
 const itemOf = (phone, id) => phone.household.items.get(id);
 const tipOf = (phone, id) => figuresOf(phone.state, id).suggestion;
 
-function tipsOn(phone) {
-  finish(warmFigures(() => phone.state));
-  return knownTips(phone.state);
-}
+const tipsOn = (phone) => finish(findTips(() => phone.state));
 const listed = (phone) =>
   tipsOn(phone).map(({ item, suggestion }) => [item.name, suggestion.consumptionValue]);
 
@@ -47,6 +44,20 @@ test("tips change no rate until they are used, and Use all is undone as one", as
   expect(listed(phone)).toEqual([]);
   await phone.actions.undo();
   expect(await phone.data()).toEqual(before);
+});
+
+test("a used tip stays gone, though a hidden screen reads the item as it was", async () => {
+  const phone = await phoneKeeping({ Milk: MILK, Tea: { bought: every(7, 20, 56) } });
+  const hidden = phone.state;
+  expect(listed(phone)).toEqual([["Tea", 13]]);
+  await phone.actions.applyTips(tipsOn(phone));
+  expect(phone.stock("Tea")).toBe(hidden.household.stocks.get("Tea"));
+
+  const search = findTips(() => phone.state);
+  for (const _ of phone.household.items) search.next();
+  expect(figuresOf(hidden, "Tea").suggestion).toBeDefined();
+  expect(knownTips(phone.state)).toEqual([]);
+  expect(finish(search)).toEqual([]);
 });
 
 test("a household that records nothing for two months is never told that it uses less", async () => {
