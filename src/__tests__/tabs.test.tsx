@@ -1,6 +1,7 @@
-import { backup, launch, openTab, purchase, shown, wait } from "./support/app";
-import { act, screen } from "@testing-library/react-native";
+import { backup, item, launch, openTab, purchase, shown, wait } from "./support/app";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { whenQuiet } from "@/domains/shared/backstage/quiet";
+import { goTo } from "@/domains/shared/navigation";
 import { actions } from "@/store";
 
 const drawn = (testID) => screen.queryAllByTestId(testID, { includeHiddenElements: true });
@@ -19,4 +20,23 @@ test("a tab drawn ahead of need is out of reach and at rest, and up to date once
   expect(drawn("stock-row")[0]).toHaveTextContent(/0\.2Estimated/);
   await openTab("stock");
   expect(screen.getByTestId("stock-row")).toHaveTextContent(/5\.0Estimated/);
+});
+
+test("a sheet opened before the router has heard of a tab stays open over that tab", async () => {
+  await launch(backup());
+  await act(async () => {
+    fireEvent.press(screen.getByTestId("tab-stock"));
+    goTo.stockSheet("Rice");
+  });
+  await wait(100);
+  expect(shown("field-quantity")).toHaveLength(1);
+  await act(async () => fireEvent.press(screen.getByTestId("sheet-close")));
+  expect(screen).toHavePathname("/stock");
+  expect(shown("stock-row")).toHaveLength(1);
+});
+
+test("a sheet opens on an item whose id looks like an address", async () => {
+  await launch(backup({ items: [item("50%25 & a/b?c")] }));
+  await act(async () => goTo.stockSheet("50%25 & a/b?c"));
+  expect(shown("field-quantity")).toHaveLength(1);
 });

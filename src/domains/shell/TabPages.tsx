@@ -10,7 +10,8 @@ export function TabPages({ state, descriptors, navigation }: TabLayout) {
   const [tapped, setTapped] = useState<string>();
   const painted = useDeferredValue(tapped);
   useEffect(() => {
-    if (painted !== undefined) navigation.navigate(painted);
+    // Not `navigate`, which would also close a sheet that has been opened meanwhile.
+    if (painted !== undefined) navigation.dispatch({ type: "JUMP_TO", payload: { name: painted } });
   }, [navigation, painted]);
 
   const routed = state.routes[state.index]?.name;
