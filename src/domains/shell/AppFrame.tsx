@@ -7,6 +7,7 @@ import { startCrashReports } from "@/services/crashReports";
 import { webApp } from "@/services/platform/webApp";
 import { useShopper } from "@/store";
 import { MOTION } from "@/theme";
+import { useSheetOpener } from "../shared/navigation";
 import { useFontsSettled } from "./fonts";
 import { Ground } from "./Ground";
 import { stackLayout } from "./stackLayout";
@@ -29,6 +30,7 @@ export function AppFrame() {
   const opened = useShopper((state) => state.status !== "opening");
   const hasData = useShopper(({ household }) => household.items.size + household.shops.size > 0);
   const still = useReducedMotion();
+  useSheetOpener();
   useStoreLifecycle();
   useNoticeLifetime();
 

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
 import type { LineDetails } from "@/rules/checks/checks";
 import type { PurchaseDetails } from "@/rules/model";
@@ -20,8 +21,17 @@ const valuesOf = (line: LineDetails | undefined): PurchaseValues => ({
 });
 
 /** Starts from a check or a purchase. Whatever is untouched follows it when it changes. */
-export const usePurchaseForm = (line: LineDetails | undefined): PurchaseForm =>
-  useForm({ mode: "onTouched", resetOptions: { keepDirtyValues: true }, values: valuesOf(line) });
+export function usePurchaseForm(line: LineDetails | undefined): PurchaseForm {
+  const values = valuesOf(line);
+  // A form resets itself to `values` on mounting, which would render every field twice.
+  const [opening, setOpening] = useState<string | undefined>(JSON.stringify(values));
+  if (opening && opening !== JSON.stringify(values)) setOpening(undefined);
+  return useForm({
+    mode: "onTouched",
+    resetOptions: { keepDirtyValues: true },
+    ...(opening ? { defaultValues: values } : { values }),
+  });
+}
 
 /** For a form that serves one line after another. Nothing typed for the last is kept. */
 export const turnTo = (form: PurchaseForm, line: LineDetails | undefined) =>

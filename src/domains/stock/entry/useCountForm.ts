@@ -17,7 +17,7 @@ export function useCountForm(estimate: number) {
 
   // The estimate moves when a rate is applied or midnight passes. An untouched field follows it.
   useLayoutEffect(() => {
-    if (!entered) form.reset({ quantity: shown });
+    if (!entered && form.getValues("quantity") !== shown) form.reset({ quantity: shown });
   }, [entered, form, shown]);
 
   return {
