@@ -1,3 +1,5 @@
+import { nextPaint } from "./platform/nextPaint";
+
 const region = document.body.appendChild(document.createElement("div"));
 region.role = "status";
 region.style.cssText =
@@ -5,7 +7,7 @@ region.style.cssText =
 
 export function announce(text: string): void {
   // Laying out even unseen text would hold up the frame that shows the change.
-  setTimeout(() => region.replaceChildren(text));
+  void nextPaint().then(() => region.replaceChildren(text));
 }
 
 // A browser does not reveal a screen reader. Keys, and clicks that no pointer made, stand for one.

@@ -3,8 +3,8 @@ import type { PurchaseCheck } from "@/rules/model";
 import type { Draft } from "@/rules/model/draft";
 import { type Fix, hasPlace, isTooVague, nearbyShop, nearestFirst } from "@/rules/shops";
 import type { Locator } from "@/services/location";
+import { nextPaint } from "@/services/platform/nextPaint";
 import type { Engine } from "../engine";
-import { nextTask } from "../slices";
 
 /** Nobody gets from one shop's aisle to another's in less. */
 const FRESH_MS = 120_000;
@@ -37,7 +37,7 @@ export function shopFinder(engine: Engine, locator: Locator) {
     async fillNearestShop(checks: readonly PurchaseCheck[], otherwise?: string): Promise<void> {
       if (checks.every((check) => check.shopChosen)) return;
       // Even asking waits until the row has been painted.
-      await nextTask();
+      await nextPaint();
       const here = await locate();
       if (!here) return;
       await engine.changeUnannounced((draft) => {
