@@ -1,17 +1,19 @@
-const WORKLETS = "react-native-worklets/plugin";
+const expo = (options) => ["babel-preset-expo", { worklets: false, reanimated: false, ...options }];
+
+/** These only pass on other files' exports, of which Home needs a few. */
+const isWebIndex = (file = "") =>
+  /react-native-(web.dist|(gesture-handler|screens).lib.module).index\.js$/.test(file);
 
 module.exports = (api) => {
   const web = api.caller((caller) => caller?.platform === "web");
   const library = api.caller((caller) => caller?.isNodeModule === true);
   // Only what says "use memo". Elsewhere it would remember reads of ledgers that change in place.
   const compiler = ["babel-plugin-react-compiler", { compilationMode: "annotation" }];
-  // Off the web it gets no options: it adds to them with each file, which would spoil Jest's cache.
-  const worklets = web ? [WORKLETS, { omitNativeOnlyData: true }] : WORKLETS;
-  // A browser has no UI thread to copy a worklet to. There the plugin only tells the app's own
-  // hooks what they depend on, so libraries do without it.
-  const forLibraries = web ? [] : [worklets];
+  // A browser has no UI thread to copy a worklet to.
+  const worklets = web ? [] : ["react-native-worklets/plugin"];
   return {
-    presets: [["babel-preset-expo", { worklets: false, reanimated: false }]],
-    plugins: library ? forLibraries : [compiler, worklets],
+    presets: [expo()],
+    plugins: library ? worklets : [compiler, ...worklets],
+    overrides: [{ test: isWebIndex, presets: [expo({ lazyImports: () => true })] }],
   };
 };

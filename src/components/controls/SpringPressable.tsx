@@ -6,8 +6,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { MOTION } from "@/theme";
+import { useReducedMotion } from "../motion/reducedMotion";
 
 const ScalingPressable = Animated.createAnimatedComponent(Pressable);
 

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, type ViewStyle } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { MOTION } from "@/theme";
+import { useReducedMotion } from "../motion/reducedMotion";
 import type { SpringPressableProps } from "./SpringPressable";
 
 /** A browser would run a spring on the thread that answers the press, so CSS stands in for it. */

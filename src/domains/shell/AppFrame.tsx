@@ -2,7 +2,7 @@ import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { useReducedMotion } from "react-native-reanimated";
+import { useReducedMotion } from "@/components/motion/reducedMotion";
 import { startCrashReports } from "@/services/crashReports";
 import { webApp } from "@/services/platform/webApp";
 import { useShopper } from "@/store";

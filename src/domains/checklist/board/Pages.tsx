@@ -1,12 +1,12 @@
 import { useDeferredValue, useMemo } from "react";
 import { StyleSheet } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { Glide } from "@/components/motion/Glide";
+import { useReducedMotion } from "@/components/motion/reducedMotion";
 import { SPACE } from "@/theme";
 import { keyProps } from "./gestures/browserInput";
 import { SwipeArea } from "./gestures/SwipeArea";
 import type { Board } from "./gestures/swipes";
 import { useSectionGesture } from "./gestures/useSectionGesture";
-import { Glide } from "./Glide";
 import { GroupHeading } from "./GroupHeading";
 import { isNarrow, pitchOf, type Placement, ROW_GAP } from "./layout";
 import type { Pagination, Rows } from "./pagination";
@@ -52,7 +52,7 @@ export function Pages(props: Props) {
     }),
     [ids, tops, from, to, arrival, growth, page, pitch, rowWidth, count]
   );
-  const { gesture, pull, pageOffset } = useSectionGesture(kind, inView, showPage);
+  const { gesture, pull, pageDrag } = useSectionGesture(kind, inView, showPage);
 
   const [first, end] = [startOf(page - 1), startOf(page + 2)];
   const near = useMemo(() => ids.slice(first, end), [ids, first, end]);
@@ -83,7 +83,7 @@ export function Pages(props: Props) {
   }
 
   return (
-    <SwipeArea gesture={gesture} pageOffset={pageOffset} idle={ids.length === 0 && !arrival}>
+    <SwipeArea gesture={gesture} pageDrag={pageDrag} idle={ids.length === 0 && !arrival}>
       {/* React holds the page's place: Reanimated can forget one while the app is paused. */}
       <Glide
         style={[

@@ -1,11 +1,11 @@
 import { createContext, memo, useMemo } from "react";
 import { StyleSheet } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { Glide } from "./Glide";
+import { Glide } from "@/components/motion/Glide";
+import type { Slide } from "@/components/motion/slide";
+import { Sliding } from "@/components/motion/Sliding";
 import { useHeld } from "./gestures/heldRow";
 import type { RowKind, RowProps } from "./rowKind";
 import type { FlickDirection } from "./gestures/swipes";
-import type { Pull } from "./gestures/useSectionGesture";
 
 interface SlotState {
   kind: RowKind;
@@ -23,11 +23,9 @@ interface Props extends Pick<SlotState, "kind" | "active">, RowProps {
   /** Given to an arriving row. It comes off `top` with no glide, as the section will grow with none. */
   raise?: number;
   width: number;
-  pull: Pull;
+  /** Which row is being pulled, and how far. */
+  pull: Slide;
 }
-
-/** Always the same array, so that the rows at rest are not updated while another moves. */
-const AT_REST = [{ translateY: 0 }];
 
 /** A row's place. Moving a row re-renders only this, not the row inside it. */
 export const Slot = memo(function Slot(props: Props) {
@@ -35,16 +33,13 @@ export const Slot = memo(function Slot(props: Props) {
   const step = useHeld(kind.name, (held) => (held.id === itemId ? held.step : undefined));
   const armed = step ?? 0;
   const state = useMemo(() => ({ kind, active, armed }), [kind, active, armed]);
-  const pulled = useAnimatedStyle(() => ({
-    transform: pull.id.get() === itemId ? [{ translateY: pull.offset.get() }] : AT_REST,
-  }));
   const row = useMemo(
     () => (
-      <Animated.View style={[styles.fill, pulled]}>
+      <Sliding by={pull} axis="y" slideId={itemId} style={styles.fill}>
         <kind.Row itemId={itemId} narrow={narrow} metrics={metrics} />
-      </Animated.View>
+      </Sliding>
     ),
-    [kind, itemId, narrow, metrics, pulled]
+    [kind, itemId, narrow, metrics, pull]
   );
   return (
     <Glide

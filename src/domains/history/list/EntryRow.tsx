@@ -1,11 +1,11 @@
 import { memo, useRef } from "react";
 import { type GestureResponderEvent, Pressable, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import Animated from "react-native-reanimated";
 import { isStrayTap } from "@/components/controls/doubleTap";
 import { TickBox } from "@/components/controls/TickBox";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
+import { Sliding } from "@/components/motion/Sliding";
 import { Touchable } from "@/components/controls/Touchable";
 import { useOwnedSwipes } from "@/components/controls/useOwnedSwipes";
 import { describeEntryAmount } from "@/rules/history/entryWords";
@@ -51,7 +51,7 @@ export const EntryRow = memo(function EntryRow({
   const currency = useCurrency();
   const item = useItem(entry.itemId);
   const selecting = selected !== undefined;
-  const { gesture, style, slid } = useSwipeLeft({
+  const { gesture, slide, slid } = useSwipeLeft({
     id: entry.id,
     open: swiped,
     enabled: !selecting,
@@ -95,7 +95,7 @@ export const EntryRow = memo(function EntryRow({
         )}
       </View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={[styles.sliding, style]}>
+        <Sliding by={slide} axis="x" style={styles.sliding}>
           <Pressable
             role={selecting ? "checkbox" : "button"}
             aria-checked={selected}
@@ -129,7 +129,7 @@ export const EntryRow = memo(function EntryRow({
               </Label>
             </View>
           </Pressable>
-        </Animated.View>
+        </Sliding>
       </GestureDetector>
     </View>
   );

@@ -1,8 +1,7 @@
 import { useLayoutEffect, useMemo, useRef } from "react";
 import { Gesture } from "react-native-gesture-handler";
-import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
-import { MOTION } from "@/theme";
+import { easeTo, jumpTo, offsetOf, useSlide } from "@/components/motion/slide";
+import { scheduleOnRN, useSharedValue } from "@/components/motion/threads";
 
 export const REVEAL_WIDTH = 88;
 const FLING_SPEED = 500;
@@ -17,7 +16,7 @@ interface Options {
 
 /** Slides a row aside. It gives way to a scroll before it has moved at all. */
 export function useSwipeLeft({ id, open, enabled, onSwipe }: Options) {
-  const offset = useSharedValue(0);
+  const slide = useSlide();
   const drag = useSharedValue({ id: "", from: 0 });
   /** A mouse that drags a row also clicks it, and that click must be ignored. */
   const slid = useSharedValue(false);
@@ -30,8 +29,9 @@ export function useSwipeLeft({ id, open, enabled, onSwipe }: Options) {
     const recycled = shownId.current !== id;
     shownId.current = id;
     currentId.set(id);
-    offset.set(recycled ? rest : withTiming(rest, { duration: MOTION.quick }));
-  }, [id, open, offset, currentId]);
+    if (recycled) jumpTo(slide, rest);
+    else easeTo(slide, rest);
+  }, [id, open, slide, currentId]);
 
   const gesture = useMemo(
     () =>
@@ -40,23 +40,22 @@ export function useSwipeLeft({ id, open, enabled, onSwipe }: Options) {
         .activeOffsetX([-14, 14])
         .failOffsetY([-10, 10])
         .onBegin(({ absoluteX }) =>
-          drag.set({ id: currentId.get(), from: absoluteX - offset.get() })
+          drag.set({ id: currentId.get(), from: absoluteX - offsetOf(slide) })
         )
         .onStart(() => slid.set(true))
         .onUpdate(({ absoluteX }) => {
           if (drag.get().id !== currentId.get()) return;
-          offset.set(Math.max(-REVEAL_WIDTH, Math.min(0, absoluteX - drag.get().from)));
+          jumpTo(slide, Math.max(-REVEAL_WIDTH, Math.min(0, absoluteX - drag.get().from)));
         })
         .onEnd(({ absoluteX, velocityX }, finished) => {
           if (drag.get().id !== currentId.get()) return;
           const far = absoluteX - drag.get().from < -REVEAL_WIDTH / 2;
           const opens = finished && (Math.abs(velocityX) > FLING_SPEED ? velocityX < 0 : far);
-          offset.set(withTiming(opens ? -REVEAL_WIDTH : 0, { duration: MOTION.quick }));
+          easeTo(slide, opens ? -REVEAL_WIDTH : 0);
           scheduleOnRN(onSwipe, opens ? drag.get().id : undefined);
         }),
-    [enabled, onSwipe, drag, offset, slid, currentId]
+    [enabled, onSwipe, drag, slide, slid, currentId]
   );
 
-  const style = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  return { gesture, style, slid };
+  return { gesture, slide, slid };
 }

@@ -1,14 +1,15 @@
 import { createContext, memo, type ReactNode, useContext, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { type ComposedGesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { useOwnedSwipes } from "@/components/controls/useOwnedSwipes";
+import type { Slide } from "@/components/motion/slide";
+import { Sliding } from "@/components/motion/Sliding";
 import { usePassFocusOn } from "./browserInput";
 
 interface Props {
   gesture: ComposedGesture;
   /** How far the pages have been dragged sideways. */
-  pageOffset: SharedValue<number>;
+  pageDrag: Slide;
   /** Lets touches through to whatever is underneath. */
   idle: boolean;
 }
@@ -16,8 +17,7 @@ interface Props {
 const ContentContext = createContext<ReactNode>(null);
 const Content = () => useContext(ContentContext);
 
-const Frame = memo(function Frame({ gesture, pageOffset, idle }: Props) {
-  const dragged = useAnimatedStyle(() => ({ transform: [{ translateX: pageOffset.get() }] }));
+const Frame = memo(function Frame({ gesture, pageDrag, idle }: Props) {
   const area = useRef<View>(null);
   useOwnedSwipes(area, "all");
   usePassFocusOn(area);
@@ -25,9 +25,9 @@ const Frame = memo(function Frame({ gesture, pageOffset, idle }: Props) {
     <View ref={area} style={[styles.fill, idle && styles.idle]}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.fill}>
-          <Animated.View style={[styles.fill, dragged]}>
+          <Sliding by={pageDrag} axis="x" style={styles.fill}>
             <Content />
-          </Animated.View>
+          </Sliding>
         </View>
       </GestureDetector>
     </View>

@@ -1,6 +1,5 @@
-import { makeMutable } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
 import { DOUBLE_TAP_MS } from "@/components/controls/doubleTap";
+import { makeMutable, scheduleOnRN } from "@/components/motion/threads";
 import type { SectionName } from "../layout";
 import { SLOP } from "./swipes";
 

@@ -1,9 +1,8 @@
 import { startTransition, useEffect, useLayoutEffect, useMemo } from "react";
 import { Gesture, PointerType } from "react-native-gesture-handler";
-import { Easing, type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
-import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 import { isStrayTap } from "@/components/controls/doubleTap";
-import { MOTION } from "@/theme";
+import { easeSoonTo, easeTo, jumpTo, offsetOf, passTo, useSlide } from "@/components/motion/slide";
+import { scheduleOnRN, scheduleOnUI, useSharedValue } from "@/components/motion/threads";
 import { TICK_WIDTH } from "../layout";
 import type { RowKind } from "../rowKind";
 import { holdRow, releaseRow } from "./heldRow";
@@ -22,13 +21,6 @@ import {
 const REACH = 44;
 /** The share of a pull that shows when there is nowhere to go. */
 const RESISTED = 0.2;
-const RETURN = { duration: MOTION.quick, easing: Easing.out(Easing.quad) };
-
-/** Which row is being pulled, and how far. */
-export interface Pull {
-  id: SharedValue<string | undefined>;
-  offset: SharedValue<number>;
-}
 
 /**
  * One pan serves a whole section. The way that a swipe sets out gives it to a row or to the pages,
@@ -43,23 +35,19 @@ export function useSectionGesture(
   const owner = useSharedValue<"row" | "pages" | undefined>(undefined);
   const blockedBy = useSharedValue<Flick | null>(null);
   const shownStep = useSharedValue<FlickDirection | undefined>(undefined);
-  const pulledId = useSharedValue<string | undefined>(undefined);
-  const offset = useSharedValue(0);
-  const pageOffset = useSharedValue(0);
+  const pull = useSlide();
+  const pageDrag = useSlide();
   // A shared value, so that a change of rows does not rebuild the gesture.
   const board = useSharedValue(inView);
   useLayoutEffect(() => {
     board.set(inView);
     // A row that left while pulled must be in its place if it comes back.
     scheduleOnUI(() => {
-      if (owner.get() !== "row") offset.set(0);
+      if (owner.get() !== "row") jumpTo(pull, 0);
     });
-  }, [board, inView, owner, offset]);
+  }, [board, inView, owner, pull]);
   // Dragged pages wait for the turn to render, and then both move as one.
-  useLayoutEffect(
-    () => pageOffset.set(withTiming(0, RETURN)),
-    [pageOffset, inView.page, inView.pageCount]
-  );
+  useLayoutEffect(() => easeTo(pageDrag, 0), [pageDrag, inView.page, inView.pageCount]);
   useEffect(() => () => releaseRow(name), [name]);
 
   const gesture = useMemo(() => {
@@ -96,16 +84,15 @@ export function useSectionGesture(
         if (!travelOf(event).upright) owner.set("pages");
         else if (id !== "" && blockedBy.get() === null) {
           owner.set("row");
-          offset.set(0);
-          pulledId.set(id);
+          passTo(pull, id);
         }
       })
       .onUpdate((event) => {
         const { dx, dy } = travelOf(event);
         if (owner.get() === "pages") {
-          pageOffset.set(hasPageToward(board.get(), dx) ? dx : dx * RESISTED);
+          jumpTo(pageDrag, hasPageToward(board.get(), dx) ? dx : dx * RESISTED);
         } else if (owner.get() === "row") {
-          offset.set(REACH * Math.tanh(dy / REACH) * (dy < 0 && !canGoUp ? RESISTED : 1));
+          jumpTo(pull, REACH * Math.tanh(dy / REACH) * (dy < 0 && !canGoUp ? RESISTED : 1));
           const step = flickStep(dy, 0, canGoUp);
           if (step !== shownStep.get()) scheduleOnRN(hold, start.get().id, step);
           shownStep.set(step);
@@ -119,7 +106,7 @@ export function useSectionGesture(
         if (owner.get() === "pages") {
           const { page } = board.get();
           const to = finished && !upright ? pageAfter(board.get(), dx, event.velocityX) : page;
-          if (to === page) pageOffset.set(withTiming(0, RETURN));
+          if (to === page) easeTo(pageDrag, 0);
           else scheduleOnRN(showPage, to);
         } else if (owner.get() === "row") {
           if (finished && upright) step = flickStep(dy, event.velocityY, canGoUp);
@@ -128,8 +115,8 @@ export function useSectionGesture(
             noteFlick({ section: name, id, top: rowTop, bottom, sendsAway: !canGoUp });
           if (step === 0 || canGoUp) {
             // Half of the way back at once, so that a rapid next flick finds the row in its place.
-            offset.set(offset.get() / 2);
-            offset.set(withTiming(0, RETURN));
+            jumpTo(pull, offsetOf(pull) / 2);
+            easeSoonTo(pull, 0);
           }
         } else if (finished && repeated) {
           // The finger is still flicking a row that has gone, so the wait starts again.
@@ -166,11 +153,9 @@ export function useSectionGesture(
     owner,
     blockedBy,
     shownStep,
-    pulledId,
-    offset,
-    pageOffset,
+    pull,
+    pageDrag,
   ]);
 
-  const pull = useMemo((): Pull => ({ id: pulledId, offset }), [pulledId, offset]);
-  return { gesture, pull, pageOffset };
+  return { gesture, pull, pageDrag };
 }
