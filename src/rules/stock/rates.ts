@@ -2,9 +2,8 @@ import type { Day, Item, StockEvent } from "../model";
 import type { Draft } from "../model/draft";
 import { dailyRate } from "./estimate";
 import { overrides } from "./journal/replay";
-import { rateInForce, rewriteJournal } from "./journal/write";
+import { catchUpWithTrips, rateInForce, rewriteJournal } from "./journal/write";
 import { keepUnitOnEntries } from "./purchases";
-import { catchUpWithTrips } from "./trips";
 
 /** An event of its own, so that the rate keeps to its days whatever becomes of the purchases. */
 function endOfRate(draft: Draft, itemId: string, date: Day, rate: number): StockEvent {

@@ -1,10 +1,8 @@
 import type { Item, Trip } from "../model";
 import type { Draft } from "../model/draft";
 import { earlierDay, laterDay } from "../text/days";
-import { dailyRate } from "./estimate";
 import { daysAwayOf } from "./journal/daysAway";
-import { pastDaysAway } from "./journal/replay";
-import { rewriteJournal } from "./journal/write";
+import { catchUpWithTrips, recordTrip, rewriteJournal } from "./journal/write";
 
 function forEachReached(draft: Draft, trip: Trip, update: (item: Item) => void): void {
   if (trip.from > draft.household.settings.lastRolloverDate && trip.from > draft.today) return;
@@ -16,12 +14,7 @@ function forEachReached(draft: Draft, trip: Trip, update: (item: Item) => void):
 export function addTrip(draft: Draft, details: Omit<Trip, "id">): void {
   const trip = { id: draft.moment.newId(), ...details };
   draft.put("trips", trip);
-  forEachReached(draft, trip, (item) => {
-    // A trip that follows all of an item's events changes none of them.
-    const follows = (draft.household.stocks.get(item.id)?.baseDate ?? "") < trip.from;
-    if (follows) catchUpWithTrips(draft, item);
-    else rewriteJournal(draft, item.id);
-  });
+  forEachReached(draft, trip, (item) => recordTrip(draft, item, trip));
 }
 
 export function removeTrip(draft: Draft, id: string): void {
@@ -29,14 +22,6 @@ export function removeTrip(draft: Draft, id: string): void {
   if (!trip) return;
   draft.remove("trips", id);
   forEachReached(draft, trip, (item) => rewriteJournal(draft, item.id));
-}
-
-export function catchUpWithTrips(draft: Draft, item: Item): void {
-  const { stocks, trips } = draft.household;
-  const stock = stocks.get(item.id);
-  const moved =
-    stock && pastDaysAway(stock, dailyRate(item), daysAwayOf(item, trips.values()), draft.today);
-  if (moved && moved !== stock) draft.put("stocks", moved);
 }
 
 /** Brings the stocks up to date for the days away that have passed. */

@@ -1,4 +1,4 @@
-import type { Day, Item, Stock, StockEvent } from "../../model";
+import type { Day, Item, Stock, StockEvent, Trip } from "../../model";
 import { differences, type Draft, type Edit } from "../../model/draft";
 import { oldestFirst } from "../../model/ledgers";
 import { earlierDay } from "../../text/days";
@@ -104,6 +104,21 @@ export function recordFact(draft: Draft, itemId: string, fact: Fact): void {
   const event = { itemId, ...fact, sequence: draft.nextSequence(), rate: dailyRate(item) };
   draft.log({ collection: "events", after: event });
   draft.put("stocks", { ...stock, ...afterEvent(stock, event, daysAwayOf(item, trips.values())) });
+}
+
+export function catchUpWithTrips(draft: Draft, item: Item): void {
+  const { stocks, trips } = draft.household;
+  const stock = stocks.get(item.id);
+  const moved =
+    stock && pastDaysAway(stock, dailyRate(item), daysAwayOf(item, trips.values()), draft.today);
+  if (moved && moved !== stock) draft.put("stocks", moved);
+}
+
+/** A trip that follows all of an item's events changes none of them, so it too needs no journal. */
+export function recordTrip(draft: Draft, item: Item, { from }: Trip): void {
+  const follows = (draft.household.stocks.get(item.id)?.baseDate ?? "") < from;
+  if (follows) catchUpWithTrips(draft, item);
+  else rewriteJournal(draft, item.id);
 }
 
 /**
