@@ -35,7 +35,8 @@ export function createCore(given: ShopperServices) {
     notify: engine.notify,
     /** Errors stay until the shopper has dismissed them. */
     dismissToast() {
-      if (!engine.store.getState().notice?.isError) engine.notify(undefined);
+      const { notice } = engine.store.getState();
+      if (notice && !notice.isError) engine.notify(undefined);
     },
     defaultSettings: defaults,
     ...checkActions(engine, given.locator),

@@ -25,7 +25,10 @@ export function Sliding({ by, axis, slideId, ...rest }: SlidingProps<Slide>) {
         easing = element.animate({ transform: [shifted(from), shifted(offset)] }, EASE);
     };
     draw({ ...by.getState(), from: undefined });
-    return by.subscribe((now, before) => [now.id, before.id].includes(slideId) && draw(now));
+    // Drawn with the frame, or the gesture library's measuring would work out each style early.
+    return by.subscribe((now, before) => {
+      if ([now.id, before.id].includes(slideId)) requestAnimationFrame(() => draw(now));
+    });
   }, [by, axis, slideId, moves]);
 
   return <View ref={view} {...rest} />;

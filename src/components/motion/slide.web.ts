@@ -25,8 +25,7 @@ export function easeTo(slide: Slide, offset: number): void {
 
 export function easeSoonTo(slide: Slide, offset: number): void {
   const released = slide.getState();
-  const ease = () => slide.getState() === released && easeTo(slide, offset);
-  requestAnimationFrame(() => setTimeout(ease));
+  requestAnimationFrame(() => slide.getState() === released && easeTo(slide, offset));
 }
 
 export const passTo = (slide: Slide, id: string): void => slide.setState({ id, offset: 0 }, true);

@@ -3,6 +3,7 @@ import { Gesture, PointerType } from "react-native-gesture-handler";
 import { isStrayTap } from "@/components/controls/doubleTap";
 import { easeSoonTo, easeTo, jumpTo, offsetOf, passTo, useSlide } from "@/components/motion/slide";
 import { scheduleOnRN, scheduleOnUI, useSharedValue } from "@/components/motion/threads";
+import { paintFirst } from "@/store/useStoreSoon";
 import { TICK_WIDTH } from "../layout";
 import type { RowKind } from "../rowKind";
 import { holdRow, releaseRow } from "./heldRow";
@@ -56,7 +57,7 @@ export function useSectionGesture(
     }
     function finish(id: string, step: FlickDirection) {
       // Only the flicked row reads the store urgently. The rest of Home follows once it is painted.
-      startTransition(() => {
+      paintFirst(() => {
         if (step !== 0) flick(id, step, joinRun());
         releaseRow(name);
       });
@@ -137,7 +138,7 @@ export function useSectionGesture(
         if (pointerType === PointerType.KEY) return;
         const id = rowAt(board.get(), x, y, justFlickedId())?.id;
         if (!finished || !id || isStrayTap(name + id, { pageX, pageY })) return;
-        if (tick && x < board.get().left + TICK_WIDTH) startTransition(() => tick(id));
+        if (tick && x < board.get().left + TICK_WIDTH) paintFirst(() => tick(id));
         else open(id);
       });
     return Gesture.Exclusive(pan, tap);
