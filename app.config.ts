@@ -46,7 +46,7 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   // Sentry's plugin is left out: it only adds upload steps, which fail a build that has no token.
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     // A build made with Xcode 27 crashes at launch unless it adopts the scene life cycle.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [

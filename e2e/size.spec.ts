@@ -2,7 +2,7 @@ import { backup } from "./support/backups";
 import { expect, test } from "./support/test";
 
 // Bytes, minified and not compressed. Each budget is 5% above what the app loads.
-const BUDGET = { script: 2_240_000, font: 1_130_000 };
+const BUDGET = { script: 1_845_000, font: 1_130_000 };
 const LATER_SCRIPT = "**/screens-*.js";
 
 test("Home is usable within its budget, and the rest can come late", async ({ app, page }) => {

@@ -34,5 +34,11 @@
   <body>
     <noscript>You need to enable JavaScript to run this app.</noscript>
     <div id="root"></div>
+    <script>
+      // Each is slow the first time, and the page has nothing else to do while its script loads.
+      new Intl.Collator();
+      new Intl.NumberFormat();
+      localStorage.length;
+    </script>
   </body>
 </html>

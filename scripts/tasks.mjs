@@ -7,6 +7,7 @@ const [task, ...args] = process.argv.slice(2);
 
 async function buildWeb() {
   await run("expo", ["export", "--platform", "web", "--output-dir", "dist"]);
+  await run("node", ["scripts/compile-hints.mjs", "dist"]);
   await run("node", ["scripts/service-worker.mjs", "dist"]);
 }
 const bundle = (name, entries) =>
