@@ -24,6 +24,9 @@ test("Home is usable within its budget, and the rest can come late", async ({ ap
     expect(bytes).toBeLessThanOrEqual(budget);
   }
 
+  const entry = responses.find((response) => /entry-.*\.js$/.test(response.url()));
+  expect((await entry.text()).split("\n", 1)).toEqual(["//# allFunctionsCalledOnLoad"]);
+
   await app.tab("stock");
   await expect(page.getByRole("dialog", { name: "No connection" })).toBeVisible();
   await app.id("dialog-cancel").tap();
