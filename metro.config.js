@@ -3,16 +3,11 @@ const { getDefaultConfig } = require("expo/metro-config");
 const config = getDefaultConfig(__dirname);
 
 /** What a library imports by itself and the app has no use for. */
-function isUnused(origin, name, platform) {
+const isUnused = (origin, name, platform) =>
   // zod's index brings messages in fifty languages. Every message here is the app's own.
-  if (origin.includes("zod")) return name.includes("/locales/");
-  // It is optional to the gesture library, and in a browser CSS does the animating.
-  return (
-    platform === "web" &&
-    origin.includes("react-native-gesture-handler") &&
-    name === "react-native-reanimated"
-  );
-}
+  (origin.includes("zod") && name.includes("/locales/")) ||
+  // It is optional to the gesture library, and a browser does its own animating.
+  (platform === "web" && origin.includes("gesture-handler") && name === "react-native-reanimated");
 
 config.resolver.resolveRequest = (context, name, platform) =>
   isUnused(context.originModulePath, name, platform)

@@ -35,8 +35,17 @@ test("a sheet opened before the router has heard of a tab stays open over that t
   expect(shown("stock-row")).toHaveLength(1);
 });
 
-test("a sheet opens on an item whose id looks like an address", async () => {
-  await launch(backup({ items: [item("50%25 & a/b?c")] }));
-  await act(async () => goTo.stockSheet("50%25 & a/b?c"));
-  expect(shown("field-quantity")).toHaveLength(1);
+test("every way to an item finds one whose id looks like an address", async () => {
+  const odd = "50%25 & a/b?c";
+  await launch(
+    backup({ items: [item(odd), item("Rice")], purchases: [purchase(odd, 8), purchase("Rice", 8)] })
+  );
+  for (const way of [goTo.stockSheet, goTo.countInstead]) {
+    await act(async () => way(odd));
+    await wait(100);
+    expect(shown("field-quantity")).toHaveLength(1);
+  }
+  await act(async () => goTo.historyOf(odd));
+  await wait(100);
+  expect(screen.getByTestId("history-row")).toHaveTextContent(odd, { exact: false });
 });

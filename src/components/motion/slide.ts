@@ -10,7 +10,7 @@ export interface Slide {
   offset: SharedValue<number>;
 }
 
-export function useSlide(): Slide {
+export function useNewSlide(): Slide {
   const id = useSharedValue<string | undefined>(undefined);
   const offset = useSharedValue(0);
   return useMemo(() => ({ id, offset }), [id, offset]);

@@ -10,7 +10,7 @@ export interface SlidePlace {
 
 export type Slide = StoreApi<SlidePlace>;
 
-export const useSlide = (): Slide =>
+export const useNewSlide = (): Slide =>
   useState(() => createStore<SlidePlace>(() => ({ offset: 0 })))[0];
 
 export const offsetOf = (slide: Slide): number => slide.getState().offset;

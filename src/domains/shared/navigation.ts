@@ -10,15 +10,25 @@ export function useSheetOpener(): void {
   useLayoutEffect(() => void (navigator = container), [container]);
 }
 
-/** By the route's name: an address waits for a render, and is then matched against every route. */
-function open(sheet: string, given: Record<string, string | undefined> = {}) {
-  // A screen decodes its params, as it would an address's.
-  const params = Object.entries(given).flatMap(([name, value]) =>
-    value === undefined ? [] : [[name, encodeURIComponent(value)] as const]
+type Params = Record<string, string | undefined>;
+
+/** A screen decodes its params once more than the router encodes them. */
+const encoded = (params: Params) =>
+  Object.fromEntries(
+    Object.entries(params).flatMap(([name, value]) =>
+      value === undefined ? [] : [[name, encodeURIComponent(value)] as const]
+    )
   );
-  const payload = { name: `(sheets)/${sheet}`, params: Object.fromEntries(params) };
-  navigator?.dispatch({ type: "NAVIGATE", payload });
-}
+
+/** By the route's name: an address waits for a render, and is then matched against every route. */
+const open = (sheet: string, params: Params = {}) =>
+  navigator?.dispatch({
+    type: "NAVIGATE",
+    payload: { name: `(sheets)/${sheet}`, params: encoded(params) },
+  });
+
+const backTo = (pathname: string, params: Params = {}) =>
+  router.dismissTo({ pathname, params: encoded(params) });
 
 /** Domains reach each other's screens only through these routes. */
 export const goTo = {
@@ -28,15 +38,14 @@ export const goTo = {
   checkOptions: () => open("check-options"),
   receiptReview: () => open("receipt-review"),
   stockSheet: (itemId: string) => open("stock-sheet", { itemId }),
-  countInstead: (itemId: string) =>
-    router.dismissTo({ pathname: "/stock-sheet", params: { itemId } }),
+  countInstead: (itemId: string) => backTo("/stock-sheet", { itemId }),
   countAll: () => open("count-all"),
   away: () => open("away"),
   itemForm: (itemId?: string) => open("item-form", { itemId }),
   shopForm: (shopId?: string) => open("shop-form", { shopId }),
   settingForm: (name: string) => open("setting-form", { name }),
   historyEntry: (id: string) => open("history-entry", { id }),
-  historyOf: (itemId: string) => router.dismissTo({ pathname: "/history", params: { itemId } }),
+  historyOf: (itemId: string) => backTo("/history", { itemId }),
   pastShop: () => open("past-shop"),
   /** With no `source`, the entries last handed to `purchasesToPrice`. */
   priceShop: (source?: "check" | "receipt") => open("price-shop", { source }),
@@ -49,6 +58,6 @@ export const goTo = {
   importFile: (kind: ImportKind) => open("import-file", { kind }),
   install: () => open("install"),
   restore: () => open("restore"),
-  backHome: () => router.dismissTo("/"),
+  backHome: () => backTo("/"),
   home: () => router.navigate("/"),
 };

@@ -1,6 +1,6 @@
 import { act, render, renderHook, screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
-import { easeSoonTo, easeTo, jumpTo, offsetOf, passTo, useSlide } from "../slide";
+import { easeSoonTo, easeTo, jumpTo, offsetOf, passTo, useNewSlide } from "../slide";
 import { Sliding } from "../Sliding";
 
 jest.useFakeTimers();
@@ -15,7 +15,7 @@ function after(milliseconds, change = () => {}) {
 }
 
 test("a shared slide moves only the view that it was passed to, from its place", () => {
-  const slide = renderHook(useSlide).result.current;
+  const slide = renderHook(useNewSlide).result.current;
   render(
     <>
       {["rice", "milk"].map((id) => (
@@ -32,7 +32,7 @@ test("a shared slide moves only the view that it was passed to, from its place",
 });
 
 test.each([easeTo, easeSoonTo])("an eased view passes through the places between", (ease) => {
-  const slide = renderHook(useSlide).result.current;
+  const slide = renderHook(useNewSlide).result.current;
   render(<Sliding testID="page" by={slide} axis="x" />);
   after(20, () => jumpTo(slide, 80));
   after(70, () => ease(slide, 0));

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useMemo, useRef } from "react";
 import { Gesture } from "react-native-gesture-handler";
-import { easeTo, jumpTo, offsetOf, useSlide } from "@/components/motion/slide";
+import { easeTo, jumpTo, offsetOf, useNewSlide } from "@/components/motion/slide";
 import { scheduleOnRN, useSharedValue } from "@/components/motion/threads";
 
 export const REVEAL_WIDTH = 88;
@@ -16,7 +16,7 @@ interface Options {
 
 /** Slides a row aside. It gives way to a scroll before it has moved at all. */
 export function useSwipeLeft({ id, open, enabled, onSwipe }: Options) {
-  const slide = useSlide();
+  const slide = useNewSlide();
   const drag = useSharedValue({ id: "", from: 0 });
   /** A mouse that drags a row also clicks it, and that click must be ignored. */
   const slid = useSharedValue(false);

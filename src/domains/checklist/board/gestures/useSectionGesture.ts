@@ -1,7 +1,14 @@
 import { startTransition, useEffect, useLayoutEffect, useMemo } from "react";
 import { Gesture, PointerType } from "react-native-gesture-handler";
 import { isStrayTap } from "@/components/controls/doubleTap";
-import { easeSoonTo, easeTo, jumpTo, offsetOf, passTo, useSlide } from "@/components/motion/slide";
+import {
+  easeSoonTo,
+  easeTo,
+  jumpTo,
+  offsetOf,
+  passTo,
+  useNewSlide,
+} from "@/components/motion/slide";
 import { scheduleOnRN, scheduleOnUI, useSharedValue } from "@/components/motion/threads";
 import { paintFirst } from "@/store/useStoreSoon";
 import { TICK_WIDTH } from "../layout";
@@ -36,8 +43,8 @@ export function useSectionGesture(
   const owner = useSharedValue<"row" | "pages" | undefined>(undefined);
   const blockedBy = useSharedValue<Flick | null>(null);
   const shownStep = useSharedValue<FlickDirection | undefined>(undefined);
-  const pull = useSlide();
-  const pageDrag = useSlide();
+  const pull = useNewSlide();
+  const pageDrag = useNewSlide();
   // A shared value, so that a change of rows does not rebuild the gesture.
   const board = useSharedValue(inView);
   useLayoutEffect(() => {
