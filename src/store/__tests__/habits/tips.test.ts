@@ -54,7 +54,7 @@ test("a used tip stays gone, though a hidden screen reads the item as it was", a
   expect(phone.stock("Tea")).toBe(hidden.household.stocks.get("Tea"));
 
   const search = findTips(() => phone.state);
-  for (const _ of phone.household.items) search.next();
+  phone.household.items.forEach(() => search.next());
   expect(figuresOf(hidden, "Tea").suggestion).toBeDefined();
   expect(knownTips(phone.state)).toEqual([]);
   expect(finish(search)).toEqual([]);
