@@ -31,8 +31,11 @@ export function easeTo(slide: Slide, offset: number): void {
   slide.offset.set(withTiming(offset, EASE));
 }
 
-/** For a release that has a result to show, which must not wait for the easing to be set up. */
-export const easeSoonTo = easeTo;
+/** For a release whose result must not wait for the easing. Here the two have a thread each. */
+export function easeSoonTo(slide: Slide, offset: number): void {
+  "worklet";
+  easeTo(slide, offset);
+}
 
 /** From now on it moves the view with this id, which starts from its place. */
 export function passTo(slide: Slide, id: string): void {

@@ -11,4 +11,4 @@ export const useSharedValue = <T>(first: T) => useState(() => makeMutable(first)
 export const scheduleOnRN = <Args extends unknown[]>(run: (...args: Args) => void, ...args: Args) =>
   queueMicrotask(() => run(...args));
 
-export const scheduleOnUI = scheduleOnRN;
+export const scheduleOnUI = (run: () => void) => queueMicrotask(run);
