@@ -20,26 +20,26 @@ import { StockActions } from "./list/StockActions";
 import { StockHeading } from "./list/StockHeading";
 import { StockRow } from "./list/StockRow";
 import { INACTIVE_HEADING, type StockOrder, stockRows } from "./list/stockView";
-
-const NONE_OPENED: ReadonlyMap<string, StockLine> = new Map();
+import { useHeldPlaces } from "./list/useHeldPlaces";
 
 export function StockScreen() {
   const stacked = useStacked();
   const lines = useShopper(listedLines);
   const [order, setOrder] = useState<StockOrder>("soonest");
   const { typed, query, setTyped } = useSearch();
-  // A row that has been opened keeps its place, or a count would carry it, and the focus, far away.
-  const [asOpened, setAsOpened] = useState(NONE_OPENED);
-  const sortAfresh = () => setAsOpened(NONE_OPENED);
+  const { asOpened, holdPlace, sortAfresh } = useHeldPlaces();
   useSceneChange(() => startTransition(sortAfresh));
   const rows = useMemo(
     () => stockRows(lines, asOpened, order, query),
     [lines, asOpened, order, query]
   );
-  const open = useCallback((line: StockLine) => {
-    startTransition(() => setAsOpened((earlier) => new Map([[line.item.id, line], ...earlier])));
-    goTo.stockSheet(line.item.id);
-  }, []);
+  const open = useCallback(
+    (line: StockLine) => {
+      holdPlace(line);
+      goTo.stockSheet(line.item.id);
+    },
+    [holdPlace]
+  );
 
   function reorder(next: StockOrder) {
     sortAfresh();
