@@ -29,16 +29,33 @@ function layoutFaults() {
   const ALL = ["left", "right", "top", "bottom"];
   const ROWS = '[data-testid="low-row"], [data-testid="check-row"]';
   const sections = document.querySelector('[data-testid="home-sections"]');
+  const texts = shown("*").filter((element) =>
+    [...element.childNodes].some((node) => node instanceof Text)
+  );
+  const isPlaced = (position) => (element) => getComputedStyle(element).position === position;
+  const isBare = (element) => element.matches("[class*=bare-]") && isPlaced("static")(element);
+  const overlap = (a, b) =>
+    a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+  const following = ({ nextElementSibling: next }) => (next ? [next, ...following(next)] : []);
+  const isMisplaced = (element) =>
+    isBare(element.parentElement) ||
+    following(element).some((next) => isBare(next) && overlap(box(element), box(next)));
 
   return [
-    ...shown('[dir="auto"]')
+    // A phone places an absolute view in its parent, and under what follows it.
+    ...[...front.querySelectorAll("*")]
+      .filter(isPlaced("absolute"))
+      .filter(isMisplaced)
+      .map(named("Placed differently on a phone")),
+    ...texts
       .filter((text) => !text.closest('[data-testid="shop-map"]') && !inSideScroller(text))
       .filter((text) => !within(box(text), box(document.body), ["left", "right"]))
       .map(named("Off the screen")),
     ...shown(ROWS)
       .filter((row) => !within(box(row), box(sections), ALL))
       .map(named("Row cut off")),
-    ...shown(`:is(${ROWS}) [dir="auto"]`)
+    ...texts
+      .filter((text) => text.closest(ROWS))
       .filter((text) => !within(box(text), box(text.closest(ROWS)), ALL))
       .map(named("Outside its row")),
     // Twelve month bars cannot each be 44 wide. The date filter does the same with full targets.

@@ -1,6 +1,8 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { memo } from "react";
-import { type ColorName, SIZE, useColors } from "@/theme";
+import { StyleSheet } from "react-native";
+import { type ColorName, SIZE, useInks } from "@/theme";
+import { Words } from "./bare/Words";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -10,6 +12,16 @@ interface Props {
   size?: number;
 }
 
+/** Only the glyph. The library's component would ask, for each icon, whether its font has loaded. */
 export const Icon = memo(function Icon({ name, color = "secondary", size = SIZE.icon }: Props) {
-  return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
+  const style = [styles.glyph, useInks()[color], { fontSize: size }];
+  return (
+    <Words aria-hidden allowFontScaling={false} style={style}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Words>
+  );
+});
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: "none" },
 });

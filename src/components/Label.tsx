@@ -1,7 +1,9 @@
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { StyleSheet } from "react-native";
 import { type ColorName, type TypeName, typeStyle, useInks } from "@/theme";
+import type { WordsProps } from "./bare/props";
+import { Words } from "./bare/Words";
 
-export interface LabelProps extends TextProps {
+export interface LabelProps extends WordsProps {
   type?: TypeName;
   color?: ColorName;
   center?: boolean;
@@ -19,7 +21,7 @@ export function Label({
 }: LabelProps) {
   const inks = useInks();
   return (
-    <Text
+    <Words
       maxFontSizeMultiplier={maxScale}
       style={[
         styles.base,

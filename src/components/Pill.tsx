@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { RADIUS, SPACE, tintOf, type Tone, useFills } from "@/theme";
+import { Box } from "./bare/Box";
 import { Label } from "./Label";
 
 interface Props {
@@ -11,11 +12,11 @@ interface Props {
 export function Pill({ label, tone }: Props) {
   const fill = useFills()[tone ? tintOf(tone) : "fill"];
   return (
-    <View style={[styles.pill, fill]}>
+    <Box style={[styles.pill, fill]}>
       <Label type="label" color={tone ?? "secondary"} style={styles.text}>
         {label}
       </Label>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACE } from "@/theme";
+import { Box } from "../bare/Box";
 import { Chip } from "./Chip";
 import { Label } from "../Label";
 import { Row } from "../layout/Row";
@@ -26,7 +27,7 @@ export function Choices<T>({
   children,
 }: Props<T>) {
   return (
-    <View style={{ gap: SPACE.xs }}>
+    <Box style={styles.choices}>
       {!hideLabel && <Label type="strong">{label}</Label>}
       <Row wrap role="radiogroup" aria-label={label} testID={testID}>
         {options.map((option) => (
@@ -39,6 +40,8 @@ export function Choices<T>({
         ))}
         {children}
       </Row>
-    </View>
+    </Box>
   );
 }
+
+const styles = StyleSheet.create({ choices: { gap: SPACE.xs } });

@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useState } from "react";
-import { TextInput, type TextInputProps, View } from "react-native";
+import { TextInput, type TextInputProps } from "react-native";
 import { RADIUS, SPACE, themed, typeStyle, useColors } from "@/theme";
+import { Box } from "../bare/Box";
 import { Label } from "../Label";
 import { LiveLabel } from "../LiveLabel";
 import { Row } from "../layout/Row";
@@ -39,7 +40,7 @@ export function Field({
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       {!hideLabel && <Label type="strong">{label}</Label>}
       <Row>
         {before}
@@ -76,7 +77,7 @@ export function Field({
           {hint}
         </Label>
       )}
-    </View>
+    </Box>
   );
 }
 

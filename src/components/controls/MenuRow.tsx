@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { RADIUS, SPACE, tintOf, useFills, useStacked } from "@/theme";
+import { Box } from "../bare/Box";
 import { Captioned } from "../layout/Captioned";
 import { Icon, type IconName } from "../Icon";
 import { Label } from "../Label";
@@ -21,9 +22,9 @@ export function MenuRow({ icon, label, hint, value, danger, ...rest }: Props) {
   return (
     <Touchable style={styles.row} {...rest}>
       {!stacked && (
-        <View style={[styles.tile, fill]}>
+        <Box style={[styles.tile, fill]}>
           <Icon name={icon} color={tone} size={20} />
-        </View>
+        </Box>
       )}
       <Captioned caption={hint}>
         <Row wrap justify="space-between" style={styles.line}>

@@ -1,19 +1,15 @@
-import { type ReactNode, useState } from "react";
-import {
-  Animated,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { useState } from "react";
+import { Animated, Pressable } from "react-native";
 import { MOTION } from "@/theme";
+import type { BoxProps } from "../bare/props";
+import type { Spot } from "./doubleTap";
 import { useReducedMotion } from "../motion/reducedMotion";
 
 const ScalingPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface SpringPressableProps extends Omit<PressableProps, "style" | "children"> {
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
+export interface SpringPressableProps extends BoxProps {
+  disabled?: boolean;
+  onPress: (event?: { nativeEvent: Spot }) => void;
 }
 
 /** Dims, and shrinks on a spring, while it is pressed. */

@@ -1,6 +1,6 @@
 import { useRef } from "react";
-import { type GestureResponderEvent, StyleSheet } from "react-native";
-import { DOUBLE_TAP_MS, isStrayTap } from "./doubleTap";
+import { StyleSheet } from "react-native";
+import { DOUBLE_TAP_MS, isStrayTap, type Spot } from "./doubleTap";
 import { SpringPressable, type SpringPressableProps } from "./SpringPressable";
 
 export interface TouchableProps extends Omit<SpringPressableProps, "onPress"> {
@@ -14,7 +14,7 @@ export interface TouchableProps extends Omit<SpringPressableProps, "onPress"> {
 export function Touchable({ onPress, style, ...rest }: TouchableProps) {
   const busy = useRef(false);
 
-  async function press(event?: GestureResponderEvent) {
+  async function press(event?: { nativeEvent: Spot }) {
     if (isStrayTap(busy, event?.nativeEvent) || busy.current) return;
     const result = onPress();
     if (!(result instanceof Promise)) return;

@@ -2,7 +2,7 @@
 export const DOUBLE_TAP_MS = 300;
 const SAME_SPOT = 12;
 
-interface Spot {
+export interface Spot {
   pageX?: number;
   pageY?: number;
 }

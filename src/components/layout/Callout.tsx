@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, type ViewStyle } from "react-native";
 import { RADIUS, SPACE, tintOf, type Tone, useFills, useStacked } from "@/theme";
+import { Box } from "../bare/Box";
 import { Icon, type IconName } from "../Icon";
 import { Label } from "../Label";
 import { Row } from "./Row";
@@ -20,7 +21,7 @@ export function Callout({ tone, icon, text, testID, style, children }: Props) {
   const fill = useFills()[tintOf(tone)];
   const stacked = useStacked();
   return (
-    <View
+    <Box
       testID={testID}
       role={tone === "danger" ? "alert" : undefined}
       style={[styles.box, fill, style]}
@@ -34,7 +35,7 @@ export function Callout({ tone, icon, text, testID, style, children }: Props) {
           {children}
         </Row>
       )}
-    </View>
+    </Box>
   );
 }
 

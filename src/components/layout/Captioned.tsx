@@ -1,18 +1,19 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "../bare/Box";
 import { Label } from "../Label";
 
 /** The text of a row: its title, with a small grey line beneath. It takes the width left over. */
 export function Captioned({ caption, children }: { caption?: string; children: ReactNode }) {
   return (
-    <View style={styles.text}>
+    <Box style={styles.text}>
       {children}
       {caption !== undefined && (
         <Label type="meta" color="secondary">
           {caption}
         </Label>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
-import { View, type ViewProps } from "react-native";
 import { RADIUS, SPACE, themed } from "@/theme";
+import { Box } from "../bare/Box";
+import type { BoxProps } from "../bare/props";
 
-export function Card({ style, ...rest }: ViewProps) {
+export function Card({ style, ...rest }: BoxProps) {
   const styles = useCardStyles();
-  return <View style={[styles.surface, styles.padded, style]} {...rest} />;
+  return <Box style={[styles.surface, styles.padded, style]} {...rest} />;
 }
 
 /** For things that look like a card but are pressed or dragged. */

@@ -1,5 +1,5 @@
-import { View } from "react-native";
 import { type ColorName, RADIUS, SPACE, themed, useStacked } from "@/theme";
+import { Box } from "../bare/Box";
 import { Label } from "../Label";
 
 interface Figure {
@@ -13,18 +13,18 @@ export function FigureStrip({ figures }: { figures: readonly Figure[] }) {
   const styles = useStyles();
   const stacked = useStacked();
   return (
-    <View style={[styles.strip, !stacked && styles.across]}>
+    <Box style={[styles.strip, !stacked && styles.across]}>
       {figures.map(({ label, value, color }, at) => (
-        <View key={label} style={stacked ? styles.line : [styles.cell, at > 0 && styles.divided]}>
+        <Box key={label} style={stacked ? styles.line : [styles.cell, at > 0 && styles.divided]}>
           <Label type="title" color={color} center>
             {value || " "}
           </Label>
           <Label type="meta" color="secondary" center style={!stacked && styles.name}>
             {label}
           </Label>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,9 @@
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACE } from "@/theme";
+import { Box } from "../bare/Box";
+import type { BoxProps } from "../bare/props";
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   /** Lets the children run on to further lines, as they must at large text sizes. */
   wrap?: boolean;
   justify?: "center" | "space-between" | "flex-end";
@@ -9,7 +11,7 @@ interface Props extends ViewProps {
 
 export function Row({ wrap, justify, style, ...rest }: Props) {
   return (
-    <View style={[styles.row, wrap && styles.wrap, justify && styles[justify], style]} {...rest} />
+    <Box style={[styles.row, wrap && styles.wrap, justify && styles[justify], style]} {...rest} />
   );
 }
 

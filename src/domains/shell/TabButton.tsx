@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Touchable } from "@/components/controls/Touchable";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
@@ -27,9 +27,9 @@ export const TabButton = memo(function TabButton({ tab, chosen, onChoose }: Prop
       onPress={() => onChoose(route)}
       style={styles.tab}
     >
-      <View style={[styles.icon, chosen && styles.chosen]}>
+      <Box style={[styles.icon, chosen && styles.chosen]}>
         <Icon name={chosen ? icon : `${icon}-outline`} color={color} />
-      </View>
+      </Box>
       <Label type="tab" color={color} maxScale={1.2}>
         {title}
       </Label>

@@ -59,6 +59,6 @@ export const ThingTile = memo(function ThingTile({
 const useStyles = themed((colors) => ({
   cell: { padding: SPACE.xs },
   tile: { flexGrow: 1, alignItems: "center", paddingHorizontal: 2, paddingVertical: 10 },
-  chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  chosen: { position: "relative", borderColor: colors.accent, backgroundColor: colors.accentTint },
   tick: { position: "absolute", top: 6, right: 6 },
 }));

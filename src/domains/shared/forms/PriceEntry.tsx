@@ -1,6 +1,7 @@
 import { type Ref, useImperativeHandle, useRef } from "react";
 import { useController } from "react-hook-form";
-import { StyleSheet, type TextInput, View } from "react-native";
+import { StyleSheet, type TextInput } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Field } from "@/components/controls/Field";
 import { LiveLabel } from "@/components/LiveLabel";
 import { useCurrency } from "@/store";
@@ -48,10 +49,10 @@ export function PriceEntry({ form, first = "unitPrice", ref, autoFocus, standing
   useImperativeHandle(register, () => ({ focus }));
 
   return (
-    <View style={styles.entry}>
-      <View style={[styles.fields, !stacked && styles.across]}>
+    <Box style={styles.entry}>
+      <Box style={[styles.fields, !stacked && styles.across]}>
         {FIELDS.map(({ field, label }) => (
-          <View key={field} style={!stacked && styles.half}>
+          <Box key={field} style={!stacked && styles.half}>
             <Field
               ref={(input) => void (inputs.current[field] = input)}
               testID={`field-${field}`}
@@ -67,15 +68,15 @@ export function PriceEntry({ form, first = "unitPrice", ref, autoFocus, standing
               onSubmitEditing={onNext}
               {...(onNext && NEXT_KEY)}
             />
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       {error && (
         <LiveLabel type="meta" color="danger" role="alert">
           {`${typedIn === "total" ? "Total" : "Price"} ${error.message}`}
         </LiveLabel>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { useCardStyles } from "@/components/layout/Card";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
@@ -21,13 +22,13 @@ export function ListCard({ subject, meta, badge, children, ...rest }: Props) {
     <Touchable style={[surface, padded, styles.card]} {...rest}>
       <Row style={styles.head}>
         {(!stacked || subject.imageUri) && <Thumb {...subject} />}
-        <View style={styles.text}>
+        <Box style={styles.text}>
           <Label type="title">{subject.name}</Label>
           <Label type="meta" color="secondary">
             {meta}
           </Label>
           {stacked && badge}
-        </View>
+        </Box>
         {!stacked && badge}
         {!stacked && <Icon name="chevron-forward" size={18} />}
       </Row>

@@ -1,10 +1,10 @@
-import { View } from "react-native";
 import { describeHappening, explainRunOut } from "@/rules/stock/explain";
 import type { StockLine } from "@/rules/stock/overview";
 import type { Timeline } from "@/rules/stock/timeline/timeline";
 import { counted, describeFullRate, shortDay } from "@/rules/text/wording";
 import { useToday } from "@/store";
 import { RADIUS, SPACE, themed } from "@/theme";
+import { Box } from "@/components/bare/Box";
 import { TimelineRow } from "./TimelineRow";
 
 interface Props {
@@ -17,7 +17,7 @@ export function StockTimeline({ line: { item, stock, estimate }, timeline }: Pro
   const styles = useStyles();
   const today = useToday();
   return (
-    <View role="list" testID="stock-working" style={styles.timeline}>
+    <Box role="list" testID="stock-working" style={styles.timeline}>
       {happenings.map((happening, at) => (
         <TimelineRow
           key={at}
@@ -39,7 +39,7 @@ export function StockTimeline({ line: { item, stock, estimate }, timeline }: Pro
           text={`Away ${counted(toCome.daysAway, "day")}, so it will last that much longer`}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Label } from "@/components/Label";
 import { oneDecimal } from "@/rules/text/wording";
 import { SPACE, useStacked } from "@/theme";
@@ -23,7 +24,7 @@ export function TimelineRow({ day, text, before, after, latest }: Props) {
     </Label>
   );
   return (
-    <View
+    <Box
       accessible
       role="listitem"
       testID="timeline-row"
@@ -36,7 +37,7 @@ export function TimelineRow({ day, text, before, after, latest }: Props) {
       {!stacked && words}
       <Label {...look}>{figures.join(" → ")}</Label>
       {stacked && words}
-    </View>
+    </Box>
   );
 }
 

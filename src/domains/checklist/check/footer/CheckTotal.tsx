@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Touchable } from "@/components/controls/Touchable";
 import { Label } from "@/components/Label";
@@ -49,29 +49,31 @@ export function CheckTotal({ ids }: { ids: readonly string[] }) {
   );
 
   return (
-    <Touchable
-      aria-label={[total, ...progress.slice(0, 1)].join(", ")}
-      accessibilityHint="Add prices"
-      testID="check-prices"
-      disabled={ids.length === 0}
-      onPress={enterPrices}
-      onLayout={measure}
-      style={styles.total}
-    >
-      {shown !== total && small("About")}
-      <Label
-        type={type ?? "tab"}
-        testID="check-total"
-        numberOfLines={1}
-        maxScale={type ? MAX_SCALE : 1}
+    <View style={styles.room} onLayout={measure}>
+      <Touchable
+        aria-label={[total, ...progress.slice(0, 1)].join(", ")}
+        accessibilityHint="Add prices"
+        testID="check-prices"
+        disabled={ids.length === 0}
+        onPress={enterPrices}
+        style={styles.total}
       >
-        {shown}
-      </Label>
-      {shown === total && caption !== undefined && small(caption)}
-    </Touchable>
+        {shown !== total && small("About")}
+        <Label
+          type={type ?? "tab"}
+          testID="check-total"
+          numberOfLines={1}
+          maxScale={type ? MAX_SCALE : 1}
+        >
+          {shown}
+        </Label>
+        {shown === total && caption !== undefined && small(caption)}
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  total: { flex: 1, minHeight: SIZE.touch, justifyContent: "center" },
+  room: { flex: 1 },
+  total: { minHeight: SIZE.touch, justifyContent: "center" },
 });
