@@ -90,6 +90,13 @@ describe("the stock sheet", () => {
     expect(stock("Salt")).toBe(0);
   });
 
+  test("the last crumb shows as 0.01, and an untouched Save keeps what it really is", async () => {
+    await openSheet({ items: [item("Salt", { have: 0.0009, since: 0 })] });
+    expect(field()).toHaveDisplayValue("0.01");
+    await tap("Save");
+    expect(stock("Salt")).toBe(0.0009);
+  });
+
   test("a typed count outlasts Add to check, View history and a cancelled question", async () => {
     await openSheet();
     await type("quantity", "3");

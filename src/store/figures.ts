@@ -17,7 +17,7 @@ export interface Tip {
   suggestion: RateSuggestion;
 }
 
-type Held = { item: Item; stock: Stock };
+type Stocked = { item: Item; stock: Stock };
 type Recorded = Pick<ShopperState, "household" | "ledgers" | "today">;
 
 const NO_FIGURES: ItemFigures = {};
@@ -48,7 +48,7 @@ function sourcesOf(state: Recorded, item: Item): unknown[] {
 }
 
 /** Nothing if they were last worked out from other data, as a hidden screen's older state is. */
-function knownFigures(state: Recorded, { item, stock }: Held): ItemFigures | undefined {
+function knownFigures(state: Recorded, { item, stock }: Stocked): ItemFigures | undefined {
   const { purchases, events } = state.ledgers;
   if (!purchases.complete || !events.complete) return NO_FIGURES;
   const cached = figureCache.get(stock);
@@ -56,7 +56,7 @@ function knownFigures(state: Recorded, { item, stock }: Held): ItemFigures | und
   return holds ? cached.figures : undefined;
 }
 
-function workOutFigures(state: Recorded, { item, stock }: Held): ItemFigures {
+function workOutFigures(state: Recorded, { item, stock }: Stocked): ItemFigures {
   const figures = {
     cycle: purchaseCycle(state.ledgers.purchases.ofItem(item.id)),
     suggestion: suggestRate(item, stock, pastIn(state, item)),
@@ -73,7 +73,10 @@ export function figuresOf(state: ShopperState, itemId: string): ItemFigures {
   return knownFigures(state, { item, stock }) ?? workOutFigures(state, { item, stock });
 }
 
-const tipsAmong = (state: ShopperState, figures: (line: Held) => ItemFigures | undefined): Tip[] =>
+const tipsAmong = (
+  state: ShopperState,
+  figures: (line: Stocked) => ItemFigures | undefined
+): Tip[] =>
   linesMostOftenBought(state).flatMap((line) => {
     const suggestion = figures(line)?.suggestion;
     return suggestion ? { item: line.item, suggestion } : [];

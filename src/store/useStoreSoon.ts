@@ -13,6 +13,7 @@ export function paintFirst(change: () => void): void {
   } finally {
     waiting = undefined;
   }
+  if (followers.size === 0) return;
   void nextPaint().then(() => startTransition(() => followers.forEach((follow) => follow())));
 }
 

@@ -9,7 +9,7 @@ import { fill } from "../../shared/forms/StepperEntry";
 export function useCountForm(estimate: number) {
   "use memo";
   // The last of something that lasts a year must not read as none.
-  const shown = asTyped(roundTo(estimate, 1) || Number(estimate.toPrecision(1)));
+  const shown = asTyped(roundTo(estimate, 1) || (estimate && Math.max(0.01, roundTo(estimate, 2))));
   const form = useForm({ mode: "onTouched", defaultValues: { quantity: shown } });
   // Unlike the form's own flag, this also holds for a figure that equals the one shown.
   const [entered, setEntered] = useState(false);
