@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE, themed } from "@/theme";
 import { isStrayTap } from "../controls/doubleTap";
+import { Pinned } from "../controls/pinned";
 
 interface Props {
   place: "flex-end" | "center";
@@ -40,7 +41,8 @@ export function Backdrop({ place, onPress, children }: Props) {
         onResponderRelease={press}
       />
       <View style={[styles.stage, { justifyContent: place, marginTop: top + SPACE.xl }]}>
-        {children}
+        {/* It may have been opened from a pinned bar, but is not in one. */}
+        <Pinned value={false}>{children}</Pinned>
       </View>
     </KeyboardAvoidingView>
   );
