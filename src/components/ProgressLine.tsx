@@ -1,12 +1,12 @@
-import { View } from "react-native";
 import { RADIUS, SPACE, themed } from "@/theme";
+import { Box } from "./bare/Box";
 import { Label } from "./Label";
 
 export function ProgressLine({ label, fraction }: { label: string; fraction: number }) {
   const styles = useStyles();
   const percent = Math.round(fraction * 100);
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -16,10 +16,10 @@ export function ProgressLine({ label, fraction }: { label: string; fraction: num
       style={styles.box}
     >
       <Label color="secondary">{label}</Label>
-      <View style={styles.track}>
-        <View style={[styles.done, { width: `${percent}%` }]} />
-      </View>
-    </View>
+      <Box style={styles.track}>
+        <Box style={[styles.done, { width: `${percent}%` }]} />
+      </Box>
+    </Box>
   );
 }
 

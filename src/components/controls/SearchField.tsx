@@ -1,6 +1,7 @@
 import { type Ref, useState } from "react";
-import { TextInput, type TextInputProps, View } from "react-native";
+import { TextInput, type TextInputProps } from "react-native";
 import { RADIUS, SPACE, themed, typeStyle, useColors } from "@/theme";
+import { Box } from "../bare/Box";
 import { Icon } from "../Icon";
 import { LONGEST_LINE } from "./Field";
 import { IconButton } from "./IconButton";
@@ -16,7 +17,7 @@ export function SearchField({ label, ...rest }: Props) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.box, focused && styles.focused]}>
+    <Box style={[styles.box, focused && styles.focused]}>
       <Icon name="search-outline" size={18} />
       <TextInput
         testID="search"
@@ -40,7 +41,7 @@ export function SearchField({ label, ...rest }: Props) {
           onPress={() => rest.onChangeText("")}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { SPACE } from "@/theme";
+import { Box } from "../bare/Box";
 import { Button } from "../controls/Button";
 import { useCardStyles } from "./Card";
 import { Icon, type IconName } from "../Icon";
@@ -26,7 +27,7 @@ export function EmptyState({ icon, title, hint, action, inSheet, children }: Pro
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
     >
-      <View style={[!inSheet && ground, styles.box, icon && styles.roomy]}>
+      <Box style={[!inSheet && ground, styles.box, icon && styles.roomy]}>
         {icon && <Icon name={icon} size={44} />}
         <Label type={icon ? "title" : "strong"} center>
           {title}
@@ -38,7 +39,7 @@ export function EmptyState({ icon, title, hint, action, inSheet, children }: Pro
         )}
         {action && <Button {...action} style={icon ? styles.roomyAction : styles.action} />}
         {children}
-      </View>
+      </Box>
     </ScrollView>
   );
 }

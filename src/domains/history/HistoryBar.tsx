@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Button } from "@/components/controls/Button";
 import { Choices } from "@/components/controls/Choices";
 import { IconButton } from "@/components/controls/IconButton";
@@ -30,7 +31,7 @@ export function HistoryBar() {
   return (
     <Toolbar>
       <Row style={styles.bar}>
-        <View style={styles.parts}>
+        <Box style={styles.parts}>
           <Pinned value>
             <Choices
               hideLabel
@@ -41,7 +42,7 @@ export function HistoryBar() {
               onChange={(chosen) => useHistoryPart.setState({ part: chosen })}
             />
           </Pinned>
-        </View>
+        </Box>
         {roomy ? (
           <Button kind="link" {...add} />
         ) : (

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Button } from "@/components/controls/Button";
 
 const AT_A_TIME = 30;
@@ -15,11 +15,11 @@ export function ShortList<T>({ members, atFirst, children }: Props<T>) {
   const [shown, show] = useState(atFirst);
   const more = Math.min(AT_A_TIME, members.length - shown);
   return (
-    <View>
+    <Box>
       {members.slice(0, shown).map(children)}
       {more > 0 && (
         <Button kind="link" label={`Show ${more} more`} onPress={() => show(shown + AT_A_TIME)} />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,6 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import type { Item } from "@/rules/model";
@@ -18,16 +19,20 @@ export const Thumb = memo(function Thumb(props: Pictured & { large?: boolean }) 
   const tint = useFills()[tileTintOf(nameKey(category))];
   const emoji = emojiOf(props);
   return (
-    <View aria-hidden style={[styles.tile, tint, large && styles.large]}>
+    <Box
+      aria-hidden
+      style={[styles.tile, tint, large && styles.large, imageUri !== undefined && styles.framing]}
+    >
       <Label type={emoji ? "emoji" : "title"} maxScale={1.2} numberOfLines={1}>
         {emoji ?? (initialOf(name) || <Icon name="image-outline" color="accent" />)}
       </Label>
       {imageUri !== undefined && <StoredImage uri={imageUri} style={StyleSheet.absoluteFill} />}
-    </View>
+    </Box>
   );
 });
 
 const styles = StyleSheet.create({
+  framing: { position: "relative" },
   large: { width: 56, height: 56 },
   tile: {
     width: SIZE.tile,

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from "react";
 import { type UseFormReturn, useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Label } from "@/components/Label";
 import { FIELD } from "@/rules/model/fields";
 import { readCoordinate } from "@/rules/text/numbers";
@@ -51,9 +52,9 @@ export function PlaceFields({ form, search }: Props) {
   return (
     <>
       <LocateButton search={search} />
-      <View style={[styles.axes, !stacked && styles.across]}>
+      <Box style={[styles.axes, !stacked && styles.across]}>
         {AXES.map((axis) => (
-          <View key={axis} style={!stacked && styles.half}>
+          <Box key={axis} style={!stacked && styles.half}>
             <TextEntry
               control={form.control}
               name={axis}
@@ -68,9 +69,9 @@ export function PlaceFields({ form, search }: Props) {
                   : numberProblem(text, FIELD[axis], readCoordinate)
               }
             />
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       <ShopMap
         pins={[{ id: "shop", name: "This shop", lat, lng }]}
         zoom={known ? zoom : WHOLE_WORLD.zoom}

@@ -1,5 +1,6 @@
 import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Button } from "@/components/controls/Button";
 import { EmptyState } from "@/components/layout/EmptyState";
 import { FootBar } from "@/components/layout/FootBar";
@@ -47,9 +48,9 @@ export function ShopsScreen() {
         data={shops}
         keyExtractor={(shop) => shop.id}
         ListHeaderComponent={
-          <View style={styles.map}>
+          <Box style={styles.map}>
             {pins.length > 0 && <ShopMap pins={pins} zoom={zoom} onPressPin={goTo.shopForm} />}
-          </View>
+          </Box>
         }
         renderItem={({ item: shop }) => <ShopRow shop={shop} />}
       />

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { MenuRow } from "@/components/controls/MenuRow";
 import { ProgressLine } from "@/components/ProgressLine";
 import { actions, useShopper } from "@/store";
@@ -35,7 +35,7 @@ export function ActionMenu() {
   const busy = task.progress !== undefined;
   return (
     <SheetScreen title="Actions" footer={task.progress && <ProgressLine {...task.progress} />}>
-      <View>
+      <Box>
         {undoMessage !== undefined && (
           <MenuRow
             icon="arrow-undo-outline"
@@ -76,7 +76,7 @@ export function ActionMenu() {
           onPress={() => setChoosingBackground(true)}
         />
         <InitialiseRow task={task} onDone={leave} />
-      </View>
+      </Box>
       {question}
     </SheetScreen>
   );

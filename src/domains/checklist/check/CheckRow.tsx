@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
+import { Box } from "@/components/bare/Box";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
 import { lineOrNext } from "@/rules/checks/checks";
@@ -75,7 +75,7 @@ export const CheckRow = memo(function CheckRow({ itemId, narrow, metrics }: RowP
     >
       <CheckTick itemId={itemId} />
       {photo && <Thumb {...item} />}
-      <View style={styles.text}>
+      <Box style={styles.text}>
         <Row style={styles.name}>
           {emoji && (
             <Label type="tightTitle" aria-hidden style={styles.whole}>
@@ -102,15 +102,15 @@ export const CheckRow = memo(function CheckRow({ itemId, narrow, metrics }: RowP
             {line}
           </Label>
         ))}
-      </View>
-      <View style={[styles.quantity, ticked && styles.onTint]}>
+      </Box>
+      <Box style={[styles.quantity, ticked && styles.onTint]}>
         <CheckQuantity itemId={itemId} />
         {item.unitLabel !== "" && (
           <Label type="meta" color="secondary" numberOfLines={1} maxScale={1.3}>
             {unitFor(quantity, item.unitLabel)}
           </Label>
         )}
-      </View>
+      </Box>
     </FlickRow>
   );
 });

@@ -1,5 +1,6 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Icon } from "@/components/Icon";
 import { isListing } from "@/rules/checks/checks";
 import { TICK_WIDTH } from "../board/layout";
@@ -12,7 +13,7 @@ export const CheckTick = memo(function CheckTick({ itemId }: { itemId: string })
     ({ household }) => !isListing(household)
   );
   return (
-    <View
+    <Box
       aria-hidden
       aria-checked={ticked}
       testID={landed ? "check-tick" : undefined}
@@ -23,7 +24,7 @@ export const CheckTick = memo(function CheckTick({ itemId }: { itemId: string })
         color={ticked ? "good" : "secondary"}
         size={30}
       />
-    </View>
+    </Box>
   );
 });
 

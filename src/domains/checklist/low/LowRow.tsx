@@ -1,5 +1,6 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
@@ -30,7 +31,7 @@ export const LowRow = memo(function LowRow({ itemId, narrow, metrics }: RowProps
   return (
     <FlickRow itemId={itemId} label={label} down="Add to check">
       {(!metrics.stacked || imageUri) && <Thumb {...line.item} />}
-      <View style={styles.text}>
+      <Box style={styles.text}>
         <Row style={styles.head}>
           <Label type="tightTitle" numberOfLines={metrics.nameLines} style={styles.text}>
             {name}
@@ -46,7 +47,7 @@ export const LowRow = memo(function LowRow({ itemId, narrow, metrics }: RowProps
         <Label type="meta" color="secondary" numberOfLines={1}>
           {metrics.stacked ? (reason ?? amount) : dotted(amount, reason)}
         </Label>
-      </View>
+      </Box>
     </FlickRow>
   );
 });

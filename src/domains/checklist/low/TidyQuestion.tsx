@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { MenuRow } from "@/components/controls/MenuRow";
 import { Captioned } from "@/components/layout/Captioned";
 import { Card } from "@/components/layout/Card";
@@ -37,7 +37,7 @@ export function TidyQuestion({ line: { item, stock } }: { line: StockLine }) {
           </Captioned>
         </Row>
       </Card>
-      <View>
+      <Box>
         <MenuRow
           icon="cube-outline"
           label="Still have some"
@@ -63,7 +63,7 @@ export function TidyQuestion({ line: { item, stock } }: { line: StockLine }) {
           hint="Add it to the check"
           onPress={() => actions.addToCheck([item.id])}
         />
-      </View>
+      </Box>
     </>
   );
 }

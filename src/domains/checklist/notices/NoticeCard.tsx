@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
 import { Touchable } from "@/components/controls/Touchable";
@@ -23,7 +24,7 @@ export function NoticeCard({ offer, brief }: { offer: HomeOffer; brief: boolean 
   const [onlyAnswer] = answers.length === 1 && !understated && !stacked ? answers : [];
 
   return (
-    <View testID={testID} style={[surface, styles.card]}>
+    <Box testID={testID} style={[surface, styles.card]}>
       <Row style={[styles.head, !dismiss && styles.inset]}>
         {brief ? (
           <Touchable onPress={() => setReading(true)} style={styles.summary}>
@@ -34,12 +35,12 @@ export function NoticeCard({ offer, brief }: { offer: HomeOffer; brief: boolean 
             {!onlyAnswer && <Icon name="chevron-forward" size={16} />}
           </Touchable>
         ) : (
-          <View style={[styles.summary, styles.roomy]}>
+          <Box style={[styles.summary, styles.roomy]}>
             <Icon name={icon} color={tone} />
             <Captioned caption={detail}>
               <Label type="strong">{title}</Label>
             </Captioned>
-          </View>
+          </Box>
         )}
         {onlyAnswer && <Button kind="link" {...onlyAnswer} />}
         {dismiss && (
@@ -53,9 +54,9 @@ export function NoticeCard({ offer, brief }: { offer: HomeOffer; brief: boolean 
         )}
       </Row>
       {!brief && !onlyAnswer && answers.length > 0 && (
-        <View style={styles.answers}>
+        <Box style={styles.answers}>
           <NoticeAnswers offer={offer} />
-        </View>
+        </Box>
       )}
       {reading && (
         <OverlaySheet title={title} onClose={stopReading}>
@@ -63,7 +64,7 @@ export function NoticeCard({ offer, brief }: { offer: HomeOffer; brief: boolean 
           <NoticeAnswers offer={offer} onAnswer={stopReading} />
         </OverlaySheet>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { useCardStyles } from "@/components/layout/Card";
 import { SPACE } from "@/theme";
 import { BriefReceipt } from "./BriefReceipt";
@@ -12,9 +13,9 @@ export const Receipt = memo(function Receipt({ brief }: { brief: boolean }) {
   const receipt = useReceipt();
   if (!receipt) return null;
   return (
-    <View testID="receipt" style={[surface, styles.receipt]}>
+    <Box testID="receipt" style={[surface, styles.receipt]}>
       {brief ? <BriefReceipt receipt={receipt} /> : <FullReceipt receipt={receipt} />}
-    </View>
+    </Box>
   );
 });
 

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Chip } from "@/components/controls/Chip";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
@@ -16,7 +17,7 @@ export function ReceiptRow({ line, purchase }: { line: ReceiptLine; purchase?: P
   const returned = useShopper((state) => !state.household.receipt.has(line.purchaseId));
   return (
     <Row wrap testID="receipt-line" style={styles.row}>
-      <View style={styles.text}>
+      <Box style={styles.text}>
         <Label type="title" color={returned ? "secondary" : "text"}>
           {name}
         </Label>
@@ -25,7 +26,7 @@ export function ReceiptRow({ line, purchase }: { line: ReceiptLine; purchase?: P
             ? dotted(describeEntryAmount(purchase, item, currency), purchase.shopName)
             : returned && "Back on the check"}
         </Label>
-      </View>
+      </Box>
       <Chip
         label="Not bought yet"
         aria-label={`Not bought yet: ${name}`}

@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Button } from "@/components/controls/Button";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
@@ -48,12 +49,12 @@ export function ReceiptSheet() {
           <>
             {stacked && <LateOffer itemIds={itemIds} />}
             <Row wrap={stacked}>
-              <View style={styles.summary}>
+              <Box style={styles.summary}>
                 <Label type="strong">{when}</Label>
                 <Label type="meta" color="secondary" numberOfLines={1}>
                   {describeTally(tally, currency)}
                 </Label>
-              </View>
+              </Box>
               <Button
                 kind="link"
                 label={tally.unpriced > 0 ? "Add prices" : "Edit prices"}

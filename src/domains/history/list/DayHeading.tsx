@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { useCardStyles } from "@/components/layout/Card";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
@@ -26,14 +27,14 @@ export function DayHeading({ day, summed, selected, onToggle }: Props) {
   const total = summed && describeTally(day, currency);
   if (selected !== undefined) {
     return (
-      <View style={[ground, styles.choosing]}>
+      <Box style={[ground, styles.choosing]}>
         <Toggle
           testID="history-day"
           label={dotted(name, total)}
           value={selected}
           onChange={() => onToggle(day.entries)}
         />
-      </View>
+      </Box>
     );
   }
   return (

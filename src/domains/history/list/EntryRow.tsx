@@ -1,6 +1,7 @@
 import { memo, useRef } from "react";
 import { type GestureResponderEvent, Pressable, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
+import { Box } from "@/components/bare/Box";
 import { isStrayTap } from "@/components/controls/doubleTap";
 import { TickBox } from "@/components/controls/TickBox";
 import { Label } from "@/components/Label";
@@ -113,7 +114,7 @@ export const EntryRow = memo(function EntryRow({
           >
             {selecting && <TickBox ticked={selected} />}
             {!selecting && !stacked && !swiped && <Thumb name={entry.itemName} {...item} />}
-            <View style={styles.text}>
+            <Box style={styles.text}>
               <Row wrap justify="space-between" style={styles.head}>
                 <Label type="title" style={styles.name}>
                   {entry.itemName}
@@ -127,7 +128,7 @@ export const EntryRow = memo(function EntryRow({
                   entry.shopName
                 )}
               </Label>
-            </View>
+            </Box>
           </Pressable>
         </Sliding>
       </GestureDetector>

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Button } from "@/components/controls/Button";
 import { useCardStyles } from "@/components/layout/Card";
 import { IconButton } from "@/components/controls/IconButton";
@@ -42,7 +43,7 @@ export function HistoryOverview({ filter, view, onSelect }: Props) {
     });
 
   return (
-    <View style={styles.overview}>
+    <Box style={styles.overview}>
       <SearchField
         label="Search history"
         value={typed}
@@ -53,13 +54,13 @@ export function HistoryOverview({ filter, view, onSelect }: Props) {
         <ItemPrices itemId={filter.itemId} days={view.days} />
       )}
       <Row wrap justify="flex-end" style={[ground, styles.summary]}>
-        <View testID="history-summary" style={styles.total}>
+        <Box testID="history-summary" style={styles.total}>
           {complete ? (
             <TallyLabel tally={total} lead={counted(total.count, "entry", "entries")} />
           ) : (
             <Label type="strong">Adding up…</Label>
           )}
-        </View>
+        </Box>
         <Row style={styles.buttons}>
           {onSelect && (
             <Button
@@ -78,7 +79,7 @@ export function HistoryOverview({ filter, view, onSelect }: Props) {
           />
         </Row>
       </Row>
-    </View>
+    </Box>
   );
 }
 

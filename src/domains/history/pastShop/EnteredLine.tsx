@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Touchable } from "@/components/controls/Touchable";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
@@ -31,7 +31,7 @@ export function EnteredLine({ line, onPress, children }: Props) {
           <Label type="strong">{formatCents(cents, currency)}</Label>
         )}
       </Row>
-      <View>{children}</View>
+      <Box>{children}</Box>
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Label } from "@/components/Label";
 import { Card } from "@/components/layout/Card";
 import { periodName } from "@/rules/history/periods";
@@ -28,7 +28,7 @@ export function PriceChanges({ upTo }: { upTo: Day }) {
 
   return (
     <Card testID="price-changes">
-      <View>
+      <Box>
         <Label type="label" color="secondary" role="heading" aria-level={2}>
           {basket ? `Your prices: ${describeRise(basket.rise)}` : "Price changes"}
         </Label>
@@ -37,7 +37,7 @@ export function PriceChanges({ upTo }: { upTo: Day }) {
             {`${periodName(basket.range)}, across ${counted(basket.itemCount, "item")}`}
           </Label>
         )}
-      </View>
+      </Box>
       {changes.length > 0 && (
         <ShortList members={changes} atFirst={5}>
           {(change) => <PriceChangeRow key={change.id} change={change} />}

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Touchable } from "@/components/controls/Touchable";
 import { Label } from "@/components/Label";
 import type { Spending } from "@/rules/history/spending/spending";
@@ -22,7 +22,7 @@ export function MonthChart({ bars, range, onChoose }: Props) {
   const currency = useCurrency();
   const tallest = Math.max(1, ...bars.map((bar) => bar.cents));
   return (
-    <View role="radiogroup" aria-label="Spending by month" style={styles.bars}>
+    <Box role="radiogroup" aria-label="Spending by month" style={styles.bars}>
       {bars.map(({ month, ...tally }) => {
         const { from, to } = monthRange(month);
         const chosen = from === range.from && to === range.to;
@@ -36,22 +36,22 @@ export function MonthChart({ bars, range, onChoose }: Props) {
             onPress={() => onChoose(month)}
             style={styles.column}
           >
-            <View style={styles.track}>
-              <View
+            <Box style={styles.track}>
+              <Box
                 style={[
                   styles.bar,
                   chosen && styles.chosen,
                   { height: 2 + (tally.cents / tallest) * (BAR_HEIGHT - 2) },
                 ]}
               />
-            </View>
+            </Box>
             <Label type="meta" color={chosen ? "accent" : "secondary"} center maxScale={1.4}>
               {formatDay(month, "MMM")}
             </Label>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
 import type { Spending } from "@/rules/history/spending/spending";
@@ -15,7 +16,7 @@ export function PeriodTotal({ spending, children }: { spending: Spending; childr
   const currency = useCurrency();
   const height = TYPE.meta.line * LINES_BESIDE_TOTAL * Math.min(MAX_SCALE, useTextScale());
   return (
-    <View accessible>
+    <Box accessible>
       <Label type="meta" color="secondary" maxScale={MAX_SCALE} testID="spending-period">
         {spending.name}
       </Label>
@@ -25,7 +26,7 @@ export function PeriodTotal({ spending, children }: { spending: Spending; childr
         </Label>
         {children}
       </Row>
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Touchable } from "@/components/controls/Touchable";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
@@ -28,9 +28,9 @@ export function ShareBar({ share, largestCents, onPress }: Props) {
         <Label>{dotted(share.name, share.deleted && "deleted")}</Label>
         <TallyLabel tally={share} />
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
+      <Box style={styles.track}>
+        <Box style={[styles.bar, { width: `${percent}%` }]} />
+      </Box>
     </Touchable>
   );
 }

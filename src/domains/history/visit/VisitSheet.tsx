@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { MenuRow } from "@/components/controls/MenuRow";
 import { Label } from "@/components/Label";
 import { OverlaySheet } from "@/components/overlays/OverlaySheet";
@@ -42,7 +42,7 @@ export function VisitSheet({ visit, onDelete, onClose }: Props) {
       <Label color="secondary">
         {dotted(longDay(visit.date, today), entries, describeTally(visit, currency))}
       </Label>
-      <View>
+      <Box>
         {visit.unpriced > 0 && (
           <MenuRow
             icon="pricetag-outline"
@@ -72,7 +72,7 @@ export function VisitSheet({ visit, onDelete, onClose }: Props) {
           testID="visit-delete"
           onPress={() => closeAnd(onDelete)}
         />
-      </View>
+      </Box>
     </OverlaySheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useController, type UseFormReturn } from "react-hook-form";
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Choices } from "@/components/controls/Choices";
 import { FIELD } from "@/rules/model/fields";
 import { PERIODS } from "@/rules/starter/pace";
@@ -44,7 +44,7 @@ export function RateFields({ form }: { form: UseFormReturn<ItemValues> }) {
 
   return (
     <>
-      <View style={{ maxWidth: TWO_CHIPS_WIDE * textScale }}>
+      <Box style={{ maxWidth: TWO_CHIPS_WIDE * textScale }}>
         <Choices
           label="Consumption"
           testID="field-consumptionMode"
@@ -52,7 +52,7 @@ export function RateFields({ form }: { form: UseFormReturn<ItemValues> }) {
           value={way.value}
           onChange={sayAs}
         />
-      </View>
+      </Box>
       <TextEntry
         selectTextOnFocus
         inputMode="decimal"

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { TickBox } from "@/components/controls/TickBox";
 import { Touchable } from "@/components/controls/Touchable";
 import { Label } from "@/components/Label";
@@ -28,9 +28,9 @@ export function PastedRow({ subject, caption, chosen, onPress }: Props) {
     </>
   );
   return chosen === undefined ? (
-    <View accessible testID="paste-row" style={styles.row}>
+    <Box accessible testID="paste-row" style={styles.row}>
       {text}
-    </View>
+    </Box>
   ) : (
     <Touchable
       testID="paste-row"

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Choices } from "@/components/controls/Choices";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
@@ -28,7 +28,7 @@ export const LevelRow = memo(function LevelRow({ itemId, level, onChoose }: Prop
   if (!item) return null;
   const emoji = emojiOf(item);
   return (
-    <View testID="level-row" style={styles.row}>
+    <Box testID="level-row" style={styles.row}>
       <Row wrap style={styles.heading}>
         {emoji !== undefined && (
           <Label aria-hidden type="emoji" maxScale={1.2}>
@@ -49,7 +49,7 @@ export const LevelRow = memo(function LevelRow({ itemId, level, onChoose }: Prop
         value={level}
         onChange={(chosen) => onChoose(itemId, chosen)}
       />
-    </View>
+    </Box>
   );
 });
 

@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Label } from "@/components/Label";
 import type { Thing } from "@/rules/starter/thing";
 import { SIZE, SPACE, useTextScale } from "@/theme";
@@ -20,11 +21,11 @@ export function Shelf({ category, things, people, chosen, onToggle }: Props) {
   const room = Math.min(useWindowDimensions().width, SIZE.column) - 2 * SPACE.md + SPACE.sm;
   const columns = Math.max(1, Math.floor(room / (NARROWEST_TILE * useTextScale() + SPACE.sm)));
   return (
-    <View style={styles.shelf}>
+    <Box style={styles.shelf}>
       <Label type="label" color="secondary" role="heading" aria-level={2} style={styles.heading}>
         {category}
       </Label>
-      <View style={styles.tiles}>
+      <Box style={styles.tiles}>
         {things.map((thing) => (
           <ThingTile
             key={thing.name}
@@ -35,8 +36,8 @@ export function Shelf({ category, things, people, chosen, onToggle }: Props) {
             onToggle={onToggle}
           />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Button } from "@/components/controls/Button";
 import { Chip } from "@/components/controls/Chip";
 import { SearchField } from "@/components/controls/SearchField";
@@ -22,7 +23,7 @@ export function ThingFilter({ things, value, onChange }: Props) {
   if (value.query !== undefined) {
     return (
       <Row style={styles.bar}>
-        <View style={styles.search}>
+        <Box style={styles.search}>
           <SearchField
             autoFocus
             label="Search"
@@ -30,7 +31,7 @@ export function ThingFilter({ things, value, onChange }: Props) {
             value={value.query}
             onChangeText={(query) => onChange({ query })}
           />
-        </View>
+        </Box>
         <Button kind="link" label="All" onPress={() => onChange({})} />
       </Row>
     );

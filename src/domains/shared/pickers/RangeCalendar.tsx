@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { IconButton } from "@/components/controls/IconButton";
 import { Label } from "@/components/Label";
 import { LiveLabel } from "@/components/LiveLabel";
@@ -49,7 +49,7 @@ export function RangeCalendar({ range, onChange, single, future }: Props) {
   }
 
   return (
-    <View style={styles.calendar}>
+    <Box style={styles.calendar}>
       <Row style={styles.head}>
         <IconButton icon="play-back-outline" label="Previous year" onPress={turn(-12)} />
         <IconButton icon="chevron-back" label="Previous month" onPress={turn(-1)} />
@@ -69,7 +69,7 @@ export function RangeCalendar({ range, onChange, single, future }: Props) {
           onPress={turn(12)}
         />
       </Row>
-      <View style={styles.grid}>
+      <Box style={styles.grid}>
         {[...WEEKDAYS.slice(weekStart), ...WEEKDAYS.slice(0, weekStart)].map((letter, at) => (
           <Label
             key={at}
@@ -83,7 +83,7 @@ export function RangeCalendar({ range, onChange, single, future }: Props) {
             {letter}
           </Label>
         ))}
-        <View style={{ width: `${((weekdayOf(from) - weekStart + 7) % 7) * 14.28}%` }} />
+        <Box style={{ width: `${((weekdayOf(from) - weekStart + 7) % 7) * 14.28}%` }} />
         {days.map((day) => {
           const inside = range !== undefined && day >= range.from && day <= range.to;
           const isEnd = day === range?.from || day === range?.to;
@@ -113,8 +113,8 @@ export function RangeCalendar({ range, onChange, single, future }: Props) {
             </Touchable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Button } from "@/components/controls/Button";
 import { Choices } from "@/components/controls/Choices";
 import { Label } from "@/components/Label";
@@ -56,7 +57,7 @@ export function TipsScreen() {
         keyExtractor={(tip) => tip.item.id}
         renderItem={({ item: tip }) => <TipCard {...tip} />}
         ListHeaderComponent={
-          <View style={styles.head}>
+          <Box style={styles.head}>
             {shown.length < tips.length && (
               <Choices
                 hideLabel
@@ -67,7 +68,7 @@ export function TipsScreen() {
               />
             )}
             {shown.length > 0 && !stacked && <Label color="secondary">{intro}</Label>}
-          </View>
+          </Box>
         }
         ListEmptyComponent={
           <EmptyState

@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Button } from "@/components/controls/Button";
 import { ProgressLine } from "@/components/ProgressLine";
 import { effectOf, type ImportPlan } from "@/rules/csv/plan";
@@ -63,7 +64,7 @@ export function ImportPreview({ planned, task, pick, answer }: Props) {
         )
       }
     >
-      <View testID="import-report" style={styles.report}>
+      <Box testID="import-report" style={styles.report}>
         <PageList
           tabIndex={0}
           data={unanswered ? [] : rows}
@@ -80,7 +81,7 @@ export function ImportPreview({ planned, task, pick, answer }: Props) {
           }
           renderItem={({ item }) => <PreviewRow row={item} keepCounts={keepCounts} />}
         />
-      </View>
+      </Box>
     </SheetScreen>
   );
 }

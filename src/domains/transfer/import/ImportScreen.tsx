@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Button } from "@/components/controls/Button";
 import { Label } from "@/components/Label";
 import { ProgressLine } from "@/components/ProgressLine";
@@ -46,16 +46,16 @@ export function ImportScreen() {
       }
     >
       <Label>Save your spreadsheet as “CSV UTF-8”, with a row of these headings on top.</Label>
-      <View style={styles.columns}>
+      <Box style={styles.columns}>
         {columns.map(([heading, holds]) => (
-          <View key={heading} accessible>
+          <Box key={heading} accessible>
             <Label type="strong">{heading}</Label>
             <Label type="meta" color="secondary">
               {holds}
             </Label>
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       <Label color="secondary">{lead} You see a preview first.</Label>
       <Button
         kind="quiet"

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Label } from "@/components/Label";
 import { Row } from "@/components/layout/Row";
 import { Pill } from "@/components/Pill";
@@ -24,7 +24,7 @@ export function PreviewRow({ row, keepCounts }: Props) {
     ? `Line ${row.line}${row.column ? `, ${row.column}` : ""}: ${row.cause}`
     : row.describe(keepCounts);
   return (
-    <View accessible testID="import-row" style={styles.row}>
+    <Box accessible testID="import-row" style={styles.row}>
       <Row wrap justify="space-between" style={styles.head}>
         <Label type="strong">{row.name || "No name"}</Label>
         <Pill {...PILLS[isSkipped ? "skipped" : effectOf(row, keepCounts)]} />
@@ -34,7 +34,7 @@ export function PreviewRow({ row, keepCounts }: Props) {
           {detail}
         </Label>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Button } from "@/components/controls/Button";
 import { Choices } from "@/components/controls/Choices";
 import { Toggle } from "@/components/controls/Toggle";
@@ -25,7 +26,7 @@ export function PreviewSummary({ planned, unanswered, keepCounts, ...handlers }:
   const { file, plan, dateOrder } = planned;
   const { added, updated, unchanged } = totalsOf(plan.rows, keepCounts);
   return (
-    <View style={styles.summary}>
+    <Box style={styles.summary}>
       <Row wrap justify="space-between" style={styles.file}>
         <Label color="secondary">{file.name}</Label>
         <Button kind="link" label="Other file" onPress={handlers.onOtherFile} />
@@ -69,7 +70,7 @@ export function PreviewSummary({ planned, unanswered, keepCounts, ...handlers }:
           )}
         </>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Button } from "@/components/controls/Button";
 import { SearchField } from "@/components/controls/SearchField";
 import { Label } from "@/components/Label";
@@ -50,7 +51,7 @@ export function AddToCheckSheet() {
           onSubmitEditing={takeFirst}
         />
       </Toolbar>
-      <View style={styles.list} {...KEEP_FOCUS}>
+      <Box style={styles.list} {...KEEP_FOCUS}>
         <PageList
           topKey={offers}
           data={offers}
@@ -72,7 +73,7 @@ export function AddToCheckSheet() {
             ) : null
           }
         />
-      </View>
+      </Box>
     </SheetScreen>
   );
 }

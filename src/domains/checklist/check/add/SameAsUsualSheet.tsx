@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Label } from "@/components/Label";
 import { type RecentShop, recentShops } from "@/rules/checks/usualShops";
 import { isolated } from "@/rules/text/direction";
@@ -35,7 +35,7 @@ export function SameAsUsualSheet() {
           ? "Choose a day to list again, in the same quantities. The lines wait until you tick them."
           : "Once you have bought something, you can list it again from here."}
       </Label>
-      <View>
+      <Box>
         {shops.map((shop) => (
           <OptionRow
             key={shop.key}
@@ -46,7 +46,7 @@ export function SameAsUsualSheet() {
             onPress={() => listAgain(shop)}
           />
         ))}
-      </View>
+      </Box>
     </SheetScreen>
   );
 }

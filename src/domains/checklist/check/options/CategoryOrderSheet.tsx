@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
 import { Label } from "@/components/Label";
@@ -50,9 +50,9 @@ export function CategoryOrderSheet() {
         }
         renderItem={({ item: name, index }) => (
           <Row testID="category-row" style={styles.row}>
-            <View style={styles.name}>
+            <Box style={styles.name}>
               <Label type="title">{name}</Label>
-            </View>
+            </Box>
             <IconButton
               icon="arrow-up"
               label={`Move ${name} earlier`}

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Box } from "@/components/bare/Box";
 import { MenuRow } from "@/components/controls/MenuRow";
 import { checkListText } from "@/rules/checks/listText";
 import { counted } from "@/rules/text/wording";
@@ -28,7 +28,7 @@ export function ListActions() {
   }
 
   return (
-    <View>
+    <Box>
       {ticked > 0 && (
         <MenuRow
           icon="pricetags-outline"
@@ -47,6 +47,6 @@ export function ListActions() {
         />
       )}
       <MenuRow icon="share-outline" label="Share as text" onPress={share} />
-    </View>
+    </Box>
   );
 }
