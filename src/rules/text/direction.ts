@@ -7,3 +7,8 @@ export const RIGHT_TO_LEFT =
 /** Keeps right-to-left text from drawing the figures beside it into its own order. */
 export const isolated = (text: string): string =>
   RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text;
+
+const OPEN_RUN = new RegExp(`${RIGHT_TO_LEFT.source}[^a-z\\u2069]*$`, "iu");
+
+/** Ends a right-to-left run, which would otherwise take in a figure that follows it. */
+export const closedOff = (text: string): string => (OPEN_RUN.test(text) ? `${text}\u200e` : text);

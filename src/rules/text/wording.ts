@@ -1,4 +1,5 @@
 import { daysBetween, formatDay } from "./days";
+import { closedOff } from "./direction";
 import { dailyRate, HORIZON_DAYS, type Outlook, withoutFloatError } from "../stock/estimate";
 import { readable, sayingOf } from "../starter/pace";
 import type { Consumption, Day, DayRange } from "../model";
@@ -129,4 +130,7 @@ export const capitalised = (text: string): string => text.charAt(0).toUpperCase(
 
 /** Joins the parts that are present with a middle dot. */
 export const dotted = (...parts: (string | false | undefined)[]): string =>
-  parts.filter(Boolean).join(" · ");
+  parts
+    .filter((part): part is string => Boolean(part))
+    .map((part, at, all) => (at < all.length - 1 ? closedOff(part) : part))
+    .join(" · ");

@@ -39,6 +39,7 @@ it.each([
   ["describeDistance", [304], "300 m"],
   ["describeDistance", [996], "1 km"],
   ["dotted", ["a", false, undefined, "b"], "a · b"],
+  ["dotted", ["", "חלב", "1 bag"], "חלב\u200e · 1 bag"],
 ])("%s of %j is %j", (name, args, expected) => {
   expect({ ...wording }[name](...args)).toBe(expected);
 });
