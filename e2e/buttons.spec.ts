@@ -19,6 +19,46 @@ test("a held button shows the press, and a scroll ends it with nothing opened", 
   await app.noSheet();
 });
 
+test("a press at the very edge counts, and one cut short by Back leaves no trace", async ({
+  app,
+  page,
+}) => {
+  await app.open(backup({ items: [item("Rice")] }));
+  await app.tab("stock");
+  await expect(page).toHaveURL(/stock/);
+  const row = app.id("stock-row");
+  const { x, y, height } = await row.boundingBox();
+  const holdEdge = async () => {
+    await page.mouse.move(x + 2, y + height / 2);
+    await page.mouse.down();
+    await expect(row).toHaveCSS("scale", "0.97");
+  };
+
+  await holdEdge();
+  await page.goBack();
+  await expect(app.id("low-count")).toBeVisible();
+  await page.mouse.up();
+  await app.tab("stock");
+  await expect(row).toHaveCSS("scale", "none");
+
+  await app.settle();
+  await holdEdge();
+  await page.mouse.up();
+  await expect(app.id("field-quantity")).toBeVisible();
+});
+
+test("Enter, held down, answers once", async ({ app, page }) => {
+  await app.open(backup({ items: numbered(5).map((name) => item(name)) }));
+  await app.tab("stock");
+  await app.button("Count all").tap();
+  await app.button("Out").focus();
+  for (let repeat = 0; repeat < 3; repeat++) {
+    await page.keyboard.down("Enter");
+    await app.settle();
+  }
+  await expect(app.text("2 of 5")).toBeVisible();
+});
+
 test("Space and Enter work on tabs, choices and tick boxes", async ({ app, page }) => {
   await app.open(backup({ items: [item("Rice")] }));
   await app.id("tab-items").press("Space");
