@@ -1,5 +1,5 @@
 import { commonest } from "../lists";
-import { daysBetween } from "../text/days";
+import { daysBetween, shiftDay } from "../text/days";
 import { groupedBy } from "../groups";
 import type { Day, Household, Purchase } from "../model";
 import { formatPrice, tallyOf, toCents } from "../text/money";
@@ -51,11 +51,15 @@ export function cheapestShop(
   shops: Household["shops"]
 ): CheapestShop | undefined {
   const { keyOf, nameOf, isDeleted } = shopDirectory(shops);
-  const paid = paidFor(purchases).filter(
-    (price) => keyOf(price) !== NO_SHOP && !isDeleted(price) && isInUnitOf(item, price)
-  );
-  const [newest] = paid;
+  const comparable = (among: readonly Purchase[]) =>
+    paidFor(among).filter(
+      (price) => keyOf(price) !== NO_SHOP && !isDeleted(price) && isInUnitOf(item, price)
+    );
+  const newest = purchases.find((purchase) => comparable([purchase]).length > 0);
   if (!newest) return undefined;
+  // The best can be that long before the newest, and a rival's nearest price that long before it.
+  const since = shiftDay(newest.date, -2 * SAME_TIME_DAYS);
+  const paid = comparable(purchases.filter(({ date }) => date >= since));
   const byShop = groupedBy(paid, keyOf);
   const [best, ...rivals] = [...byShop.values()]
     .flatMap((prices) => prices.slice(0, 1))

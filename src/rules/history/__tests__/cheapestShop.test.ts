@@ -40,6 +40,12 @@ it("compares prices up to 60 days apart", () => {
   expect(cheapestOf([A_NOW, ["2026-11-05", "B", 2]])).toBeUndefined();
 });
 
+it("hears a rival's price from before the best one, if that is the nearer to it", () => {
+  const rivalThen = (date) => cheapestOf([A_NOW, ["2026-11-06", "B", 2], [date, "A", 1]]);
+  expect(rivalThen("2026-09-08")).toBeUndefined();
+  expect(rivalThen("2026-09-07").best.shopName).toBe("B");
+});
+
 it.each([
   ["an only shop", ["A", 2]],
   ["a free unit", ["B", 0]],
