@@ -6,6 +6,7 @@ import type { SpringPressableProps } from "./SpringPressable";
 export const SpringPressable = (props: SpringPressableProps) =>
   bareElement("button", props, props.style, {
     disabled: props.disabled,
+    "aria-disabled": props.disabled,
     // Safari leaves a button out of the Tab order unless it is told.
     tabIndex: props.disabled ? -1 : 0,
     onClick(event) {

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Box } from "@/components/bare/Box";
 import { SIZE, themed } from "@/theme";
 import { TabButton } from "./TabButton";
 import { TABS } from "./tabs";
@@ -15,11 +16,11 @@ export const TabBar = memo(function TabBar({ current, onChoose }: Props) {
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <Box role="tablist" style={styles.tabs}>
         {TABS.map((tab) => (
           <TabButton key={tab.route} tab={tab} chosen={tab.route === current} onChoose={onChoose} />
         ))}
-      </View>
+      </Box>
     </View>
   );
 });

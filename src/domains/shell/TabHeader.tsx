@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Box } from "@/components/bare/Box";
 import { IconButton } from "@/components/controls/IconButton";
 import { Label } from "@/components/Label";
 import { useShopper } from "@/store";
@@ -15,14 +16,14 @@ export const TabHeader = memo(function TabHeader({ route }: { route: string | un
   const subtitle = useShopper((state) => tab?.subtitle(state));
   return (
     <View role="banner" style={[styles.bar, { paddingTop: top, minHeight: SIZE.header + top }]}>
-      <View style={styles.titles}>
+      <Box style={styles.titles}>
         <Label type="header" role="heading" center maxScale={1.4}>
           {tab?.title}
         </Label>
         <Label type="meta" color="secondary" center maxScale={1.4}>
           {subtitle}
         </Label>
-      </View>
+      </Box>
       <IconButton
         icon="ellipsis-horizontal"
         label="Action menu"

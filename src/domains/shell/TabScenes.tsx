@@ -15,6 +15,11 @@ const AHEAD = ["index", "items", "system", "shops", SHEETS, "stock", "history"];
 const FIRST_WITH_HISTORY = AHEAD.indexOf(SHEETS);
 
 const Rehearsal = laterScreen("Rehearsal");
+const REHEARSAL = (
+  <KeptScene shown={false}>
+    <Rehearsal />
+  </KeptScene>
+);
 
 interface Props extends Pick<TabLayout, "descriptors"> {
   routes: TabLayout["state"]["routes"];
@@ -45,11 +50,7 @@ export function TabScenes({ current, routes, descriptors }: Props) {
             {screen}
           </KeptScene>
         ))}
-      {ahead.includes(SHEETS) && (
-        <KeptScene shown={false}>
-          <Rehearsal />
-        </KeptScene>
-      )}
+      {ahead.includes(SHEETS) && REHEARSAL}
     </>
   );
 }
