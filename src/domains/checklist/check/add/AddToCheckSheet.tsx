@@ -1,5 +1,4 @@
-import { StyleSheet } from "react-native";
-import { Box } from "@/components/bare/Box";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { SearchField } from "@/components/controls/SearchField";
 import { Label } from "@/components/Label";
@@ -51,7 +50,7 @@ export function AddToCheckSheet() {
           onSubmitEditing={takeFirst}
         />
       </Toolbar>
-      <Box style={styles.list} {...KEEP_FOCUS}>
+      <View style={styles.list} {...KEEP_FOCUS}>
         <PageList
           topKey={offers}
           data={offers}
@@ -73,7 +72,7 @@ export function AddToCheckSheet() {
             ) : null
           }
         />
-      </Box>
+      </View>
     </SheetScreen>
   );
 }
